@@ -14,6 +14,9 @@ export const fill = (d: string, colour: string, opacity?: number) =>
 export const stroke = (d: string, colour: string, width: number, opacity?: number) =>
   d && element('path', { d, stroke: colour, 'stroke-width': width, opacity });
 
+export const solid = (d: string, colour: string, edge: string, width: number) =>
+  d && element('path', { d, fill: colour, stroke: edge, 'stroke-width': width });
+
 /** Layers are painted in order, and inherit round line ends and no fill. */
 export function picture(width: number, height: number, layers: readonly string[]): string {
   const pen = { fill: 'none', 'stroke-linecap': 'round', 'stroke-linejoin': 'round' };
