@@ -22,36 +22,36 @@ const paired = (...lines: Edge[][]) =>
   lines.map((edges) => line(edges) + line(edges.map(mirror))).join('');
 
 // One half is drawn and the other mirrored. Neighbouring regions share their edges.
-const CHEST = edge(88, 4, 86, 20, 85, 36, 83, 52);
+const CHEST_END = edge(0, 7, 30, 7, 62, 6, 90, 2);
+const CHEST = edge(90, 2, 87, 20, 86, 40, 84, 58);
 /** The outline beside each row of regions, downwards. */
 const SIDE = [
-  edge(83, 52, 81, 70, 75, 86, 73, 102),
-  edge(73, 102, 71, 119, 74, 135, 80, 152),
-  edge(80, 152, 83, 161, 87, 170, 89, 180),
+  edge(84, 58, 82, 74, 78, 88, 77, 102),
+  edge(77, 102, 75, 118, 77, 134, 81, 150),
+  edge(81, 150, 84, 161, 86, 170, 87, 180),
 ];
-const HIP = edge(89, 180, 96, 208, 98, 232, 95, 256);
-const THIGH_END = edge(95, 256, 70, 263, 32, 263, 7, 259);
-const INNER_THIGH = edge(7, 259, 6, 250, 5, 238, 0, 238);
-const CHEST_END = edge(0, 2, 30, 2, 60, 2, 88, 4);
+const HIP = edge(87, 180, 92, 206, 94, 230, 92, 255);
+const THIGH_END = edge(92, 255, 68, 263, 32, 264, 8, 259);
+const INNER_THIGH = edge(8, 259, 7, 250, 5, 240, 0, 240);
 
 /** The border between the middle and the outer region of each row, downwards. */
 const DIVIDE = [
-  edge(21, 46, 24, 66, 27, 88, 28, 109),
-  edge(28, 109, 29, 127, 29, 145, 28, 163),
-  edge(28, 163, 27, 181, 25, 198, 22, 215),
+  edge(16, 44, 22, 64, 28, 87, 30, 109),
+  edge(30, 109, 32, 127, 31, 146, 29, 164),
+  edge(29, 164, 27, 184, 24, 202, 19, 219),
 ];
 /** The four borders across the body, outwards: from the middle line, then on to the side. */
 const MIDDLE = [
-  edge(0, 48, 8, 48, 14, 47, 21, 46),
-  edge(0, 111, 10, 111, 19, 110, 28, 109),
-  edge(0, 165, 10, 165, 19, 164, 28, 163),
-  edge(0, 221, 8, 221, 15, 219, 22, 215),
+  edge(0, 43, 6, 43, 11, 43.5, 16, 44),
+  edge(0, 106, 10, 106, 20, 107.5, 30, 109),
+  edge(0, 168, 10, 168, 20, 167, 29, 164),
+  edge(0, 222, 7, 222, 13, 221, 19, 219),
 ];
 const OUTER = [
-  edge(21, 46, 42, 42, 66, 42, 83, 52),
-  edge(28, 109, 45, 108, 60, 106, 73, 102),
-  edge(28, 163, 47, 161, 65, 158, 80, 152),
-  edge(22, 215, 46, 212, 74, 202, 89, 180),
+  edge(16, 44, 42, 45, 66, 49, 84, 58),
+  edge(30, 109, 48, 113, 66, 111, 77, 102),
+  edge(29, 164, 46, 159, 64, 150, 81, 150),
+  edge(19, 219, 46, 212, 74, 203, 87, 180),
 ];
 
 const symmetric = (half: readonly Edge[]) =>
@@ -68,35 +68,47 @@ const patientsRight = (row: number) => line(outerEdges(row).map(mirror)) + 'z';
 
 /** `mark` is where a tick or a count sits. */
 export const REGION_SHAPES: Record<PainRegion, { d: string; mark: Point }> = {
-  RUQ: { d: patientsRight(0), mark: [-52, 76] },
-  epigastric: { d: middleRegion(0), mark: [0, 88] },
-  LUQ: { d: patientsLeft(0), mark: [52, 76] },
-  'right flank': { d: patientsRight(1), mark: [-51, 133] },
-  umbilical: { d: middleRegion(1), mark: [0, 128] },
-  'left flank': { d: patientsLeft(1), mark: [51, 133] },
-  RLQ: { d: patientsRight(2), mark: [-50, 184] },
-  suprapubic: { d: middleRegion(2), mark: [0, 190] },
-  LLQ: { d: patientsLeft(2), mark: [50, 184] },
+  RUQ: { d: patientsRight(0), mark: [-53, 78] },
+  epigastric: { d: middleRegion(0), mark: [0, 85] },
+  LUQ: { d: patientsLeft(0), mark: [53, 78] },
+  'right flank': { d: patientsRight(1), mark: [-54, 132] },
+  umbilical: { d: middleRegion(1), mark: [0, 123] },
+  'left flank': { d: patientsLeft(1), mark: [54, 132] },
+  RLQ: { d: patientsRight(2), mark: [-51, 183] },
+  suprapubic: { d: middleRegion(2), mark: [0, 193] },
+  LLQ: { d: patientsLeft(2), mark: [51, 183] },
 };
 
 export const BODY = symmetric([CHEST_END, CHEST, ...SIDE, HIP, THIGH_END, INNER_THIGH]);
 export const OUTLINE = paired([CHEST, ...SIDE, HIP], [INNER_THIGH]);
 
+export const SHADOW = line([CHEST, ...SIDE, HIP]) + 'l-15 4C90 216 75 180 69 150S74 60 76 4z';
+
 export const RIBS = paired(
-  [edge(10, 12, 28, 18, 54, 30, 79, 12)],
-  [edge(10, 26, 26, 35, 52, 52, 77, 33)],
-  [edge(9, 40, 24, 54, 48, 75, 75, 54)],
-  [edge(8, 53, 22, 78, 42, 98, 71, 75)],
-  [edge(31, 91, 40, 102, 54, 105, 66, 94)],
+  [edge(11, 16, 30, 20, 54, 31, 79, 17)],
+  [edge(11, 29, 28, 36, 52, 52, 78, 36)],
+  [edge(10, 42, 26, 54, 50, 74, 76, 56)],
+  [edge(9, 55, 22, 70, 42, 98, 73, 76)],
+  [edge(26, 74, 34, 98, 52, 108, 68, 95)],
 );
-export const BONES =
-  'M-5 6h10v38l-5 14-5-14z' +
-  paired([
-    edge(36, 170, 40, 150, 70, 150, 76, 170),
-    edge(76, 170, 78, 184, 64, 192, 58, 206),
-    edge(58, 206, 44, 208, 22, 222, 3, 222),
-    edge(3, 222, 2, 220, 2, 216, 3, 213),
-    edge(3, 213, 30, 210, 46, 190, 36, 170),
-  ]);
-export const CONTOURS = paired([edge(0, 238, 14, 236, 26, 226, 40, 218)]);
-export const NAVEL = 'M-4 146q4-3 8 0M-2.5 147q0 6 2.5 6t2.5-6';
+
+const BREASTBONE = 'M-5 13q5-3 10 0 2 15 0 31-1 9-5 13-4-4-5-13-2-16 0-31z';
+const HIP_BONE = [
+  edge(24, 180, 28, 164, 52, 152, 68, 159),
+  edge(68, 159, 80, 165, 78, 180, 71, 187),
+  edge(71, 187, 63, 194, 61, 200, 62, 210),
+  edge(62, 210, 54, 212, 50, 218, 47, 226),
+  edge(47, 226, 42, 237, 22, 232, 2, 223),
+  edge(2, 223, 1, 220, 1, 217, 2, 214),
+  edge(2, 214, 22, 214, 38, 206, 38, 196),
+  edge(38, 196, 38, 188, 22, 189, 24, 180),
+];
+const HIP_BONE_HOLE = [
+  edge(22, 222, 26, 229, 40, 229, 40, 221),
+  edge(40, 221, 39, 214, 25, 217, 22, 222),
+];
+export const BONES = BREASTBONE + paired(HIP_BONE, HIP_BONE_HOLE);
+
+export const GROIN = paired([edge(0, 240, 6, 240, 11, 239, 15, 236)]);
+export const NAVEL = 'M0 143c4.5 0 3.5 8 0 8s-4.5-8 0-8z';
+export const NAVEL_FOLD = 'M5 141q4 7-1 13';

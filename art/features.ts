@@ -2,9 +2,9 @@
 import type { Crease, Expression } from '@/art/expressions';
 import { droplet, step } from '@/art/shapes';
 
-const EYE = { x: 14, y: 50, reach: 7, iris: 3.5 };
-const BROW_Y = 40.5;
-const MOUTH_Y = 74;
+const EYE = { x: 15, y: 53, reach: 8, iris: 3.7 };
+const BROW_Y = 42;
+const MOUTH_Y = 78.5;
 
 const bothSides = (draw: (side: number) => string) => draw(-1) + draw(1);
 
@@ -12,35 +12,53 @@ const bothSides = (draw: (side: number) => string) => draw(-1) + draw(1);
 export const brows = ({ brow: [inner, arch, outer] }: Expression) =>
   bothSides(
     (s) =>
-      step('M', s * 6, BROW_Y + inner + 1) +
-      step('Q', s * 16, BROW_Y + arch - 2, s * 23.5, BROW_Y + outer + 1.5) +
-      step('Q', s * 16, BROW_Y + arch - 5, s * 6, BROW_Y + inner - 1) +
+      step('M', s * 7, BROW_Y + inner + 0.4) +
+      step('Q', s * 16, BROW_Y + arch - 2.6, s * 24, BROW_Y + outer + 1.2) +
+      step('Q', s * 16, BROW_Y + arch - 4, s * 7, BROW_Y + inner - 0.3) +
       'z',
   );
 
-const innerCorner = (s: number) => step('M', s * (EYE.x - EYE.reach + 0.5), EYE.y + 0.5);
-const upperLid = (s: number, at: number) =>
-  innerCorner(s) + step('Q', s * EYE.x, EYE.y + 2 * at, s * (EYE.x + EYE.reach), EYE.y + 0.5);
+const CLOSED_EYES = {
+  heavy: 'M-7 54q-8 6-16 1M7 54q8 6 16 1',
+  shut: 'M-7 54.5q-8-1.5-16-1M7 54.5q8-1.5 16-1',
+  screwed: 'M-23 52q8 0 16 2.5-7-.5-13 2.5M23 52q-8 0-16 2.5 7-.5 13 2.5',
+};
 
-export function eyes({ lids: [upper, lower] }: Expression) {
-  const lashes = bothSides((s) => upperLid(s, upper));
-  if (upper >= lower) return { lashes, whites: '', irises: '' };
-
-  // The iris is cut to the lids by hand, since clipping is not drawn alike everywhere.
+/** An iris cut to the lids by hand, since clipping is not drawn alike everywhere. */
+function iris(x: number, upper: number, lower: number) {
   const r = EYE.iris;
-  const top = Math.max(upper + 0.5, -r);
-  const bottom = Math.min(lower + 0.2, r);
+  const top = Math.max(upper + 0.4, -r + 0.1);
+  const bottom = Math.min(lower - 0.7, r - 0.1);
   const halfChord = (y: number) => Math.sqrt(r * r - y * y);
-  const iris = (x: number) =>
+  return (
     step('M', x - halfChord(top), EYE.y + top) +
     step('h', 2 * halfChord(top)) +
     step('A', r, r, 0, 0, 1, x + halfChord(bottom), EYE.y + bottom) +
-    step('h', -2 * halfChord(bottom)) +
-    step('A', r, r, 0, 0, 1, x - halfChord(top), EYE.y + top);
-  const white = (s: number) =>
-    upperLid(s, upper) +
-    step('Q', s * EYE.x, EYE.y + 2 * lower, s * (EYE.x - EYE.reach + 0.5), EYE.y + 0.5);
-  return { lashes, whites: bothSides(white), irises: bothSides((s) => iris(s * EYE.x)) };
+    step('q', -halfChord(bottom), 0.6, -2 * halfChord(bottom), 0) +
+    step('A', r, r, 0, 0, 1, x - halfChord(top), EYE.y + top)
+  );
+}
+
+export function eyes({ lids }: Expression) {
+  if (typeof lids === 'string') return { lashes: CLOSED_EYES[lids], whites: '', irises: '' };
+
+  const [upper, lower] = lids;
+  const lid = (direction: number, at: number) =>
+    step(
+      'c',
+      direction * 4,
+      (at * 4) / 3,
+      direction * 12,
+      (at * 4) / 3,
+      direction * 2 * EYE.reach,
+      0,
+    );
+  const upperLid = (s: number) => step('M', s * EYE.x - EYE.reach, EYE.y) + lid(1, upper);
+  return {
+    lashes: bothSides(upperLid),
+    whites: bothSides((s) => upperLid(s) + lid(-1, lower)),
+    irises: bothSides((s) => iris(s * EYE.x, upper, lower)),
+  };
 }
 
 export function lips({ mouth: { width, corners, gap = 0, teeth } }: Expression) {
@@ -48,44 +66,40 @@ export function lips({ mouth: { width, corners, gap = 0, teeth } }: Expression) 
   const cornerY = MOUTH_Y + corners * 0.6;
   const top = MOUTH_Y - corners * 0.4 - gap * 0.4;
   const bottom = top + gap;
+  // A grimace is squarer than a smile.
   const fullness = gap && corners > 0 ? 0.95 : 0.5;
-  // A curve to the other corner whose middle passes through y.
+  /** A curve to the corner on side `s` whose middle passes through y. */
   const across = (s: number, y: number) => {
     const pull = cornerY + ((y - cornerY) * 4) / 3;
     return step('C', -s * w * fullness, pull, s * w * fullness, pull, s * w, cornerY);
   };
-  const line = step('M', -w, cornerY) + across(1, top) + (gap ? across(-1, bottom) + 'z' : '');
-  const underLip =
-    step('M', -4.5, bottom + 4) + step('q', 4.5, corners > 0 ? -1 : 1, 9, 0) + 'q-4.5 4-9 0';
-  const upperTeeth = () =>
-    step('M', -w * 0.72, (top + cornerY) / 2 - 0.5) +
-    step('Q', 0, 1.5 * top - cornerY / 2, w * 0.72, (top + cornerY) / 2 - 0.5) +
-    step('Q', 0, 1.5 * top - cornerY / 2 + 7, -w * 0.72, (top + cornerY) / 2 - 0.5);
+  const upperLip = step('M', -w, cornerY) + across(1, top);
+  const line = gap ? `${upperLip}${across(-1, bottom)}z` : upperLip;
+  const bite = Math.min(top + 4.4, bottom);
   return {
     line,
-    hollow: gap && teeth !== 'clenched' ? line : '',
-    teeth: teeth === 'clenched' ? line : teeth ? upperTeeth() : '',
-    bite: teeth === 'clenched' ? step('M', -w, cornerY) + across(1, (top + bottom) / 2) : '',
-    underLip,
+    hollow: gap && teeth !== 'all' ? line : '',
+    teeth: teeth ? upperLip + across(-1, teeth === 'all' ? bottom : bite) : '',
+    bite: teeth === 'all' && gap > 6 ? step('M', -w, cornerY) + across(1, (top + bottom) / 2) : '',
+    underLip:
+      step('M', -5, bottom + 3.8) + step('q', 5, corners > 0 ? -1 : 1, 10, 0) + 'q-5 4-10 0',
   };
 }
 
 const CREASES: Record<Crease, string> = {
-  furrow: 'M-2.5 35q1 4 0 8M2.5 35q-1 4 0 8',
-  forehead: 'M-10 31q10-4 20 0',
-  squint: 'M-22 51l-3 2.5M22 51l3 2.5M-23 49h-3M23 49h3',
-  folds: 'M-9 62q-6 3-8 10M9 62q6 3 8 10',
-  smile: 'M-12 66q-3 2-3.5 5M12 66q3 2 3.5 5',
-  chin: 'M-4 83q4-2 8 0',
-  bags: 'M-9 55q5 3 11 1M9 55q-5 3-11 1',
-  hollows: 'M-22 63q4 4 4 10M22 63q-4 4-4 10',
+  frown: 'M-2.5 39.5l.3 3.5M2.5 39.5l-.3 3.5',
+  furrow: 'M-2.8 37q1.2 4 .3 8M2.8 37q-1.2 4-.3 8',
+  nose: 'M-4 55q4-2 8 0',
+  folds: 'M-11 67q-6 3-8 9M11 67q6 3 8 9',
+  chin: 'M-3 88q3-1 6 0',
+  bags: 'M-21 59q5 2 10 0M11 59q5 2 10 0',
 };
 
 export const creases = ({ creases: names = [] }: Expression) =>
   names.map((name) => CREASES[name]).join('');
 
-export const RINGS = 'M-7 51c-2 10-14 10-15 0zM7 51c2 10 14 10 15 0z';
+export const RINGS = 'M-7 54c-1 11-16 11-16 0zM7 54c1 11 16 11 16 0z';
 
-const SWEAT = [droplet(25, 36, 3.4), droplet(-25, 63, 2.8), droplet(-18, 32, 2.4)];
+const SWEAT = [droplet(29, 43, 3.4), droplet(-29, 45, 3), droplet(25, 70, 2.8)];
 
 export const sweat = ({ sweat: drops = 0 }: Expression) => SWEAT.slice(0, drops).join('');

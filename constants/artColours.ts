@@ -8,9 +8,9 @@ export type Tones = { base: string; light: string; ink: string };
 export const stoolTones: Record<Scheme, Record<BristolType, Tones>> = {
   light: {
     1: { base: '#7D5236', light: '#B98D68', ink: '#3A2214' },
-    2: { base: '#94623C', light: '#C99B6E', ink: '#432714' },
-    3: { base: '#A56F42', light: '#D3A574', ink: '#472913' },
-    4: { base: '#B17A46', light: '#E2B886', ink: '#543116' },
+    2: { base: '#8F5E3A', light: '#C99B6E', ink: '#432714' },
+    3: { base: '#AC7545', light: '#DAAD7C', ink: '#472913' },
+    4: { base: '#B67F49', light: '#E2B886', ink: '#543116' },
     5: { base: '#C08B50', light: '#EBC898', ink: '#613B19' },
     6: { base: '#C5934F', light: '#EBCB94', ink: '#66421A' },
     7: { base: '#E2BC78', light: '#FBEFD3', ink: '#825A20' },
@@ -59,11 +59,25 @@ export const blankTints: Record<Scheme, FaceTint> = {
 
 export const faceColours = { white: '#FFFFFF', sweat: '#E4F6FF' } as const;
 
-type TorsoTones = { body: string; region: string; bone: string; border: string; ink: string };
+type TorsoTones = Record<'body' | 'region' | 'bone' | 'shadow' | 'border' | 'ink', string>;
 
 export const torsoTones: Record<Scheme, TorsoTones> = {
-  light: { body: '#D9E7E8', region: '#F1F8F8', bone: '#4B7478', border: '#65898D', ink: '#35585C' },
-  dark: { body: '#364346', region: '#46575B', bone: '#D5E8E9', border: '#9BB6B9', ink: '#B4CCCE' },
+  light: {
+    body: '#D3E3E5',
+    region: '#F3F9F9',
+    bone: '#7FA6AA',
+    shadow: '#1F4247',
+    border: '#5F8387',
+    ink: '#2C4F54',
+  },
+  dark: {
+    body: '#364346',
+    region: '#46575B',
+    bone: '#7F9B9F',
+    shadow: '#0C1618',
+    border: '#9BB6B9',
+    ink: '#B4CCCE',
+  },
 };
 
 /** From the lowest share to the highest, each step further in lightness from an empty region. */
@@ -72,4 +86,12 @@ export const heatRamps: Record<Scheme, readonly string[]> = {
   dark: ['#3E7773', '#40968C', '#47B6A8', '#6AD8C9', '#B0F5EB'],
 };
 
-export const markColours = { ground: '#00796B', paper: '#FFFFFF', shade: '#4DD0C0' } as const;
+export const markColours = {
+  ground: '#00796B',
+  cover: '#FFFFFF',
+  spine: '#BFEDE2',
+  pages: '#8FD9CC',
+  leaf: '#4DD0C0',
+  ribbon: '#F2C46B',
+  ink: '#06463F',
+} as const;
