@@ -32,7 +32,7 @@ const SIDE = [
 ];
 const HIP = edge(87, 180, 92, 206, 94, 230, 92, 255);
 const THIGH_END = edge(92, 255, 68, 263, 32, 264, 8, 259);
-const INNER_THIGH = edge(8, 259, 7, 250, 5, 240, 0, 240);
+const INNER_THIGH = edge(8, 259, 6, 251, 6, 241, 0, 241);
 
 /** The border between the middle and the outer region of each row, downwards. */
 const DIVIDE = [
@@ -109,6 +109,5 @@ const HIP_BONE_HOLE = [
 ];
 export const BONES = BREASTBONE + paired(HIP_BONE, HIP_BONE_HOLE);
 
-export const GROIN = paired([edge(0, 240, 6, 240, 11, 239, 15, 236)]);
-export const NAVEL = 'M0 143c4.5 0 3.5 8 0 8s-4.5-8 0-8z';
-export const NAVEL_FOLD = 'M5 141q4 7-1 13';
+export const NAVEL = 'M0 142c5.5 0 4 10 0 10s-5.5-10 0-10z';
+export const NAVEL_FOLD = 'M-1 151c-3-3-3-9 1-9q2.5 0 3 2';

@@ -11,9 +11,9 @@ const SPINE = 'M33 19h2v52h-3q-6 0-6 5V26q0-7 7-7z';
 const PAGES = 'M31 70h41q-2.5 5.5 1 11H31a5 5.5 0 0 1 0-11z';
 const RIBBON = 'M39 75.5h9V87l-4.5-3.5L39 87z';
 const LEAVES =
-  'M53.5 47C51 37 57 30 67 29 68 39 63 46 53.5 47zM52.5 54C45 54 41 49 41 41.5 48 41.5 53 46 52.5 54z';
-const LEAF_SHADOWS = 'M53.5 47L67 29C68 39 63 46 53.5 47zM52.5 54C45 54 41 49 41 41.5z';
-const STEM = 'M53 62C52 53 53 46 60 38M52.5 54l-5-5.5';
+  'M54 46C53 36 58 30 67 29 68 38 63 45 54 46zM52.5 54C45 54 41 50 41 42.5 48 42.5 52 47 52.5 54z';
+const LEAF_SHADOWS = 'M54 46L67 29C68 38 63 45 54 46zM52.5 54C45 54 41 50 41 42.5z';
+const STEM = 'M53 62Q51.5 52 54 46l6-8M52.5 54l-5-5';
 
 function diary(): string {
   const { cover, spine, pages, leaf, ribbon, ink } = markColours;
@@ -45,7 +45,7 @@ const scaled = (scale: number, content: string) =>
 const LAYERS: Record<MarkUse, () => string[]> = {
   icon: () => [fill('M0 0h100v100H0z', markColours.ground), scaled(1, diary())],
   // Launchers may crop to a circle 61% as wide as the picture.
-  adaptive: () => [scaled(0.68, diary())],
+  adaptive: () => [scaled(0.66, diary())],
   splash: () => [fill(disc(50, 50, 49), markColours.ground), scaled(0.92, diary())],
   notification: () => [scaled(1.3, stencil())],
   favicon: () => [

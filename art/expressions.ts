@@ -1,6 +1,6 @@
 import type { PainScore, WellBeingLevel } from '@/constants/scales';
 
-export type Crease = 'frown' | 'furrow' | 'nose' | 'folds' | 'chin' | 'bags';
+export type Crease = 'frown' | 'furrow' | 'folds' | 'chin' | 'bags';
 
 /** Distances are in the face's units, 100 to the picture, and positive is down. */
 export type Expression = {
@@ -25,7 +25,7 @@ export const BLANK: Expression = {
   mouth: { width: 15, corners: -0.5 },
 };
 
-const STRAINED = ['furrow', 'folds', 'nose'] as const;
+const STRAINED = ['furrow', 'folds'] as const;
 
 /** Pain tightens a face: the brows knit, the eyes narrow and the jaw sets. */
 export const PAIN_EXPRESSIONS: Record<PainScore, Expression> = {
@@ -94,27 +94,27 @@ export const WELL_BEING_EXPRESSIONS: Record<WellBeingLevel, Expression> = {
   0: {
     brow: [-1.5, -3, -1],
     lids: [-4.6, 2.8],
-    mouth: { width: 28, corners: -5.5, gap: 6.5, teeth: 'upper' },
+    mouth: { width: 27, corners: -5.5, gap: 6, teeth: 'upper' },
   },
   1: { brow: [-0.5, 0, 0.5], lids: [-3.5, 3.6], mouth: { width: 19, corners: -0.4 } },
   2: {
-    brow: [-2, 1.5, 2],
+    brow: [-2, 2.5, 2],
     lids: [-1.6, 3.8],
     mouth: { width: 20, corners: 3 },
     creases: ['bags'],
     lean: -3,
   },
   3: {
-    brow: [-3, 3, 4],
+    brow: [-3, 4.5, 3.5],
     lids: [0.5, 4],
     mouth: { width: 23, corners: 5.6 },
     rings: true,
     lean: -7,
   },
   4: {
-    brow: [-4, 4.5, 6],
+    brow: [-3.5, 7, 5],
     lids: 'heavy',
-    mouth: { width: 21, corners: 5.5, gap: 6 },
+    mouth: { width: 22, corners: 5.5, gap: 5 },
     rings: true,
     sweat: 1,
     lean: -12,

@@ -18,13 +18,14 @@ import type { Scheme } from '@/constants/tokens';
 
 const EDGE = 1.9;
 
-/** A soft jaw and a short wavy cut, so that the face could be anyone's. */
-const HEAD = 'M-32 54c-9-2-7 15 2 14C-26 84-12 95 0 95S26 84 30 68c9 1 11-16 2-14C36 4-36 4-32 54z';
+/** A soft jaw and a cut of middling length, so that the face could be anyone's. */
+const HEAD = 'M-31 52c-9-2-8 16 1 15C-27 82-12 95 0 95S27 82 30 67c9 1 10-17 1-15C36 4-36 4-31 52z';
 const HAIR =
-  'M-32 59C-41 57-44 48-40 41-44 32-39 22-32 20-31 11-21 6-14 8-7 2 6 2 12 6 21 4 31 10 32 18 41 22 44 33 40 41 44 48 41 57 32 59 29 52 31 44 27 39 22 37 20 33 20 29 13 33 5 32 1 28-5 30-12 28-15 23-17 31-22 36-28 38-31 44-29 52-32 59z';
+  'M-31 60C-36 56-40 48-40 38-39 22-31 11-19 10-10 2 10 2 22 9 34 15 40 26 40 38 40 48 36 56 31 60 31 50 30 41 25 33 10 34-6 29-15 20-19 28-24 33-27 37-30 44-31 52-31 60z';
+const NAPE = 'M-34 60q1 10-3 17 6 4 14 3h46q8 1 14-3-4-7-3-17z';
 const SHADOW =
-  'M-28 43q10-3 14-14 7 6 15 4 7 5 17 1 2 6 6 8C28 66 20 86 0 95 12 95 26 84 30 68c9 1 11-16 2-14V20h-60z';
-const HAIR_LIGHT = 'M-8 12q8-5 17 0M-26 21q2-7 9-7M-35 38q-2-8 3-12M14 13q8-1 12 6';
+  'M-29 43q9-7 14-16 14 11 36 11C29 64 20 86 0 95 12 95 27 82 30 67c9 1 10-17 1-15V24L-16 18-29 30z';
+const HAIR_LIGHT = 'M-10 13C-2 9 12 10 21 16M-23 17q-8 5-10 15M-2 19q8 5 19 6';
 const NOSE = 'M3 59q1 4 2.5 7.5Q4 69.5 0 69.5q-3 0-4.5-1.5';
 
 function face(expression: Expression, { skin, hair, ink }: FaceTint, scheme: Scheme): string {
@@ -32,7 +33,8 @@ function face(expression: Expression, { skin, hair, ink }: FaceTint, scheme: Sch
   const mouth = lips(expression);
   const layers = [
     // The dark outline is lost on a dark card without a faint rim.
-    scheme === 'dark' ? stroke(HAIR + HEAD, skin, EDGE + 2.4, 0.35) : '',
+    scheme === 'dark' ? stroke(HAIR + NAPE + HEAD, skin, EDGE + 2.4, 0.35) : '',
+    solid(NAPE, hair, ink, EDGE),
     solid(HEAD, skin, ink, EDGE),
     fill(SHADOW + mouth.underLip, ink, 0.14),
     expression.rings ? fill(RINGS, ink, 0.22) : '',

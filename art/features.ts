@@ -20,7 +20,7 @@ export const brows = ({ brow: [inner, arch, outer] }: Expression) =>
 
 const CLOSED_EYES = {
   heavy: 'M-7 54q-8 6-16 1M7 54q8 6 16 1',
-  shut: 'M-7 54.5q-8-1.5-16-1M7 54.5q8-1.5 16-1',
+  shut: 'M-7 54q-8 2.5-16-1M7 54q8 2.5 16-1',
   screwed: 'M-23 52q8 0 16 2.5-7-.5-13 2.5M23 52q-8 0-16 2.5 7-.5 13 2.5',
 };
 
@@ -82,16 +82,17 @@ export function lips({ mouth: { width, corners, gap = 0, teeth } }: Expression) 
     teeth: teeth ? upperLip + across(-1, teeth === 'all' ? bottom : bite) : '',
     bite: teeth === 'all' && gap > 6 ? step('M', -w, cornerY) + across(1, (top + bottom) / 2) : '',
     underLip:
-      step('M', -5, bottom + 3.8) + step('q', 5, corners > 0 ? -1 : 1, 10, 0) + 'q-5 4-10 0',
+      step('M', -6.5, bottom + (corners > 0 ? 2.6 : 1.2)) +
+      step('q', 6.5, corners > 0 ? -3 : 0, 13, 0) +
+      'q-6.5 6-13 0',
   };
 }
 
 const CREASES: Record<Crease, string> = {
   frown: 'M-2.5 39.5l.3 3.5M2.5 39.5l-.3 3.5',
   furrow: 'M-2.8 37q1.2 4 .3 8M2.8 37q-1.2 4-.3 8',
-  nose: 'M-4 55q4-2 8 0',
   folds: 'M-11 67q-6 3-8 9M11 67q6 3 8 9',
-  chin: 'M-3 88q3-1 6 0',
+  chin: 'M-3 87q3-1 6 0',
   bags: 'M-21 59q5 2 10 0M11 59q5 2 10 0',
 };
 
@@ -100,6 +101,6 @@ export const creases = ({ creases: names = [] }: Expression) =>
 
 export const RINGS = 'M-7 54c-1 11-16 11-16 0zM7 54c1 11 16 11 16 0z';
 
-const SWEAT = [droplet(29, 43, 3.4), droplet(-29, 45, 3), droplet(25, 70, 2.8)];
+const SWEAT = [droplet(29.5, 42, 3.4), droplet(-29.5, 43, 3), droplet(25, 70, 2.8)];
 
 export const sweat = ({ sweat: drops = 0 }: Expression) => SWEAT.slice(0, drops).join('');

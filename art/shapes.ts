@@ -5,7 +5,7 @@ export const step = (command: string, ...numbers: number[]) =>
   command + numbers.map((n) => Math.round(n * 10) / 10).join(' ');
 
 export const disc = (x: number, y: number, r: number) =>
-  step('M', x, y - r) + step('a', r, r, 0, 1, 0, 0.1, 0) + 'z';
+  step('M', x, y - r) + step('a', r, r, 0, 0, 0, 0, 2 * r, r, r, 0, 0, 0, 0, -2 * r) + 'z';
 
 /** A falling drop whose round end has its centre at x, y. */
 export const droplet = (x: number, y: number, r: number) =>

@@ -1,7 +1,6 @@
 import {
   BODY,
   BONES,
-  GROIN,
   NAVEL,
   NAVEL_FOLD,
   OUTLINE,
@@ -85,6 +84,8 @@ export function torsoPicture({ scheme, chosen = [], counts = {} }: TorsoOptions)
     const shade = Math.ceil((count * ramp.length) / highest) - 1;
     return { colour: ramp[shade], mark: tally(region, count, scheme), strong: shade >= 3 };
   };
+  // In a heat map the bones recede, or they would pass for shading.
+  const boneStrength = highest > 0 ? 0.16 : 0.26;
   const navelInk = lookOf('umbilical').strong ? onAccent : tones.ink;
 
   const layers = [
@@ -98,12 +99,11 @@ export function torsoPicture({ scheme, chosen = [], counts = {} }: TorsoOptions)
         'stroke-width': 1.3,
       }),
     ),
-    stroke(RIBS, tones.bone, 6.5, 0.3),
-    fill(BONES, tones.bone, 0.3),
+    stroke(RIBS, tones.bone, 6.5, boneStrength),
+    fill(BONES, tones.bone, boneStrength),
     fill(SHADOW, tones.shadow, 0.1),
-    fill(NAVEL, navelInk, 0.8),
-    stroke(NAVEL_FOLD, navelInk, 1.3, 0.5),
-    stroke(GROIN, tones.ink, 1.6),
+    fill(NAVEL, navelInk, 0.35),
+    stroke(NAVEL_FOLD, navelInk, 1.7),
     stroke(OUTLINE, tones.ink, 2.6),
     ...PAIN_REGIONS.map((region) => lookOf(region).mark),
   ];

@@ -54,7 +54,7 @@ export const wellBeingTints: Record<WellBeingLevel, FaceTint> = {
 
 export const blankTints: Record<Scheme, FaceTint> = {
   light: { skin: '#E9EBF0', hair: '#B4BAC6', ink: '#6B7280' },
-  dark: { skin: '#9A9CA4', hair: '#6C6E76', ink: '#38393F' },
+  dark: { skin: '#C3C6CE', hair: '#7F838D', ink: '#4A4D55' },
 };
 
 export const faceColours = { white: '#FFFFFF', sweat: '#E4F6FF' } as const;
@@ -82,7 +82,7 @@ export const torsoTones: Record<Scheme, TorsoTones> = {
 
 /** From the lowest share to the highest, each step further in lightness from an empty region. */
 export const heatRamps: Record<Scheme, readonly string[]> = {
-  light: ['#B5E2DB', '#7FCABF', '#45A89B', '#148174', '#00564C'],
+  light: ['#A4DBD2', '#72C2B6', '#3FA295', '#148174', '#00564C'],
   dark: ['#3E7773', '#40968C', '#47B6A8', '#6AD8C9', '#B0F5EB'],
 };
 
