@@ -9,6 +9,11 @@ export const corner = { sm: 8, md: 12, lg: 16, pill: 999 } as const;
 export const TOUCH_TARGET = 44;
 /** Wider screens centre a column of this width. */
 export const COLUMN_WIDTH = 560;
+/** The floating tab bar and its "+". */
+export const DOCK_HEIGHT = 56;
+
+export const MOTION_MS = 140;
+export const SWELL_SCALE = 1.1;
 
 export const fonts = { regular: 'Inter_400Regular', strong: 'Inter_600SemiBold' } as const;
 
@@ -19,6 +24,7 @@ export const typeScale = {
   body: { size: 16, line: 22, strong: false },
   small: { size: 13, line: 17, strong: false },
   caption: { size: 11, line: 13, strong: false },
+  tab: { size: 10, line: 13, strong: true },
 } as const;
 export type TypeVariant = keyof typeof typeScale;
 

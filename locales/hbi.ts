@@ -1,0 +1,50 @@
+import { area } from './area';
+
+export const hbi = area({
+  short: 'HBI',
+  name: 'Harvey-Bradshaw Index',
+  soFar: 'HBI so far',
+  points_one: 'point',
+  points_other: 'points',
+  pointCount_one: '{{count}} point',
+  pointCount_other: '{{count}} points',
+  spoken: '{{title}}: {{total}}, {{band}}',
+  spokenIncomplete: 'HBI incomplete, {{points}}',
+  band: {
+    remission: 'Remission',
+    mild: 'Mild',
+    moderate: 'Moderate',
+    severe: 'Severe',
+    incomplete: 'Incomplete',
+  },
+  part: {
+    wellBeing: 'Well-being',
+    pain: 'Pain',
+    liquidStools: 'Liquid stools',
+    mass: 'Abdominal mass',
+    complicationsCount: 'Complications',
+  },
+  partShort: {
+    wellBeing: 'Well-being',
+    pain: 'Pain',
+    liquidStools: 'Stools',
+    mass: 'Lump',
+    complicationsCount: 'Complications',
+  },
+  notRecorded: 'not recorded',
+  needs: {
+    both: 'Needs well-being and a check for a lump (abdominal mass)',
+    wellBeing: 'Needs well-being',
+    mass: 'Needs a check for a lump (abdominal mass)',
+  },
+  mark: { noPain: 'pain not recorded', noMovements: 'no bowel movements recorded' },
+  sign: {
+    blood: 'blood',
+    severePain: 'severe pain',
+    tenderMass: 'tender lump',
+    uveitis: 'uveitis',
+    newFistula: 'new fistula',
+    abscess: 'abscess',
+  },
+  disclaimer: 'The HBI is an indicator of disease activity, not a diagnosis.',
+});

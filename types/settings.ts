@@ -1,0 +1,21 @@
+import type { Instant } from './records';
+
+export const LOCALES = ['en-GB', 'en-US'] as const;
+export type Locale = (typeof LOCALES)[number];
+
+export const WEIGHT_UNITS = ['kg', 'lb', 'st'] as const;
+export type WeightUnit = (typeof WEIGHT_UNITS)[number];
+
+export const APPEARANCES = ['light', 'dark', 'system'] as const;
+export type Appearance = (typeof APPEARANCES)[number];
+
+export interface Settings {
+  locale: Locale;
+  weightUnit: WeightUnit;
+  appearance: Appearance;
+  healthLinked: boolean;
+  healthRead: boolean;
+  healthWrite: boolean;
+  onboarded: boolean;
+  lastBackupAt: Instant | null;
+}

@@ -1,0 +1,41 @@
+import { addDays as addCalendarDays } from 'date-fns/addDays';
+import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
+import { formatISO } from 'date-fns/formatISO';
+import { isValid } from 'date-fns/isValid';
+import { parseISO } from 'date-fns/parseISO';
+import type { Day, DayRange, Instant } from '@/types/records';
+
+export function dayOf(moment: Date | Instant): Day {
+  return formatISO(new Date(moment), { representation: 'date' });
+}
+
+/** The first moment of a local day. */
+export function startOf(day: Day): Date {
+  return parseISO(day);
+}
+
+export function isDay(text: string): boolean {
+  return /^\d{4}-\d{2}-\d{2}$/.test(text) && isValid(startOf(text));
+}
+
+export function shiftDay(day: Day, days: number): Day {
+  return dayOf(addCalendarDays(startOf(day), days));
+}
+
+export function countDays({ start, end }: DayRange): number {
+  return differenceInCalendarDays(startOf(end), startOf(start)) + 1;
+}
+
+/** A range's first instant, and the first one after it. A local day can last 23 or 25 hours. */
+export function instantsOf({ start, end }: DayRange): { from: Instant; until: Instant } {
+  return { from: startOf(start).toISOString(), until: startOf(shiftDay(end, 1)).toISOString() };
+}
+
+/** The moment on `day` when the clock shows the same time as it does at `clock`. */
+export function atClockTime(day: Day, clock: Date): Date {
+  // In the hour that repeats when the clocks go back, setting the time again could move it.
+  if (dayOf(clock) === day) return clock;
+  const moment = startOf(day);
+  moment.setHours(clock.getHours(), clock.getMinutes(), clock.getSeconds());
+  return moment;
+}

@@ -1,0 +1,53 @@
+import type { TFunction } from 'i18next';
+import type { BristolType, PainRegion } from '@/constants/scales';
+import type { Entry } from '@/types/entry';
+import { painLevelOf } from './hbi';
+import { formatWeight } from './weight';
+import { listOf, type Wording } from './wording';
+
+export function nameRegions(regions: readonly PainRegion[], t: TFunction): string {
+  return listOf(regions.map((region) => t(`scales.region.${region}.name`)));
+}
+
+export function nameBristol(type: BristolType, t: TFunction): string {
+  return t('entry.bowel.title', {
+    type: t('scales.bristolType', { type }),
+    name: t(`scales.bristol.${type}.name`),
+  });
+}
+
+/** An entry in words: what was recorded, and a second line that may be empty. */
+export function describeEntry(
+  entry: Entry,
+  { t, weightUnit }: Wording,
+): { title: string; detail: string } {
+  const kind = t(`entry.kind.${entry.kind}`);
+  switch (entry.kind) {
+    case 'bowel': {
+      const flags = (['urgent', 'blood'] as const).filter((flag) => entry[flag]);
+      const detail = flags.map((flag) => t(`entry.bowel.${flag}`)).join(' · ') || kind;
+      return { title: nameBristol(entry.bristolType, t), detail };
+    }
+    case 'pain': {
+      const level = t(`scales.painLevel.${painLevelOf(entry.score)}`);
+      const title = t('entry.pain.row', { score: entry.score, level });
+      return { title, detail: nameRegions(entry.regions, t) };
+    }
+    case 'well-being':
+      return { title: t(`scales.wellBeing.${entry.value}.name`), detail: kind };
+    case 'mass': {
+      const answer = t(`scales.mass.${entry.value}.name`);
+      return { title: t('entry.mass.row', { answer }), detail: kind };
+    }
+    case 'complications': {
+      const names = entry.value.map((code) => t(`scales.complication.${code}.name`).toLowerCase());
+      return { title: listOf(names) || t('entry.complications.none'), detail: kind };
+    }
+    case 'weight': {
+      const detail = entry.source === 'health' ? t('entry.weight.fromHealth') : kind;
+      return { title: formatWeight(entry.kg, weightUnit), detail };
+    }
+    case 'note':
+      return { title: kind, detail: entry.text };
+  }
+}

@@ -1,0 +1,24 @@
+import type { ParseKeys, TFunction } from 'i18next';
+import { info } from '@/locales/info';
+
+export type InfoPage = keyof typeof info.gb;
+
+export interface InfoSection {
+  name: string;
+  heading: string;
+  lines: { text: string; bullet: boolean }[];
+}
+
+const BULLET = '• ';
+
+/** A fixed page's sections, with each body split into paragraphs and bullet points. */
+export function infoSections(page: InfoPage, t: TFunction): InfoSection[] {
+  return Object.keys(info.gb[page].sections).map((name) => {
+    const part = (field: string): string =>
+      t(`info.${page}.sections.${name}.${field}` as ParseKeys);
+    const lines = part('body')
+      .split(/\n+/)
+      .map((line) => ({ text: line.replace(BULLET, ''), bullet: line.startsWith(BULLET) }));
+    return { name, heading: part('heading'), lines };
+  });
+}

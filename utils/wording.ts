@@ -1,0 +1,41 @@
+import type { TFunction } from 'i18next';
+import type { Day, HbiSnapshot } from '@/types/records';
+import type { Locale, WeightUnit } from '@/types/settings';
+import { formatDay } from './dateFormats';
+import { shiftDay } from './days';
+import { marksOf, missingParts } from './hbi';
+
+/** All that it takes to put the diary into the user's words. */
+export interface Wording {
+  t: TFunction;
+  locale: Locale;
+  weightUnit: WeightUnit;
+}
+
+export function capitalise(text: string): string {
+  return text.charAt(0).toUpperCase() + text.slice(1);
+}
+
+/** Joins lower-case phrases into a list that can stand alone. */
+export function listOf(phrases: string[]): string {
+  return capitalise(phrases.join(', '));
+}
+
+/** A weekday and date, with the year only when it is not this one. */
+export function shortDate(day: Day, today: Day, locale: Locale): string {
+  const thisYear = day.slice(0, 4) === today.slice(0, 4);
+  return formatDay(day, thisYear ? 'weekdayShort' : 'weekdayMedium', locale);
+}
+
+/** "Today", "Yesterday" or the date. */
+export function nameDay(day: Day, today: Day, { t, locale }: Wording): string {
+  if (day === today) return t('common.today');
+  return day === shiftDay(today, -1) ? t('common.yesterday') : shortDate(day, today, locale);
+}
+
+/** What must be said wherever a day's score is shown: what it lacks, or what was not logged. */
+export function scoreCaveat(snapshot: HbiSnapshot, t: TFunction): string {
+  const missing = missingParts(snapshot);
+  if (missing.length > 0) return t(`hbi.needs.${missing.length > 1 ? 'both' : missing[0]}`);
+  return listOf(marksOf(snapshot).map((mark) => t(`hbi.mark.${mark}`)));
+}
