@@ -1,0 +1,79 @@
+import { openDatabaseAsync, type SQLiteBindValue, type SQLiteStatement } from 'expo-sqlite';
+import { Refusal } from '@/utils/refusal';
+import { MIGRATIONS } from './migrations';
+
+export const DATABASE_NAME = 'diary.db';
+
+/** Enough for every fixed query. Statements past it are prepared for one use. */
+const KEPT_STATEMENTS = 64;
+
+// A rollback journal is emptied at each commit, where a WAL would keep deleted text.
+const PRAGMAS = `
+  PRAGMA journal_mode = TRUNCATE;
+  PRAGMA synchronous = FULL;
+  PRAGMA secure_delete = ON;
+  PRAGMA temp_store = MEMORY;`;
+
+export interface Connection {
+  /** Runs one statement and returns its rows as lists of values. */
+  query(sql: string, params?: SQLiteBindValue[]): Promise<unknown[][]>;
+  exec(sql: string): Promise<void>;
+  transaction<Result>(job: () => Promise<Result>): Promise<Result>;
+  close(): Promise<void>;
+}
+
+/** Clean-up after a failure often fails too, and must not hide the first error. */
+const ignore = (): void => {};
+
+async function migrate(connection: Connection): Promise<void> {
+  const [[version]] = (await connection.query('PRAGMA user_version')) as number[][];
+  if (version > MIGRATIONS.length) throw new Refusal('startup.newerDiary');
+  if (version === MIGRATIONS.length) return;
+  await connection.transaction(async () => {
+    for (const step of MIGRATIONS.slice(version)) await connection.exec(step);
+    await connection.exec(`PRAGMA user_version = ${MIGRATIONS.length}`);
+  });
+}
+
+/** Opens the diary's database and brings it up to date. A failure leaves the file as it was. */
+export async function connect(): Promise<Connection> {
+  const database = await openDatabaseAsync(DATABASE_NAME);
+  const statements = new Map<string, SQLiteStatement>();
+
+  const connection: Connection = {
+    async query(sql, params = []) {
+      const statement = statements.get(sql) ?? (await database.prepareAsync(sql));
+      statements.delete(sql);
+      try {
+        const result = await statement.executeForRawResultAsync<Record<string, unknown>>(params);
+        const rows = await result.getAllAsync();
+        if (statements.size < KEPT_STATEMENTS) statements.set(sql, statement);
+        return rows;
+      } finally {
+        if (!statements.has(sql)) await statement.finalizeAsync().catch(ignore);
+      }
+    },
+    exec: (sql) => database.execAsync(sql),
+    async transaction(job) {
+      await database.execAsync('BEGIN IMMEDIATE');
+      try {
+        const result = await job();
+        await database.execAsync('COMMIT');
+        return result;
+      } catch (error) {
+        await database.execAsync('ROLLBACK').catch(ignore);
+        throw error;
+      }
+    },
+    close: () => database.closeAsync(),
+  };
+
+  try {
+    await connection.exec(PRAGMAS);
+    await migrate(connection);
+    return connection;
+  } catch (error) {
+    await connection.close().catch(ignore);
+    throw error;
+  }
+}

@@ -1,0 +1,113 @@
+import { integer, real, sqliteTable, text } from 'drizzle-orm/sqlite-core';
+import type {
+  BristolType,
+  Complication,
+  HbiBand,
+  MassLevel,
+  PainRegion,
+  PainScore,
+  WellBeingLevel,
+} from '@/constants/scales';
+import type { GeneratedFile, WeightEntry } from '@/types/records';
+import type { Appearance, Locale, WeightUnit } from '@/types/settings';
+
+// These describe the tables to queries. The migrations create them, with their constraints.
+
+/** The id of the only row in a one-row table. */
+export const ONLY_ROW = 1;
+
+const flag = (name: string) => integer(name, { mode: 'boolean' }).notNull();
+const list = <Item>(name: string) => text(name, { mode: 'json' }).$type<Item[]>().notNull();
+const timedColumns = () => ({
+  id: text('id').primaryKey(),
+  occurredAt: text('occurred_at').notNull(),
+  createdAt: text('created_at').notNull(),
+  updatedAt: text('updated_at').notNull(),
+});
+
+export const bowelMovements = sqliteTable('bowel_movements', {
+  ...timedColumns(),
+  bristolType: integer('bristol_type').$type<BristolType>().notNull(),
+  urgent: flag('urgent'),
+  blood: flag('blood'),
+});
+
+export const painReadings = sqliteTable('pain_readings', {
+  ...timedColumns(),
+  score: integer('score').$type<PainScore>().notNull(),
+  regions: list<PainRegion>('regions'),
+});
+
+export const notes = sqliteTable('notes', { ...timedColumns(), text: text('text').notNull() });
+
+export const dailyAssessments = sqliteTable('daily_assessments', {
+  date: text('date').primaryKey(),
+  wellBeing: integer('well_being').$type<WellBeingLevel>(),
+  abdominalMass: integer('abdominal_mass').$type<MassLevel>(),
+  complications: list<Complication>('complications'),
+  updatedAt: text('updated_at').notNull(),
+});
+
+export const weightEntries = sqliteTable('weight_entries', {
+  id: text('id').primaryKey(),
+  date: text('date').notNull(),
+  kg: real('kg').notNull(),
+  source: text('source').$type<WeightEntry['source']>().notNull(),
+  externalId: text('external_id'),
+  recordedAt: text('recorded_at').notNull(),
+  updatedAt: text('updated_at').notNull(),
+});
+
+/** Every Health sample ever imported, so that one the user deletes does not come back. */
+export const importedSamples = sqliteTable('imported_samples', {
+  externalId: text('external_id').primaryKey(),
+});
+
+export const hbiSnapshots = sqliteTable('hbi_snapshots', {
+  date: text('date').primaryKey(),
+  wellBeing: integer('well_being').$type<WellBeingLevel>(),
+  pain: integer('pain').notNull(),
+  liquidStools: integer('liquid_stools').notNull(),
+  mass: integer('mass').$type<MassLevel>(),
+  complicationsCount: integer('complications_count').notNull(),
+  total: integer('total'),
+  band: text('band').$type<HbiBand>().notNull(),
+  painRecorded: flag('pain_recorded'),
+  movementsRecorded: flag('movements_recorded'),
+});
+
+/** The time zone in which the snapshots were grouped into days. */
+export const snapshotZone = sqliteTable('snapshot_zone', {
+  id: integer('id').primaryKey(),
+  zone: text('zone').notNull(),
+});
+
+export const reminders = sqliteTable('reminders', {
+  id: text('id').primaryKey(),
+  time: text('time').notNull(),
+  weekdays: list<number>('weekdays'),
+  enabled: flag('enabled'),
+  notificationIds: list<string>('notification_ids'),
+});
+
+export const generatedFiles = sqliteTable('generated_files', {
+  id: text('id').primaryKey(),
+  kind: text('kind').$type<GeneratedFile['kind']>().notNull(),
+  rangeStart: text('range_start').notNull(),
+  rangeEnd: text('range_end').notNull(),
+  path: text('path').notNull(),
+  sizeBytes: integer('size_bytes').notNull(),
+  createdAt: text('created_at').notNull(),
+});
+
+export const settings = sqliteTable('settings', {
+  id: integer('id').primaryKey(),
+  locale: text('locale').$type<Locale>().notNull(),
+  weightUnit: text('weight_unit').$type<WeightUnit>().notNull(),
+  appearance: text('appearance').$type<Appearance>().notNull(),
+  healthLinked: flag('health_linked'),
+  healthRead: flag('health_read'),
+  healthWrite: flag('health_write'),
+  onboarded: flag('onboarded'),
+  lastBackupAt: text('last_backup_at'),
+});

@@ -1,0 +1,44 @@
+import { between, eq } from 'drizzle-orm';
+import type { Day, DayRange, DiaryRecords, HbiSnapshot } from '@/types/records';
+import { scoreDay } from '@/utils/hbi';
+import { groupByDay, isEmpty } from '@/utils/records';
+import { write, type Db, read } from './database';
+import { readDay, readRecords } from './records';
+import { putRows } from './rows';
+import { hbiSnapshots, ONLY_ROW, snapshotZone } from './schema';
+
+export function readSnapshots(db: Db, { start, end }: DayRange): Promise<HbiSnapshot[]> {
+  return db
+    .select()
+    .from(hbiSnapshots)
+    .where(between(hbiSnapshots.date, start, end))
+    .orderBy(hbiSnapshots.date);
+}
+
+/** Scores a day from what is stored, and returns its records. */
+export async function rescoreDay(db: Db, day: Day): Promise<DiaryRecords> {
+  const records = await readDay(db, day);
+  if (isEmpty(records)) await db.delete(hbiSnapshots).where(eq(hbiSnapshots.date, day));
+  else await putRows(db, hbiSnapshots, [scoreDay(day, records)]);
+  return records;
+}
+
+export async function rescoreAll(db: Db): Promise<void> {
+  const days = groupByDay(await readRecords(db));
+  await db.delete(hbiSnapshots);
+  await putRows(
+    db,
+    hbiSnapshots,
+    [...days].map(([day, records]) => scoreDay(day, records)),
+  );
+}
+
+/** Regroups the diary into the days of `zone`, unless it already is. */
+export async function alignSnapshots(zone: string): Promise<void> {
+  const [built] = await read(async (db) => db.select().from(snapshotZone));
+  if (built?.zone === zone) return;
+  await write(async (db) => {
+    await rescoreAll(db);
+    await putRows(db, snapshotZone, [{ id: ONLY_ROW, zone }]);
+  });
+}

@@ -1,0 +1,82 @@
+import type { BristolType } from '@/constants/scales';
+import { i18n } from '@/locales';
+import { commitChange, revertChange } from '@/storage/changes';
+import type { Change, DailyEntry, Entry, EntryOf } from '@/types/entry';
+import type { DiaryDay } from '@/types/records';
+import { dayOf } from '@/utils/days';
+import { stampRecord } from '@/utils/stamps';
+import type { Thunk } from '.';
+import { diaryApi } from './api';
+import { clockRead } from './session';
+import { orToast, showToast, toastRemoved, type Toast } from './toasts';
+
+/** Shows what a commit returned, with no second read. */
+function showCommitted(days: DiaryDay[]): Thunk<void> {
+  return (dispatch) => {
+    dispatch(
+      diaryApi.util.upsertQueryEntries(
+        days.map((value) => ({ endpointName: 'day', arg: value.day, value })),
+      ),
+    );
+    dispatch(diaryApi.util.invalidateTags(['Derived']));
+    dispatch(clockRead(dayOf(new Date())));
+  };
+}
+
+function commit(change: Change, message: string, kind: Toast['kind']): Thunk {
+  return async (dispatch) => {
+    dispatch(showCommitted(await commitChange(change)));
+    dispatch(showToast(message, kind, kind === 'notice' ? undefined : change));
+  };
+}
+
+/** Saves a form. Rejects, with nothing changed, if the entry is refused or the write fails. */
+export function saveEntry(entry: Entry, original: Entry | null): Thunk {
+  const message = i18n.t('today.saved', { what: i18n.t(`entry.kind.${entry.kind}`) });
+  return commit({ before: original, after: entry }, message, 'notice');
+}
+
+/** Deletes at once, so that it holds even if the app is killed while Undo is on offer. */
+export function deleteEntry(entry: Entry): Thunk {
+  const message = i18n.t('today.deleted', { what: i18n.t(`entry.kind.${entry.kind}`) });
+  return commit({ before: entry, after: null }, message, 'deleted');
+}
+
+function logMovement(movement: EntryOf<'bowel'>): Thunk {
+  const message = i18n.t('today.movementLogged', { type: movement.bristolType });
+  return orToast(commit({ before: null, after: movement }, message, 'logged'));
+}
+
+export function logMovementNow(bristolType: BristolType): Thunk {
+  const stamps = stampRecord(new Date());
+  return logMovement({ kind: 'bowel', ...stamps, bristolType, urgent: false, blood: false });
+}
+
+/** Switches Blood or Urgent on a movement just logged. Undo still removes the whole movement. */
+export function toggleOnLogged(flag: 'blood' | 'urgent'): Thunk {
+  return async (dispatch, getState) => {
+    // Taps take turns, so that Urgent builds on a Blood that is still being written.
+    await (toggling = toggling.then(async () => {
+      const movement = getState().toasts.find(({ kind }) => kind === 'logged')?.change?.after;
+      if (movement?.kind !== 'bowel') return;
+      const updatedAt = new Date().toISOString();
+      await dispatch(logMovement({ ...movement, [flag]: !movement[flag], updatedAt }));
+    }));
+  };
+}
+let toggling: Promise<void> = Promise.resolve();
+
+export function logDailyValue(entry: DailyEntry, replaced: Entry | null): Thunk {
+  const message = i18n.t('today.saved', { what: i18n.t(`entry.kind.${entry.kind}`) });
+  return orToast(commit({ before: replaced, after: entry }, message, 'logged'));
+}
+
+export function undo(toastId: string): Thunk {
+  return orToast(async (dispatch, getState) => {
+    await toggling;
+    const change = getState().toasts.find(({ id }) => id === toastId)?.change;
+    if (!change) return;
+    dispatch(toastRemoved(toastId));
+    dispatch(showCommitted(await revertChange(change)));
+  });
+}

@@ -1,0 +1,40 @@
+import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+import { deviceLanguageAndUnit } from '@/device/region';
+import { i18n } from '@/locales';
+import { write } from '@/storage/database';
+import { patchSettings } from '@/storage/settings';
+import type { Settings } from '@/types/settings';
+import type { Thunk } from '.';
+
+export function firstLaunchSettings(): Settings {
+  return {
+    ...deviceLanguageAndUnit(),
+    appearance: 'system',
+    healthLinked: false,
+    healthRead: false,
+    healthWrite: false,
+    onboarded: false,
+    lastBackupAt: null,
+  };
+}
+
+export const settingsSlice = createSlice({
+  name: 'settings',
+  initialState: firstLaunchSettings,
+  reducers: { replaced: (_, { payload }: PayloadAction<Settings>) => payload },
+});
+
+/** Puts settings into effect without storing them. */
+export function applySettings(settings: Settings): Thunk<void> {
+  return (dispatch) => {
+    if (i18n.language !== settings.locale) void i18n.changeLanguage(settings.locale);
+    dispatch(settingsSlice.actions.replaced(settings));
+  };
+}
+
+/** Rejects, with nothing changed, if the settings cannot be stored. */
+export function saveSettings(patch: Partial<Settings>): Thunk {
+  return async (dispatch, getState) => {
+    dispatch(applySettings(await write((db) => patchSettings(db, getState().settings, patch))));
+  };
+}
