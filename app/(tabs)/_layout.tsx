@@ -1,0 +1,7 @@
+import { Tabs } from 'expo-router/js-tabs';
+import type { ReactElement } from 'react';
+import { Dock } from '@/components/navigation/Dock';
+
+export default function TabsLayout(): ReactElement {
+  return <Tabs tabBar={(props) => <Dock {...props} />} screenOptions={{ headerShown: false }} />;
+}

@@ -1,0 +1,7 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { TabScreen } from '@/components/ui/Screen';
+
+export default function SettingsRoute(): ReactElement {
+  return <TabScreen title={useTranslation().t('common.tab.settings')}>{null}</TabScreen>;
+}

@@ -1,0 +1,1 @@
+export { FirstLaunchScreen as default } from '@/components/shell/FirstLaunchScreen';

@@ -1,0 +1,35 @@
+import type { ReactElement } from 'react';
+import { LinkRow } from '@/components/ui/LinkRow';
+import { Sheet } from '@/components/ui/Sheet';
+import { useToday, useWording } from '@/store/hooks';
+import { ENTRY_KINDS } from '@/types/entry';
+import type { Day } from '@/types/records';
+import { shortDate } from '@/utils/wording';
+import { EntryPicture } from './EntryPicture';
+import { openNewEntry } from './openEntry';
+
+export function AddMenu({ day, onClose }: { day: Day; onClose: () => void }): ReactElement {
+  const { t, locale } = useWording();
+  const today = useToday();
+  const title =
+    day === today
+      ? t('today.addToToday')
+      : t('today.addTo', { day: shortDate(day, today, locale) });
+  return (
+    <Sheet title={title} onClose={onClose}>
+      {ENTRY_KINDS.map((kind) => (
+        <LinkRow
+          key={kind}
+          testID={`add-${kind}`}
+          title={t(`entry.kind.${kind}`)}
+          detail={t(`entry.menuHint.${kind}`)}
+          leading={<EntryPicture of={kind} />}
+          onPress={() => {
+            onClose();
+            openNewEntry(kind, day);
+          }}
+        />
+      ))}
+    </Sheet>
+  );
+}

@@ -1,0 +1,55 @@
+import { memo, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { bristolPicture } from '@/art/bristol';
+import { ChoiceRow } from '@/components/ui/ChoiceRow';
+import { Copy } from '@/components/ui/Copy';
+import { Picture } from '@/components/ui/Picture';
+import { useScheme } from '@/components/ui/theme';
+import { BRISTOL_GROUPS, type BristolGroup, type BristolType } from '@/constants/scales';
+import { space } from '@/constants/tokens';
+import { nameBristol } from '@/utils/describeEntry';
+
+interface BristolChoicesProps {
+  value: BristolType | null;
+  onChange: (type: BristolType) => void;
+}
+
+export const BristolChoices = memo(function BristolChoices(
+  props: BristolChoicesProps,
+): ReactElement {
+  const { t } = useTranslation();
+  const scheme = useScheme();
+  return (
+    <View role="radiogroup" aria-label={t('entry.bowel.types')} style={styles.groups}>
+      {(Object.keys(BRISTOL_GROUPS) as BristolGroup[]).map((group) => (
+        <View key={group} style={styles.group}>
+          <Copy variant="small" tone="muted">
+            <Copy variant="small" tone="muted" strong style={styles.groupName}>
+              {t(`scales.bristolGroup.${group}`)}
+            </Copy>
+            {group === 'loose' && `  ${t('entry.bowel.looseCounts')}`}
+          </Copy>
+          {BRISTOL_GROUPS[group].map((type) => (
+            <ChoiceRow
+              key={type}
+              testID={`bristol-${type}`}
+              role="radio"
+              checked={type === props.value}
+              title={nameBristol(type, t)}
+              detail={t(`scales.bristol.${type}.detail`)}
+              picture={<Picture svg={bristolPicture(type, scheme)} width={50} />}
+              onPress={() => props.onChange(type)}
+            />
+          ))}
+        </View>
+      ))}
+    </View>
+  );
+});
+
+const styles = StyleSheet.create({
+  groups: { gap: space.sm },
+  group: { gap: space.xs },
+  groupName: { textTransform: 'uppercase', letterSpacing: 0.4 },
+});

@@ -1,0 +1,25 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Copy } from '@/components/ui/Copy';
+import { useDayQuery } from '@/store/api';
+import type { Change } from '@/types/entry';
+import type { Day } from '@/types/records';
+import { describeEffect } from '@/utils/describeEffect';
+
+/** What the form would do to its day's HBI. `change.after` is null until something is chosen. */
+export function EffectLine({ day, change }: { day: Day; change: Change }): ReactElement {
+  const { t } = useTranslation();
+  const records = useDayQuery(day).currentData?.records;
+  const known = records && change.after;
+  return (
+    <Copy
+      testID="hbi-effect"
+      variant="small"
+      centred
+      tone={known ? 'text' : 'muted'}
+      maxScale={1.3}
+    >
+      {known ? describeEffect(day, records, change, t) : t('entry.effect.unchosen')}
+    </Copy>
+  );
+}

@@ -1,0 +1,91 @@
+import { useEffect, useRef, type ReactElement, type ReactNode } from 'react';
+import { StyleSheet, View, type ScrollView } from 'react-native';
+import { Button, IconButton } from '@/components/ui/Button';
+import { Problem } from '@/components/ui/Problem';
+import { SubScreen } from '@/components/ui/Screen';
+import { space } from '@/constants/tokens';
+import { useTextScale } from '@/device/textSize';
+import { useToday, useWording } from '@/store/hooks';
+import type { Entry } from '@/types/entry';
+import { formatTime } from '@/utils/dateFormats';
+import { nameDay } from '@/utils/wording';
+import { EffectLine } from './EffectLine';
+import type { EntryForm } from './useEntryForm';
+import { WhenCard } from './WhenCard';
+
+interface EntryFrameProps {
+  form: EntryForm;
+  /** For a form that counts toward the HBI: the entry so far, or null before a choice. */
+  draft?: Entry | null;
+  onSave?: () => void;
+  /** A second way to save, beside Save. */
+  also?: { label: string; onPress: () => void };
+  children: ReactNode;
+}
+
+/** The screen around a form: its day in the header, When at the end, and Save always in reach. */
+export function EntryFrame(props: EntryFrameProps): ReactElement {
+  const { form, draft, also } = props;
+  const { when, problem, original } = form;
+  const wording = useWording();
+  const { t, locale } = wording;
+  const day = nameDay(when.day, useToday(), wording);
+  // With large text a second button would leave the form no room, so it scrolls with the form.
+  const roomy = useTextScale() <= 1.3;
+
+  const scroll = useRef<ScrollView>(null);
+  useEffect(() => {
+    if (problem?.field === 'value') scroll.current?.scrollTo({ y: 0, animated: false });
+    if (problem?.field === 'when') scroll.current?.scrollToEnd({ animated: false });
+  }, [problem]);
+
+  const time =
+    'moment' in when && (when.moment ? formatTime(when.moment, locale) : t('entry.when.now'));
+  const second = also && <Button testID="save-another" look="secondary" {...also} />;
+  return (
+    <SubScreen
+      title={t(`entry.kind.${form.kind}`)}
+      subtitle={time ? t('entry.when.dayAndTime', { day, time }) : day}
+      scrollRef={scroll}
+      action={
+        original && (
+          <IconButton
+            testID="delete"
+            once
+            icon="trash-outline"
+            tone="danger"
+            label={t('entry.delete')}
+            onPress={form.remove}
+          />
+        )
+      }
+      footer={
+        <>
+          {problem?.field === null && <Problem message={problem.message} />}
+          {draft !== undefined && (
+            <EffectLine day={when.day} change={{ before: original, after: draft }} />
+          )}
+          <View style={styles.buttons}>
+            {roomy && second}
+            <Button
+              testID="save"
+              label={t('common.save')}
+              onPress={props.onSave ?? (() => form.save())}
+              style={styles.save}
+            />
+          </View>
+        </>
+      }
+    >
+      {props.children}
+      <WhenCard when={when} problem={problem?.field === 'when' ? problem.message : undefined} />
+      {!roomy && second}
+      {form.question}
+    </SubScreen>
+  );
+}
+
+const styles = StyleSheet.create({
+  buttons: { flexDirection: 'row', gap: space.sm },
+  save: { flexGrow: 1 },
+});

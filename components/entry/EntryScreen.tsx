@@ -1,0 +1,61 @@
+import { Redirect, useLocalSearchParams } from 'expo-router';
+import { useState, type ComponentType, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Copy } from '@/components/ui/Copy';
+import { SubScreen } from '@/components/ui/Screen';
+import { Unread } from '@/components/ui/Unread';
+import { BRISTOL_TYPES, type BristolType } from '@/constants/scales';
+import { useDayQuery } from '@/store/api';
+import { useToday } from '@/store/hooks';
+import { ENTRY_KINDS, type Entry, type EntryKind } from '@/types/entry';
+import { isDay } from '@/utils/days';
+import { entriesOf, keyOf } from '@/utils/entries';
+import { BowelForm } from './BowelForm';
+import { ComplicationsForm } from './ComplicationsForm';
+import { MassForm } from './MassForm';
+import { NoteForm } from './NoteForm';
+import type { EntryParams } from './openEntry';
+import { PainForm } from './PainForm';
+import type { FormProps } from './useEntryForm';
+import { WeightForm } from './WeightForm';
+import { WellBeingForm } from './WellBeingForm';
+
+const FORMS: { [Kind in EntryKind]: ComponentType<FormProps<Kind>> } = {
+  bowel: BowelForm,
+  pain: PainForm,
+  'well-being': WellBeingForm,
+  complications: ComplicationsForm,
+  mass: MassForm,
+  weight: WeightForm,
+  note: NoteForm,
+};
+
+/** Opens the form that the route names, on the entry that it names, if any. */
+export function EntryScreen(): ReactElement {
+  const { t } = useTranslation();
+  const { kind, edit, ...params } = useLocalSearchParams<EntryParams>();
+  const today = useToday();
+  const [day] = useState(params.day && isDay(params.day) ? params.day : today);
+
+  // Kept once found, because saving or deleting it changes the day while the form closes.
+  const [original, setOriginal] = useState<Entry | null>(null);
+  const query = useDayQuery(day, { skip: !edit || original !== null });
+  const found =
+    query.currentData &&
+    entriesOf(query.currentData.records).find(
+      (entry) => entry.kind === kind && keyOf(entry) === edit,
+    );
+  if (found && !original) setOriginal(found);
+
+  if (!ENTRY_KINDS.includes(kind)) return <Redirect href="/" />;
+  if (edit && !original) {
+    return (
+      <SubScreen title={t(`entry.kind.${kind}`)}>
+        {query.currentData ? <Copy tone="muted">{t('entry.gone')}</Copy> : <Unread query={query} />}
+      </SubScreen>
+    );
+  }
+  const Form = FORMS[kind] as ComponentType<FormProps<EntryKind> & { tapped?: BristolType }>;
+  const tapped = BRISTOL_TYPES.find((type) => String(type) === params.type);
+  return <Form day={day} original={original} tapped={tapped} />;
+}

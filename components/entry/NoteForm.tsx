@@ -1,0 +1,50 @@
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Card } from '@/components/ui/Card';
+import { Copy } from '@/components/ui/Copy';
+import { Problem } from '@/components/ui/Problem';
+import { TextField } from '@/components/ui/TextField';
+import { stampRecord } from '@/utils/stamps';
+import { NOTE_LIMIT, noteLength, tidyNote } from '@/utils/validation';
+import { EntryFrame } from './EntryFrame';
+import { useEntryForm, type FormProps } from './useEntryForm';
+import { useTimedWhen } from './useWhen';
+
+export function NoteForm({ day, original }: FormProps<'note'>): ReactElement {
+  const { t } = useTranslation();
+  const when = useTimedWhen(day, original);
+  const [typed, setTyped] = useState(original?.text ?? '');
+  const text = tidyNote(typed);
+  const length = noteLength(text);
+
+  const form = useEntryForm({
+    kind: 'note',
+    original,
+    when,
+    changed: text !== (original?.text ?? ''),
+    build: () => ({ kind: 'note', ...stampRecord(when.resolve(), original), text }),
+  });
+
+  return (
+    <EntryFrame form={form}>
+      <Card>
+        <TextField
+          testID="note-input"
+          label={t('entry.note.field')}
+          multiline
+          autoFocus={!original}
+          invalid={form.valueProblem !== undefined}
+          value={typed}
+          onChangeText={(next) => {
+            setTyped(next);
+            form.clearProblem();
+          }}
+        />
+        <Problem message={form.valueProblem} />
+        <Copy variant="small" tone={length > NOTE_LIMIT ? 'danger' : 'muted'}>
+          {t('entry.note.counter', { length })}
+        </Copy>
+      </Card>
+    </EntryFrame>
+  );
+}

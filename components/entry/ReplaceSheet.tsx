@@ -1,0 +1,63 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { ConfirmSheet } from '@/components/ui/ConfirmSheet';
+import { Copy, Eyebrow } from '@/components/ui/Copy';
+import { Icon } from '@/components/ui/Icon';
+import { themedStyles } from '@/components/ui/theme';
+import { corner, space } from '@/constants/tokens';
+import { useWording } from '@/store/hooks';
+import type { Entry } from '@/types/entry';
+import { describeEntry } from '@/utils/describeEntry';
+import { EntryPicture } from './EntryPicture';
+
+interface ReplaceSheetProps {
+  stored: Entry;
+  next: Entry;
+  onConfirm: () => void;
+  onCancel: () => void;
+}
+
+/** Shows a day's answer beside the one that would replace it. */
+export function ReplaceSheet({ stored, next, ...answers }: ReplaceSheetProps): ReactElement {
+  const styles = useStyles();
+  const wording = useWording();
+  const { t } = wording;
+  const side = (label: string, entry: Entry): ReactElement => (
+    <View style={[styles.side, entry === next && styles.next]}>
+      <Eyebrow>{label}</Eyebrow>
+      <EntryPicture of={entry} />
+      <Copy strong centred maxScale={1.4}>
+        {describeEntry(entry, wording).title}
+      </Copy>
+    </View>
+  );
+  return (
+    <ConfirmSheet
+      title={t('entry.replace.title')}
+      confirmLabel={t('entry.replace.confirm')}
+      cancelLabel={t('entry.replace.cancel')}
+      {...answers}
+    >
+      <View style={styles.sides}>
+        {side(t('entry.replace.from'), stored)}
+        <Icon name="arrow-forward" tone="muted" />
+        {side(t('entry.replace.to'), next)}
+      </View>
+    </ConfirmSheet>
+  );
+}
+
+const useStyles = themedStyles((palette) => ({
+  sides: { flexDirection: 'row', alignItems: 'center', gap: space.xs, marginBottom: space.sm },
+  side: {
+    flex: 1,
+    alignSelf: 'stretch',
+    alignItems: 'center',
+    gap: space.sm,
+    paddingVertical: 12,
+    paddingHorizontal: space.xs,
+    borderRadius: corner.md,
+    backgroundColor: palette.well,
+  },
+  next: { backgroundColor: palette.accentTint },
+}));

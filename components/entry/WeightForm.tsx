@@ -1,0 +1,73 @@
+import { useState, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Card } from '@/components/ui/Card';
+import { Problem } from '@/components/ui/Problem';
+import { TextField } from '@/components/ui/TextField';
+import { space } from '@/constants/tokens';
+import { useWording } from '@/store/hooks';
+import { newId } from '@/utils/ids';
+import { parseWeight, weightText, type WeightText } from '@/utils/weight';
+import { EntryFrame } from './EntryFrame';
+import { useEntryForm, type FormProps } from './useEntryForm';
+import { useDailyWhen } from './useWhen';
+
+export function WeightForm({ day, original }: FormProps<'weight'>): ReactElement {
+  const { t, weightUnit } = useWording();
+  const when = useDailyWhen(day);
+  const opened = original ? weightText(original.kg, weightUnit) : { amount: '', pounds: '' };
+  const [text, setText] = useState(opened);
+  const changed = text.amount !== opened.amount || text.pounds !== opened.pounds;
+
+  const form = useEntryForm({
+    kind: 'weight',
+    original,
+    when,
+    changed,
+    build() {
+      const now = new Date().toISOString();
+      return {
+        ...(original ?? { id: newId(), source: 'manual', externalId: null, recordedAt: now }),
+        kind: 'weight',
+        date: when.day,
+        // The field shows a rounded weight, which must not replace the stored one unasked.
+        kg: original && !changed ? original.kg : parseWeight(text, weightUnit),
+        updatedAt: now,
+      };
+    },
+  });
+
+  const field = (name: keyof WeightText, label: string, testID: string): ReactElement => (
+    <View style={styles.field}>
+      <TextField
+        testID={testID}
+        label={label}
+        inputMode="decimal"
+        autoFocus={name === 'amount' && !original}
+        invalid={form.valueProblem !== undefined}
+        value={text[name]}
+        onChangeText={(typed) => {
+          setText({ ...text, [name]: typed });
+          form.clearProblem();
+        }}
+        onSubmitEditing={() => form.save()}
+      />
+    </View>
+  );
+
+  return (
+    <EntryFrame form={form}>
+      <Card>
+        <View style={styles.fields}>
+          {field('amount', t(`entry.weight.field.${weightUnit}`), 'weight-input')}
+          {weightUnit === 'st' && field('pounds', t('entry.weight.pounds'), 'weight-pounds')}
+        </View>
+        <Problem message={form.valueProblem} />
+      </Card>
+    </EntryFrame>
+  );
+}
+
+const styles = StyleSheet.create({
+  fields: { flexDirection: 'row', gap: space.sm },
+  field: { flex: 1 },
+});

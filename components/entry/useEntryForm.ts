@@ -1,0 +1,61 @@
+import { useAction, type Action } from '@/components/ui/useAction';
+import { useLeaveGuard } from '@/components/ui/useLeaveGuard';
+import { deleteEntry, saveEntry } from '@/store/entries';
+import { useStoreDispatch } from '@/store/hooks';
+import type { Entry, EntryKind, EntryOf } from '@/types/entry';
+import type { Day } from '@/types/records';
+import type { TimedWhen, When } from './useWhen';
+
+export interface FormProps<Kind extends EntryKind> {
+  day: Day;
+  /** The entry being edited. */
+  original: EntryOf<Kind> | null;
+}
+
+interface FormOptions {
+  kind: EntryKind;
+  original: Entry | null;
+  when: When | TimedWhen;
+  /** Whether anything but the date and time differs from how the form opened. */
+  changed: boolean;
+  /** The entry as it stands. Throws a `Refusal` if it cannot be made yet. */
+  build(): Entry;
+  /** Follows the commit. */
+  onSaved?(entry: Entry): void;
+}
+
+export interface EntryForm extends FormOptions, ReturnType<typeof useLeaveGuard> {
+  problem: Action['problem'];
+  /** The message for the form's own fields, which it shows beside them. */
+  valueProblem: string | undefined;
+  clearProblem(): void;
+  /** Saves, then leaves unless told what to do instead. */
+  save(next?: () => void): Promise<void>;
+  remove(): Promise<void>;
+}
+
+/** What all seven forms share: saving, deleting, their failures, and the question on leaving. */
+export function useEntryForm(options: FormOptions): EntryForm {
+  const dispatch = useStoreDispatch();
+  const { run, problem, clear } = useAction();
+  const guard = useLeaveGuard(options.changed || options.when.changed);
+  return {
+    ...options,
+    ...guard,
+    problem,
+    valueProblem: problem?.field === 'value' ? problem.message : undefined,
+    clearProblem: clear,
+    save: (next = guard.leave) =>
+      run(async () => {
+        const entry = options.build();
+        await dispatch(saveEntry(entry, options.original));
+        options.onSaved?.(entry);
+        next();
+      }),
+    remove: () =>
+      run(async () => {
+        await dispatch(deleteEntry(options.original!));
+        guard.leave();
+      }),
+  };
+}

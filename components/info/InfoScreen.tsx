@@ -1,0 +1,43 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Card } from '@/components/ui/Card';
+import { Copy } from '@/components/ui/Copy';
+import { SubScreen } from '@/components/ui/Screen';
+import { themedStyles } from '@/components/ui/theme';
+import { space } from '@/constants/tokens';
+import { infoSections, type InfoPage } from '@/utils/infoPages';
+
+/** One of the fixed pages: when to get help, the scales, or privacy. */
+export function InfoScreen({ page }: { page: InfoPage }): ReactElement {
+  const styles = useStyles();
+  const { t } = useTranslation();
+  return (
+    <SubScreen title={t(`info.${page}.title`)}>
+      {infoSections(page, t).map(({ name, heading, lines }) => (
+        <Card key={name} style={name === 'emergency' && styles.urgent}>
+          <Copy
+            role="heading"
+            aria-level={2}
+            variant="subheading"
+            tone={name === 'emergency' ? 'danger' : 'text'}
+          >
+            {heading}
+          </Copy>
+          {lines.map(({ text, bullet }) => (
+            <View key={text} style={styles.line}>
+              {bullet && <Copy aria-hidden>•</Copy>}
+              <Copy style={styles.text}>{text}</Copy>
+            </View>
+          ))}
+        </Card>
+      ))}
+    </SubScreen>
+  );
+}
+
+const useStyles = themedStyles((palette) => ({
+  urgent: { borderColor: palette.danger },
+  line: { flexDirection: 'row', gap: space.sm },
+  text: { flex: 1 },
+}));

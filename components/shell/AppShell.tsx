@@ -1,0 +1,62 @@
+import { Inter_400Regular } from '@expo-google-fonts/inter/400Regular';
+import { Inter_600SemiBold } from '@expo-google-fonts/inter/600SemiBold';
+import { useFonts } from 'expo-font';
+import { SplashScreen } from 'expo-router';
+import { useEffect, useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { Provider } from 'react-redux';
+import { RootStack } from '@/components/navigation/RootStack';
+import { iconFont } from '@/components/ui/Icon';
+import { createStore } from '@/store';
+import { useStoreDispatch, useStoreSelector } from '@/store/hooks';
+import { openDiary, restartWhenIdle } from '@/store/startup';
+import { FailureScreen } from './FailureScreen';
+import { Themed } from './Themed';
+import { useClock } from './useClock';
+
+void SplashScreen.preventAutoHideAsync();
+
+function OpenDiary(): ReactElement {
+  useClock();
+  return <RootStack />;
+}
+
+function Startup(): ReactElement {
+  const { t } = useTranslation();
+  const dispatch = useStoreDispatch();
+  const status = useStoreSelector((state) => state.session.status);
+  const failure = useStoreSelector((state) => state.session.failure);
+  const appearance = useStoreSelector((state) => state.settings.appearance);
+  const [fontsLoaded, fontError] = useFonts({ Inter_400Regular, Inter_600SemiBold, ...iconFont });
+  const ready = status !== 'opening' && (fontsLoaded || fontError !== null);
+
+  useEffect(() => void dispatch(openDiary()), [dispatch]);
+  useEffect(() => {
+    if (ready) void SplashScreen.hideAsync();
+  }, [ready]);
+
+  return (
+    <Themed appearance={appearance}>
+      {ready && status === 'open' && <OpenDiary />}
+      {ready && status === 'failed' && (
+        <FailureScreen
+          title={t('startup.failedTitle')}
+          lines={[failure, t('startup.untouched')]}
+          onRetry={restartWhenIdle}
+        />
+      )}
+    </Themed>
+  );
+}
+
+export function AppShell(): ReactElement {
+  const [store] = useState(createStore);
+  return (
+    <GestureHandlerRootView>
+      <Provider store={store}>
+        <Startup />
+      </Provider>
+    </GestureHandlerRootView>
+  );
+}

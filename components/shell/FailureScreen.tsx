@@ -1,0 +1,31 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button } from '@/components/ui/Button';
+import { Card } from '@/components/ui/Card';
+import { Copy } from '@/components/ui/Copy';
+import { PlainScreen } from '@/components/ui/PlainScreen';
+
+interface FailureScreenProps {
+  title: string;
+  lines: string[];
+  onRetry: () => void;
+}
+
+export function FailureScreen({ title, lines, onRetry }: FailureScreenProps): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <PlainScreen>
+      <Card testID="failure">
+        <Copy role="heading" aria-level={1} variant="heading">
+          {title}
+        </Copy>
+        {lines.map((line) => (
+          <Copy key={line} tone="muted">
+            {line}
+          </Copy>
+        ))}
+      </Card>
+      <Button testID="retry" label={t('common.retry')} onPress={onRetry} />
+    </PlainScreen>
+  );
+}

@@ -1,0 +1,49 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { appMark } from '@/art/appMark';
+import { LanguageAndUnit } from '@/components/settings/LanguageAndUnit';
+import { Button } from '@/components/ui/Button';
+import { Card } from '@/components/ui/Card';
+import { Copy } from '@/components/ui/Copy';
+import { Picture } from '@/components/ui/Picture';
+import { PlainScreen } from '@/components/ui/PlainScreen';
+import { Problem } from '@/components/ui/Problem';
+import { useAction } from '@/components/ui/useAction';
+import { space } from '@/constants/tokens';
+import { useStoreDispatch, useStoreSelector } from '@/store/hooks';
+import { applySettings, saveSettings } from '@/store/settings';
+
+export function FirstLaunchScreen(): ReactElement {
+  const { t } = useTranslation();
+  const dispatch = useStoreDispatch();
+  const settings = useStoreSelector((state) => state.settings);
+  const start = useAction();
+  return (
+    <PlainScreen>
+      <View style={styles.masthead}>
+        <Picture svg={appMark('splash')} width={72} />
+        <Copy role="heading" aria-level={1} variant="title" centred maxScale={1.5}>
+          {t('common.appName')}
+        </Copy>
+        <Copy tone="muted" centred>
+          {t('startup.tagline')}
+        </Copy>
+      </View>
+      <Card title={t('startup.privacyTitle')}>
+        <Copy variant="small">{t('startup.privacy')}</Copy>
+      </Card>
+      <Card>
+        <LanguageAndUnit onChange={(patch) => dispatch(applySettings({ ...settings, ...patch }))} />
+      </Card>
+      <Problem message={start.problem?.message} />
+      <Button
+        testID="start"
+        label={t('startup.start')}
+        onPress={() => start.run(() => dispatch(saveSettings({ ...settings, onboarded: true })))}
+      />
+    </PlainScreen>
+  );
+}
+
+const styles = StyleSheet.create({ masthead: { alignItems: 'center', gap: space.xs } });

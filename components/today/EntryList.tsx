@@ -1,0 +1,113 @@
+import { memo, type ReactElement } from 'react';
+import { View } from 'react-native';
+import { EntryPicture } from '@/components/entry/EntryPicture';
+import { openStoredEntry } from '@/components/entry/openEntry';
+import { Copy, Eyebrow } from '@/components/ui/Copy';
+import { Row } from '@/components/ui/Row';
+import { SwipeToDelete } from '@/components/ui/SwipeToDelete';
+import { themedStyles } from '@/components/ui/theme';
+import { corner, space } from '@/constants/tokens';
+import { useTextScale } from '@/device/textSize';
+import { deleteEntry } from '@/store/entries';
+import { useStoreDispatch, useWording } from '@/store/hooks';
+import { orToast } from '@/store/toasts';
+import type { Entry } from '@/types/entry';
+import type { DiaryRecords } from '@/types/records';
+import { formatTime } from '@/utils/dateFormats';
+import { describeEntry } from '@/utils/describeEntry';
+import { entriesOf, isSameVersion, keyOf } from '@/utils/entries';
+
+const EntryRow = memo(
+  function EntryRow({ entry }: { entry: Entry }): ReactElement {
+    const styles = useStyles();
+    const wording = useWording();
+    const dispatch = useStoreDispatch();
+    const stacked = useTextScale() > 1.3;
+    const { title, detail } = describeEntry(entry, wording);
+    const time = 'occurredAt' in entry ? formatTime(entry.occurredAt, wording.locale) : '';
+    const clock = time !== '' && (
+      <Copy variant="small" tone="muted">
+        {time}
+      </Copy>
+    );
+    return (
+      <SwipeToDelete
+        testID="entry-row"
+        label={[title, detail, time].filter(Boolean).join(', ')}
+        accessibilityHint={wording.t('today.editHint')}
+        onPress={() => openStoredEntry(entry)}
+        onDelete={() => dispatch(orToast(deleteEntry(entry)))}
+        style={styles.row}
+      >
+        <EntryPicture of={entry} />
+        <View style={styles.words}>
+          <Copy strong>{title}</Copy>
+          {detail !== '' && (
+            <Copy
+              variant="small"
+              tone={entry.kind === 'bowel' && entry.blood ? 'danger' : 'muted'}
+              numberOfLines={3}
+            >
+              {detail}
+            </Copy>
+          )}
+          {stacked && clock}
+        </View>
+        {!stacked && clock}
+      </SwipeToDelete>
+    );
+  },
+  // Every save reads the whole day afresh, and only the row that changed should be drawn again.
+  (previous, next) => isSameVersion(previous.entry, next.entry),
+);
+
+export function EntryList({ records }: { records: DiaryRecords }): ReactElement {
+  const styles = useStyles();
+  const { t } = useWording();
+  const entries = entriesOf(records);
+  const movements = records.bowelMovements.length;
+  return (
+    <>
+      <Row style={styles.labels}>
+        <Eyebrow>{t('today.entries')}</Eyebrow>
+        {movements > 0 && (
+          <Copy variant="small" tone="muted">
+            {t('today.movementCount', { count: movements })}
+          </Copy>
+        )}
+      </Row>
+      {entries.length === 0 ? (
+        <Copy tone="muted" style={styles.empty}>
+          {t('today.empty')}
+        </Copy>
+      ) : (
+        <View style={styles.list}>
+          {entries.map((entry) => (
+            <EntryRow key={keyOf(entry)} entry={entry} />
+          ))}
+        </View>
+      )}
+    </>
+  );
+}
+
+const useStyles = themedStyles((palette) => ({
+  labels: { justifyContent: 'space-between', paddingHorizontal: 13, paddingTop: space.sm },
+  empty: { paddingHorizontal: 13 },
+  list: {
+    gap: 1,
+    overflow: 'hidden',
+    borderRadius: corner.lg,
+    borderWidth: 1,
+    borderColor: palette.line,
+    backgroundColor: palette.line,
+  },
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 12,
+    paddingHorizontal: 12,
+    paddingVertical: space.sm,
+  },
+  words: { flex: 1 },
+}));

@@ -1,0 +1,165 @@
+import { memo, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { scoreRing } from '@/charts/ring';
+import { openNewEntry } from '@/components/entry/openEntry';
+import { Card } from '@/components/ui/Card';
+import { Copy, Eyebrow } from '@/components/ui/Copy';
+import { Picture } from '@/components/ui/Picture';
+import { Tap } from '@/components/ui/Tap';
+import { themedStyles } from '@/components/ui/theme';
+import { corner, space, typeScale } from '@/constants/tokens';
+import { useAnnouncement } from '@/device/announce';
+import { useTextScale } from '@/device/textSize';
+import { useToday } from '@/store/hooks';
+import type { EntryKind } from '@/types/entry';
+import type { Day, DiaryRecords, HbiSnapshot } from '@/types/records';
+import { HBI_PARTS, pointsOf, recordedPoints, scoreDay, type HbiPart } from '@/utils/hbi';
+import { scoreCaveat } from '@/utils/wording';
+import { HelpLink } from './HelpLink';
+
+const RING_SIZE = 76;
+
+const FORM_OF_PART: Record<HbiPart, EntryKind> = {
+  wellBeing: 'well-being',
+  pain: 'pain',
+  liquidStools: 'bowel',
+  mass: 'mass',
+  complicationsCount: 'complications',
+};
+
+function Headline({ snapshot }: { snapshot: HbiSnapshot }): ReactElement {
+  const styles = useStyles();
+  const { t } = useTranslation();
+  const scale = useTextScale();
+  const title = t(snapshot.date === useToday() ? 'hbi.soFar' : 'hbi.short');
+  const { total } = snapshot;
+  const points = pointsOf(snapshot);
+  const band = t(`hbi.band.${snapshot.band}`);
+  const caveat = scoreCaveat(snapshot, t);
+  const spoken =
+    total === null
+      ? t('hbi.spokenIncomplete', { points: t('hbi.pointCount', { count: points }) })
+      : t('hbi.spoken', { title, total, band });
+  useAnnouncement(spoken);
+
+  // Room for the longest caveat is always kept, so that nothing below moves after a tap.
+  const stacked = scale > 1.3;
+  const caveatRoom = { minHeight: typeScale.small.line * scale * (stacked ? 3 : 2) };
+  const caveatText = (
+    <Copy
+      testID="hbi-caveat"
+      variant="small"
+      tone="muted"
+      style={[caveatRoom, stacked && styles.fullWidth]}
+    >
+      {caveat}
+    </Copy>
+  );
+  return (
+    <View
+      accessible
+      role="group"
+      aria-label={`${spoken}. ${caveat}`}
+      aria-live="polite"
+      aria-atomic
+      style={styles.headline}
+    >
+      <View>
+        <Picture svg={scoreRing(points, snapshot.band)} width={RING_SIZE} />
+        <View style={styles.inRing}>
+          <Copy
+            testID={total === null ? 'hbi-points' : 'hbi-total'}
+            variant="title"
+            tone={total === null ? 'muted' : 'text'}
+            maxScale={1.3}
+          >
+            {points}
+          </Copy>
+        </View>
+      </View>
+      <View style={styles.verdict}>
+        <Eyebrow>{title}</Eyebrow>
+        <Copy
+          testID="hbi-band"
+          variant="heading"
+          tone={total === null ? 'muted' : 'text'}
+          maxScale={1.5}
+        >
+          {band}
+        </Copy>
+        {!stacked && caveatText}
+      </View>
+      {stacked && caveatText}
+    </View>
+  );
+}
+
+const Part = memo(function Part(props: { part: HbiPart; points: number | null; day: Day }) {
+  const { part, points, day } = props;
+  const styles = useStyles();
+  const { t } = useTranslation();
+  const value = points === null ? t('hbi.notRecorded') : t('hbi.pointCount', { count: points });
+  return (
+    <Tap
+      testID={`part-${FORM_OF_PART[part]}`}
+      once
+      label={`${t(`hbi.part.${part}`)}: ${value}`}
+      onPress={() => openNewEntry(FORM_OF_PART[part], day)}
+      style={styles.part}
+    >
+      <Copy variant="subheading" tone={points === null ? 'muted' : 'accent'}>
+        {points ?? '–'}
+      </Copy>
+      <Copy variant="caption" tone="muted">
+        {t(`hbi.partShort.${part}`)}
+      </Copy>
+    </Tap>
+  );
+});
+
+export function HbiCard({ day, records }: { day: Day; records: DiaryRecords }): ReactElement {
+  const styles = useStyles();
+  const snapshot = scoreDay(day, records);
+  return (
+    <Card testID="hbi-card" style={styles.card}>
+      <Headline snapshot={snapshot} />
+      <View style={styles.parts}>
+        {HBI_PARTS.map((part) => (
+          <Part key={part} part={part} points={recordedPoints(snapshot, part)} day={day} />
+        ))}
+      </View>
+      <HelpLink records={records} />
+    </Card>
+  );
+}
+
+const useStyles = themedStyles((palette) => ({
+  card: { padding: 0, gap: 0 },
+  headline: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: 12,
+    paddingHorizontal: 12,
+    paddingTop: 10,
+    paddingBottom: space.xs,
+  },
+  inRing: { position: 'absolute', inset: 0, alignItems: 'center', justifyContent: 'center' },
+  verdict: { flex: 1 },
+  fullWidth: { width: '100%' },
+  parts: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    gap: space.xs,
+    paddingHorizontal: space.sm,
+    paddingBottom: space.xs,
+  },
+  part: {
+    flexGrow: 1,
+    alignItems: 'center',
+    paddingHorizontal: 2,
+    borderRadius: corner.sm,
+    backgroundColor: palette.well,
+  },
+}));

@@ -1,0 +1,55 @@
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Copy } from '@/components/ui/Copy';
+import { Icon } from '@/components/ui/Icon';
+import { Tap } from '@/components/ui/Tap';
+import { themedStyles } from '@/components/ui/theme';
+import { corner, space } from '@/constants/tokens';
+import type { DiaryRecords } from '@/types/records';
+import { warningSignsOf } from '@/utils/warningSigns';
+import { listOf } from '@/utils/wording';
+
+/** Names what the HBI can miss, and leads to "When to get help". Quiet when there is nothing. */
+export function HelpLink({ records }: { records: DiaryRecords }): ReactElement {
+  const styles = useStyles();
+  const { t } = useTranslation();
+  const signs = listOf(warningSignsOf(records).map((sign) => t(`hbi.sign.${sign}`)));
+  const tone = signs ? 'danger' : 'muted';
+  const help = t('info.help.title');
+  return (
+    <Tap
+      testID="get-help"
+      once
+      role="link"
+      label={signs ? `${signs}. ${help}` : help}
+      onPress={() => router.push('/help')}
+      style={[styles.help, signs !== '' && styles.warning]}
+    >
+      <Icon name={signs ? 'alert-circle' : 'help-buoy-outline'} size={18} tone={tone} />
+      <Copy variant="small" tone={tone} style={styles.helpText}>
+        {signs !== '' && (
+          <Copy testID="warning-signs" variant="small" tone={tone} strong>
+            {`${signs}. `}
+          </Copy>
+        )}
+        {help}
+      </Copy>
+      <Icon name="chevron-forward" size={16} tone={tone} />
+    </Tap>
+  );
+}
+
+const useStyles = themedStyles((palette) => ({
+  help: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.sm,
+    paddingHorizontal: 12,
+    paddingVertical: space.xs,
+    borderBottomLeftRadius: corner.lg - 1,
+    borderBottomRightRadius: corner.lg - 1,
+  },
+  warning: { backgroundColor: palette.dangerTint },
+  helpText: { flex: 1 },
+}));

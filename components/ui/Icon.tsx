@@ -1,0 +1,19 @@
+import Ionicons from '@expo/vector-icons/Ionicons';
+import type { ReactElement } from 'react';
+import type { Tone } from './Copy';
+import { usePalette } from './theme';
+
+export type IconName = keyof typeof Ionicons.glyphMap;
+
+export const iconFont = Ionicons.font;
+
+interface IconProps {
+  name: IconName;
+  size?: number;
+  tone?: Tone;
+}
+
+/** Decoration: the control around it carries the name. */
+export function Icon({ name, size = 22, tone = 'text' }: IconProps): ReactElement {
+  return <Ionicons aria-hidden name={name} size={size} color={usePalette()[tone]} />;
+}

@@ -1,0 +1,35 @@
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { space } from '@/constants/tokens';
+import { Copy } from './Copy';
+import { Icon } from './Icon';
+import { Tap, type TapProps } from './Tap';
+
+interface LinkRowProps extends Pick<TapProps, 'testID' | 'onPress'> {
+  title: string;
+  detail?: string;
+  leading?: ReactNode;
+}
+
+/** A row that leads somewhere else. */
+export function LinkRow({ title, detail, leading, ...tap }: LinkRowProps): ReactElement {
+  return (
+    <Tap once label={detail ? `${title}. ${detail}` : title} style={styles.row} {...tap}>
+      {leading}
+      <View style={styles.words}>
+        <Copy strong>{title}</Copy>
+        {detail !== undefined && (
+          <Copy variant="small" tone="muted">
+            {detail}
+          </Copy>
+        )}
+      </View>
+      <Icon name="chevron-forward" size={18} tone="muted" />
+    </Tap>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center', gap: 12, paddingVertical: space.xs },
+  words: { flex: 1 },
+});

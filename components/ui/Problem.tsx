@@ -1,0 +1,34 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { corner, space } from '@/constants/tokens';
+import { useAnnouncement } from '@/device/announce';
+import { Copy } from './Copy';
+import { Icon } from './Icon';
+import { themedStyles } from './theme';
+
+/** An error beside its field or action. Renders nothing without a message. */
+export function Problem({ message }: { message?: string | null }): ReactElement | null {
+  const styles = useStyles();
+  useAnnouncement(message ?? '');
+  if (!message) return null;
+  return (
+    <View testID="problem" role="alert" aria-live="assertive" style={styles.problem}>
+      <Icon name="alert-circle" size={18} tone="danger" />
+      <Copy variant="small" tone="danger" strong style={styles.message}>
+        {message}
+      </Copy>
+    </View>
+  );
+}
+
+const useStyles = themedStyles((palette) => ({
+  problem: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.sm,
+    padding: space.sm,
+    borderRadius: corner.sm,
+    backgroundColor: palette.dangerTint,
+  },
+  message: { flex: 1 },
+}));

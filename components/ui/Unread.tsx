@@ -1,0 +1,30 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ActivityIndicator, StyleSheet } from 'react-native';
+import { space } from '@/constants/tokens';
+import { Button } from './Button';
+import { Problem } from './Problem';
+import { usePalette } from './theme';
+
+/** Stands in for a query's result while it loads, or offers a retry when it has failed. */
+export function Unread({
+  query,
+}: {
+  query: { isError: boolean; refetch(): unknown };
+}): ReactElement {
+  const { t } = useTranslation();
+  const { accent } = usePalette();
+  if (!query.isError) {
+    return (
+      <ActivityIndicator aria-label={t('common.loading')} color={accent} style={styles.spinner} />
+    );
+  }
+  return (
+    <>
+      <Problem message={t('common.readFailed')} />
+      <Button look="secondary" label={t('common.retry')} onPress={() => query.refetch()} />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({ spinner: { padding: space.xl } });

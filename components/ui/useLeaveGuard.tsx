@@ -1,0 +1,57 @@
+import { useNavigation } from 'expo-router';
+import { usePreventRemove, type NavigationAction } from 'expo-router/react-navigation';
+import { useEffect, useRef, useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useStoreDispatch } from '@/store/hooks';
+import { formClosed, formOpened } from '@/store/session';
+import { ConfirmSheet } from './ConfirmSheet';
+import { Copy } from './Copy';
+import { leaveScreen } from './Screen';
+
+interface LeaveGuard {
+  /** Render this: it is the question, while one is being asked. */
+  question: ReactElement | null;
+  /** Leaves without asking, once the form is saved. */
+  leave(): void;
+}
+
+/** Makes a screen a form: leaving it with changes asks first, and the app never reloads under it. */
+export function useLeaveGuard(changed: boolean): LeaveGuard {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const dispatch = useStoreDispatch();
+  const [held, setHeld] = useState<NavigationAction | null>(null);
+  const saved = useRef(false);
+
+  useEffect(() => {
+    dispatch(formOpened());
+    return () => void dispatch(formClosed());
+  }, [dispatch]);
+
+  usePreventRemove(changed, ({ data }) => {
+    if (saved.current) navigation.dispatch(data.action);
+    else setHeld(data.action);
+  });
+
+  return {
+    leave() {
+      saved.current = true;
+      leaveScreen();
+    },
+    question: held && (
+      <ConfirmSheet
+        destructive
+        title={t('common.discard.title')}
+        confirmLabel={t('common.discard.confirm')}
+        cancelLabel={t('common.discard.cancel')}
+        onCancel={() => setHeld(null)}
+        onConfirm={() => {
+          setHeld(null);
+          navigation.dispatch(held);
+        }}
+      >
+        <Copy tone="muted">{t('common.discard.body')}</Copy>
+      </ConfirmSheet>
+    ),
+  };
+}
