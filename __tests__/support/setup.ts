@@ -1,0 +1,40 @@
+import { closeDatabase } from '@/storage/database';
+import { device, setZone } from './device';
+import { disk } from './sqlite';
+
+jest.mock('../../node_modules/expo-sqlite/build/ExpoSQLite', () => ({
+  __esModule: true,
+  default: jest.requireActual('./sqlite').nativeSqlite,
+}));
+jest.mock('../../node_modules/expo-sqlite/build/SQLiteDevToolsClient', () => ({
+  registerDatabaseForDevToolsAsync() {},
+  unregisterDatabaseForDevToolsAsync() {},
+}));
+jest.mock('expo-localization', () => {
+  const { device } = jest.requireActual('./device');
+  return {
+    getLocales: () => [{ regionCode: device.region }],
+    getCalendars: () => [{ timeZone: device.zone }],
+  };
+});
+jest.mock('expo-haptics', () => ({ selectionAsync: jest.fn(async () => {}) }));
+jest.mock('@react-native-community/datetimepicker', () => ({
+  __esModule: true,
+  default: 'DateTimePicker',
+  DateTimePickerAndroid: { open: jest.fn() },
+}));
+
+// Hermes has no plural rules, so the tests run without them too.
+delete (Intl as { PluralRules?: unknown }).PluralRules;
+
+// Not in afterEach: the app must unmount while the timers that it set are still the fake ones.
+beforeEach(async () => {
+  disk.onStatement = null;
+  await closeDatabase();
+  disk.bytes = undefined;
+  jest.useRealTimers();
+  jest.clearAllMocks();
+  Object.assign(device, { region: 'GB', restarts: 0 });
+  setZone('Europe/London');
+  globalThis.expo.reloadAppAsync = async () => void (device.restarts += 1);
+});
