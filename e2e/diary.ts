@@ -39,6 +39,23 @@ export class Diary {
     }
   }
 
+  /** Gives a file to the Restore button that is on screen. */
+  async chooseBackup(text: string) {
+    const chooser = this.page.waitForEvent('filechooser');
+    await this.tap('restore');
+    const file = { name: 'backup.json', mimeType: 'application/json', buffer: Buffer.from(text) };
+    await (await chooser).setFiles(file);
+  }
+
+  /** Opens the app at first launch and fills it from a backup of `records`. */
+  async restore(records: object, now?: string) {
+    await this.open(now);
+    await this.chooseBackup(
+      JSON.stringify({ format: 'crohns-diary-backup', version: 1, ...records }),
+    );
+    await expect(this.get('hbi-card')).toBeVisible({ timeout: 60_000 });
+  }
+
   row(text: string) {
     return this.get('entry-row').filter({ hasText: text });
   }

@@ -11,8 +11,12 @@ export function noRecords(): DiaryRecords {
   };
 }
 
+export function countRecords(records: DiaryRecords): number {
+  return Object.values(records).reduce((sum: number, list: unknown[]) => sum + list.length, 0);
+}
+
 export function isEmpty(records: DiaryRecords): boolean {
-  return Object.values(records).every((list: unknown[]) => list.length === 0);
+  return countRecords(records) === 0;
 }
 
 /** Splits records by local day, in date order. Days without an entry are absent. */

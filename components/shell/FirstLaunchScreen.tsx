@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { appMark } from '@/art/appMark';
 import { LanguageAndUnit } from '@/components/settings/LanguageAndUnit';
+import { RestoreButton } from '@/components/settings/RestoreButton';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { Copy } from '@/components/ui/Copy';
@@ -22,7 +23,7 @@ export function FirstLaunchScreen(): ReactElement {
   return (
     <PlainScreen>
       <View style={styles.masthead}>
-        <Picture svg={appMark('splash')} width={72} />
+        <Picture svg={appMark('splash')} width={56} />
         <Copy role="heading" aria-level={1} variant="title" centred maxScale={1.5}>
           {t('common.appName')}
         </Copy>
@@ -42,6 +43,7 @@ export function FirstLaunchScreen(): ReactElement {
         label={t('startup.start')}
         onPress={() => start.run(() => dispatch(saveSettings({ ...settings, onboarded: true })))}
       />
+      <RestoreButton look="plain" />
     </PlainScreen>
   );
 }

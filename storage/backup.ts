@@ -1,0 +1,62 @@
+import type { Backup } from '@/types/backup';
+import type { DiaryRecords } from '@/types/records';
+import type { Settings } from '@/types/settings';
+import { mergeDiaries } from '@/utils/mergeDiaries';
+import { countRecords } from '@/utils/records';
+import type { Db } from './database';
+import { readRecords } from './records';
+import { putRows } from './rows';
+import * as tables from './schema';
+import { rescoreAll } from './snapshots';
+
+export async function readBackup(db: Db, settings: Settings): Promise<Backup> {
+  const { locale, weightUnit, appearance } = settings;
+  const reminders = await db.select().from(tables.reminders);
+  const samples = await db.select().from(tables.importedSamples);
+  return {
+    exportedAt: new Date().toISOString(),
+    ...(await readRecords(db)),
+    importedSampleIds: samples.map(({ externalId }) => externalId),
+    reminders: reminders.map(({ notificationIds, ...reminder }) => reminder),
+    settings: { locale, weightUnit, appearance },
+  };
+}
+
+/** A reminder has no age to compare, so one that is already here, by id or by schedule, stays. */
+async function addReminders(db: Db, incoming: Backup['reminders']): Promise<void> {
+  const stored = await db.select().from(tables.reminders);
+  const fresh = incoming.filter(
+    ({ id, time, weekdays }) =>
+      !stored.some(
+        (held) => held.id === id || (held.time === time && `${held.weekdays}` === `${weekdays}`),
+      ),
+  );
+  const rows = fresh.map((reminder) => ({ ...reminder, notificationIds: [] }));
+  await putRows(db, tables.reminders, rows);
+}
+
+/** Merges a backup into the diary, and returns how many records that added or changed. */
+export async function mergeBackup(
+  db: Db,
+  backup: Backup,
+  onProgress: (share: number) => void,
+): Promise<number> {
+  const changed = mergeDiaries(await readRecords(db), backup);
+  const total = countRecords(changed);
+  let written = 0;
+  for (const name of Object.keys(changed) as (keyof DiaryRecords)[]) {
+    await putRows(db, tables[name], changed[name], (rows) => onProgress((written += rows) / total));
+  }
+  const sampleIds = [
+    ...backup.importedSampleIds,
+    ...backup.weightEntries.flatMap(({ externalId }) => externalId ?? []),
+  ];
+  await putRows(
+    db,
+    tables.importedSamples,
+    sampleIds.map((externalId) => ({ externalId })),
+  );
+  await addReminders(db, backup.reminders);
+  if (total > 0) await rescoreAll(db);
+  return total;
+}
