@@ -52,19 +52,22 @@ export function logMovementNow(bristolType: BristolType): Thunk {
   return logMovement({ kind: 'bowel', ...stamps, bristolType, urgent: false, blood: false });
 }
 
+let lastToastAction: Promise<void> = Promise.resolve();
+
+/** A toast's actions take turns, so that Urgent builds on a Blood that is still being written. */
+function inTurn(action: Thunk): Thunk {
+  return (dispatch) => (lastToastAction = lastToastAction.then(() => dispatch(orToast(action))));
+}
+
 /** Switches Blood or Urgent on a movement just logged. Undo still removes the whole movement. */
 export function toggleOnLogged(flag: 'blood' | 'urgent'): Thunk {
-  return async (dispatch, getState) => {
-    // Taps take turns, so that Urgent builds on a Blood that is still being written.
-    await (toggling = toggling.then(async () => {
-      const movement = getState().toasts.find(({ kind }) => kind === 'logged')?.change?.after;
-      if (movement?.kind !== 'bowel') return;
-      const updatedAt = new Date().toISOString();
-      await dispatch(logMovement({ ...movement, [flag]: !movement[flag], updatedAt }));
-    }));
-  };
+  return inTurn(async (dispatch, getState) => {
+    const movement = getState().toasts.find(({ kind }) => kind === 'logged')?.change?.after;
+    if (movement?.kind !== 'bowel') return;
+    const updatedAt = new Date().toISOString();
+    await dispatch(logMovement({ ...movement, [flag]: !movement[flag], updatedAt }));
+  });
 }
-let toggling: Promise<void> = Promise.resolve();
 
 export function logDailyValue(entry: DailyEntry, replaced: Entry | null): Thunk {
   const message = i18n.t('today.saved', { what: i18n.t(`entry.kind.${entry.kind}`) });
@@ -72,11 +75,10 @@ export function logDailyValue(entry: DailyEntry, replaced: Entry | null): Thunk 
 }
 
 export function undo(toastId: string): Thunk {
-  return orToast(async (dispatch, getState) => {
-    await toggling;
+  return inTurn(async (dispatch, getState) => {
     const change = getState().toasts.find(({ id }) => id === toastId)?.change;
     if (!change) return;
-    dispatch(toastRemoved(toastId));
     dispatch(showCommitted(await revertChange(change)));
+    dispatch(toastRemoved(toastId));
   });
 }

@@ -81,10 +81,8 @@ export function previewChange(day: Day, records: DiaryRecords, change: Change): 
   };
 }
 
-/** Whether two entries in the same place say the same thing. */
+/** Whether two entries of one kind agree in every field. */
 export function isSameVersion(a: Entry | null, b: Entry | null): boolean {
   if (!a || !b) return a === b;
-  const version = (entry: Entry): string =>
-    isDaily(entry) ? String(entry.value) : entry.updatedAt;
-  return version(a) === version(b);
+  return Object.entries(a).every(([field, value]) => `${value}` === `${b[field as keyof Entry]}`);
 }

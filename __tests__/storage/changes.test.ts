@@ -1,0 +1,133 @@
+import { commitChange, revertChange } from '@/storage/changes';
+import { closeDatabase, read } from '@/storage/database';
+import { readLastRegions } from '@/storage/records';
+import { setClock } from '../support/device';
+import { add, bowel, complications, mass, note, pain, weight, wellBeing } from '../support/entries';
+import { storedRecords, storedSnapshots, storedTotals } from '../support/stored';
+
+const DAY = '2026-03-03';
+const BEFORE = '2026-03-02';
+const quiet = (day) => [wellBeing(day, 0), mass(day, 0)];
+const remove = (before) => commitChange({ before, after: null });
+
+beforeEach(() => setClock(`${DAY}T14:00:00Z`));
+
+test('moving an entry rescores both days', async () => {
+  const movement = bowel(`${DAY}T09:00Z`, 7);
+  await add(...quiet(DAY), ...quiet(BEFORE), movement);
+  expect(await storedTotals()).toEqual({ [BEFORE]: 0, [DAY]: 1 });
+  await commitChange({
+    before: movement,
+    after: { ...movement, occurredAt: `${BEFORE}T09:00:00.000Z` },
+  });
+  expect(await storedTotals()).toEqual({ [BEFORE]: 1, [DAY]: 0 });
+});
+
+test('moving well-being leaves the old day incomplete', async () => {
+  await add(wellBeing(DAY, 2), mass(DAY, 1), mass(BEFORE, 0));
+  await commitChange({ before: wellBeing(DAY, 2), after: wellBeing(BEFORE, 2) });
+  expect(await storedTotals()).toEqual({ [BEFORE]: 2, [DAY]: null });
+});
+
+test('deleting well-being keeps mass and complications', async () => {
+  await add(wellBeing(DAY, 2), mass(DAY, 0), complications(DAY, ['abscess']));
+  await remove(wellBeing(DAY, 2));
+  expect((await storedRecords()).dailyAssessments).toMatchObject([
+    { wellBeing: null, abdominalMass: 0, complications: ['abscess'] },
+  ]);
+});
+
+test('a day with any entry has a snapshot, and loses it with the last one', async () => {
+  const entry = weight(DAY, 70);
+  await add(entry, mass(DAY, 0));
+  await remove(mass(DAY, 0));
+  expect(await storedSnapshots()).toMatchObject([{ date: DAY, band: 'incomplete' }]);
+  await remove(entry);
+  expect(await storedSnapshots()).toEqual([]);
+});
+
+test('each of two deletes can be undone, with the same id', async () => {
+  const [first, second] = [note(`${DAY}T08:00Z`, 'one'), note(`${DAY}T09:00Z`, 'two')];
+  await add(first, second);
+  const before = await storedRecords();
+  await remove(first);
+  await remove(second);
+  await revertChange({ before: first, after: null });
+  await revertChange({ before: second, after: null });
+  expect(await storedRecords()).toEqual(before);
+});
+
+test('undo never overwrites a newer value', async () => {
+  await add(wellBeing(DAY, 1), mass(DAY, 0));
+  await remove(wellBeing(DAY, 1));
+  await add(wellBeing(DAY, 3));
+  for (const stale of [
+    { before: wellBeing(DAY, 1), after: null },
+    { before: null, after: wellBeing(DAY, 1) },
+  ]) {
+    await expect(revertChange(stale)).rejects.toThrow('today.undoRefused');
+  }
+  expect(await storedTotals()).toEqual({ [DAY]: 3 });
+});
+
+test.each([
+  [`${DAY}T14:00:00Z`, bowel(`${DAY}T14:05:00.001Z`, 4), 'entry.when.futureTime'],
+  [`${DAY}T23:58:00Z`, bowel('2026-03-04T00:01Z', 4), 'entry.when.futureDay'],
+  [`${DAY}T23:58:00Z`, wellBeing('2026-03-04', 0), 'entry.when.futureDay'],
+  [`${DAY}T14:00:00Z`, weight('2026-03-04', 70), 'entry.when.futureDay'],
+  [`${DAY}T14:00:00Z`, note(`${DAY}T09:00Z`, ''), 'entry.note.empty'],
+  [`${DAY}T14:00:00Z`, note(`${DAY}T09:00Z`, 'a'.repeat(2001)), 'entry.note.tooLong'],
+])('refusal %#: nothing is saved', async (now, entry, reason) => {
+  setClock(now);
+  await expect(add(entry)).rejects.toThrow(reason);
+  expect(await storedSnapshots()).toEqual([]);
+});
+
+test('exactly five minutes ahead is accepted, and so is any past', async () => {
+  await add(bowel(`${DAY}T14:05:00Z`, 4), bowel('1961-07-01T12:00Z', 4));
+  expect(Object.keys(await storedTotals())).toEqual(['1961-07-01', DAY]);
+});
+
+test.each(['🙂'.repeat(2000), `'); DROP TABLE notes; --\n"<b>"`])(
+  'note %# is stored as written',
+  async (text) => {
+    await add(note(`${DAY}T09:00Z`, text));
+    await closeDatabase();
+    expect((await storedRecords()).notes[0].text).toBe(text);
+  },
+);
+
+test('all weights of a day are kept, unrounded and in the order recorded', async () => {
+  const kg = 154.3 * 0.45359237;
+  await add(weight(DAY, kg, `${DAY}T12:00:00.000Z`), weight(DAY, 70, `${DAY}T07:00:00.000Z`));
+  expect((await storedRecords()).weightEntries.map((entry) => entry.kg)).toEqual([70, kg]);
+});
+
+test('the regions on offer are those of the latest reading that has any', async () => {
+  expect(await read(readLastRegions)).toEqual([]);
+  await add(
+    pain(`${DAY}T09:00Z`, 4, ['umbilical', 'RLQ']),
+    pain(`${DAY}T08:00Z`, 4, ['LUQ']),
+    pain(`${DAY}T10:00Z`, 0),
+  );
+  expect(await read(readLastRegions)).toEqual(['umbilical', 'RLQ']);
+});
+
+test.each([
+  bowel(`${DAY}T09:00Z`, 8),
+  pain(`${DAY}T09:00Z`, 11),
+  wellBeing(DAY, 5),
+  mass(DAY, 4),
+  weight(DAY, 19),
+])('the database itself refuses an impossible $kind', async (entry) => {
+  await expect(add(entry)).rejects.toThrow('CHECK constraint failed');
+});
+
+test('writes that overlap all land', async () => {
+  await Promise.all(
+    [...quiet(DAY), ...[6, 7, 7].map((type) => bowel(`${DAY}T09:00Z`, type))].map((entry) =>
+      add(entry),
+    ),
+  );
+  expect(await storedTotals()).toEqual({ [DAY]: 3 });
+});
