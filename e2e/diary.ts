@@ -67,13 +67,13 @@ export class Diary {
     await expect(this.row(text)).toBeVisible();
   }
 
-  async swipeAway(text: string) {
+  async swipeAway(text: string, distance = 200) {
     const row = this.row(text).first();
     await row.evaluate((element) => element.scrollIntoView({ block: 'center' }));
     const { x, y, width, height } = await row.boundingBox();
     await this.page.mouse.move(x + width - 20, y + height / 2);
     await this.page.mouse.down();
-    await this.page.mouse.move(x + 40, y + height / 2, { steps: 8 });
+    await this.page.mouse.move(x + width - 20 - distance, y + height / 2, { steps: 8 });
     await this.page.mouse.up();
   }
 

@@ -18,6 +18,13 @@
         display: flex;
       }
 
+      @media (prefers-reduced-motion: reduce) {
+        * {
+          animation: none !important;
+          transition: none !important;
+        }
+      }
+
       /* The pain slider, which sets these variables. */
       input[type='range'] {
         appearance: none;

@@ -4,10 +4,10 @@ import { useFonts } from 'expo-font';
 import { SplashScreen } from 'expo-router';
 import { useEffect, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { Provider } from 'react-redux';
 import { RootStack } from '@/components/navigation/RootStack';
 import { iconFont } from '@/components/ui/Icon';
+import { GestureRoot } from '@/components/ui/SwipeLeft';
 import { createStore } from '@/store';
 import { useStoreDispatch, useStoreSelector } from '@/store/hooks';
 import { openDiary, restartWhenIdle } from '@/store/startup';
@@ -53,10 +53,10 @@ function Startup(): ReactElement {
 export function AppShell(): ReactElement {
   const [store] = useState(createStore);
   return (
-    <GestureHandlerRootView>
+    <GestureRoot>
       <Provider store={store}>
         <Startup />
       </Provider>
-    </GestureHandlerRootView>
+    </GestureRoot>
   );
 }

@@ -2,6 +2,7 @@ import { useNavigation } from 'expo-router';
 import { usePreventRemove, type NavigationAction } from 'expo-router/react-navigation';
 import { useEffect, useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { holdPage } from '@/device/holdPage';
 import { useStoreDispatch } from '@/store/hooks';
 import { formClosed, formOpened } from '@/store/session';
 import { ConfirmSheet } from './ConfirmSheet';
@@ -32,6 +33,7 @@ export function useLeaveGuard(changed: boolean): LeaveGuard {
     if (saved.current) navigation.dispatch(data.action);
     else setHeld(data.action);
   });
+  useEffect(() => (changed ? holdPage(leaveScreen) : undefined), [changed]);
 
   return {
     leave() {
