@@ -34,7 +34,7 @@ export const entry = area(
       futureTime: 'That time is in the future. Choose now or an earlier time.',
     },
     effect: {
-      unchosen: 'Choose to see what it does to the day’s HBI',
+      unchosen: 'Choose to see the effect on your HBI',
       unchanged: 'The day’s HBI stays at {{total}}',
       changed: 'The day’s HBI goes from {{from}} to {{total}}',
       completed: 'Completes the day: HBI {{total}}',
@@ -46,7 +46,7 @@ export const entry = area(
     },
     replace: {
       title: 'Replace this day’s answer?',
-      from: 'Recorded',
+      from: 'Saved',
       to: 'New',
       confirm: 'Replace',
       cancel: 'Keep what I had',

@@ -1,7 +1,7 @@
 import { area } from './area';
 
 export const startup = area({
-  tagline: 'Log symptoms in a tap. See your score. Show your doctor.',
+  tagline: 'Log symptoms in a tap, and have them ready for your doctor.',
   privacyTitle: 'Your diary stays with you',
   privacy:
     'There is no account, and nothing leaves this device unless you share a file. That rules out cloud backup too, so make a backup file in Settings now and then.',

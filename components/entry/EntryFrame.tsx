@@ -3,8 +3,8 @@ import { StyleSheet, View, type ScrollView } from 'react-native';
 import { Button, IconButton } from '@/components/ui/Button';
 import { Problem } from '@/components/ui/Problem';
 import { SubScreen } from '@/components/ui/Screen';
+import { useLargeText } from '@/components/ui/useLargeText';
 import { space } from '@/constants/tokens';
-import { useTextScale } from '@/device/textSize';
 import { useToday, useWording } from '@/store/hooks';
 import type { Entry } from '@/types/entry';
 import { formatTime } from '@/utils/dateFormats';
@@ -31,7 +31,7 @@ export function EntryFrame(props: EntryFrameProps): ReactElement {
   const { t, locale } = wording;
   const day = nameDay(when.day, useToday(), wording);
   // With large text a second button would leave the form no room, so it scrolls with the form.
-  const roomy = useTextScale() <= 1.3;
+  const roomy = !useLargeText();
 
   const scroll = useRef<ScrollView>(null);
   useEffect(() => {

@@ -7,10 +7,10 @@ import { Copy } from '@/components/ui/Copy';
 import { Picture } from '@/components/ui/Picture';
 import { Tap } from '@/components/ui/Tap';
 import { themedStyles, useScheme } from '@/components/ui/theme';
+import { useLargeText } from '@/components/ui/useLargeText';
 import { PAIN_SCORES, type PainScore } from '@/constants/scales';
 import { corner, space } from '@/constants/tokens';
 import { tick } from '@/device/haptics';
-import { useTextScale } from '@/device/textSize';
 import { painLevelOf } from '@/utils/hbi';
 import { PainSlider } from './PainSlider';
 
@@ -61,7 +61,7 @@ export function PainScale({ value, onChange }: PainScaleProps): ReactElement {
   const styles = useStyles();
   const { t } = useTranslation();
   const scheme = useScheme();
-  const stacked = useTextScale() > 1.3;
+  const stacked = useLargeText();
   const held = useRef(false);
   const [dragged, setDragged] = useState<PainScore | null>(null);
   const score = dragged ?? value;

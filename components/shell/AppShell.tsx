@@ -8,6 +8,7 @@ import { Provider } from 'react-redux';
 import { RootStack } from '@/components/navigation/RootStack';
 import { iconFont } from '@/components/ui/Icon';
 import { GestureRoot } from '@/components/ui/SwipeLeft';
+import '@/locales';
 import { createStore } from '@/store';
 import { useStoreDispatch, useStoreSelector } from '@/store/hooks';
 import { openDiary, restartWhenIdle } from '@/store/startup';

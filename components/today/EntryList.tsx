@@ -6,8 +6,8 @@ import { Copy, Eyebrow } from '@/components/ui/Copy';
 import { Row } from '@/components/ui/Row';
 import { SwipeToDelete } from '@/components/ui/SwipeToDelete';
 import { themedStyles } from '@/components/ui/theme';
+import { useLargeText } from '@/components/ui/useLargeText';
 import { corner, space } from '@/constants/tokens';
-import { useTextScale } from '@/device/textSize';
 import { deleteEntry } from '@/store/entries';
 import { useStoreDispatch, useWording } from '@/store/hooks';
 import { orToast } from '@/store/toasts';
@@ -22,7 +22,7 @@ const EntryRow = memo(
     const styles = useStyles();
     const wording = useWording();
     const dispatch = useStoreDispatch();
-    const stacked = useTextScale() > 1.3;
+    const stacked = useLargeText();
     const { title, detail } = describeEntry(entry, wording);
     const time = 'occurredAt' in entry ? formatTime(entry.occurredAt, wording.locale) : '';
     const clock = time !== '' && (

@@ -8,6 +8,7 @@ import { Copy, Eyebrow } from '@/components/ui/Copy';
 import { Picture } from '@/components/ui/Picture';
 import { Tap } from '@/components/ui/Tap';
 import { themedStyles } from '@/components/ui/theme';
+import { useLargeText } from '@/components/ui/useLargeText';
 import { corner, space, typeScale } from '@/constants/tokens';
 import { useAnnouncement } from '@/device/announce';
 import { useTextScale } from '@/device/textSize';
@@ -44,7 +45,7 @@ function Headline({ snapshot }: { snapshot: HbiSnapshot }): ReactElement {
   useAnnouncement(spoken);
 
   // Room for the longest caveat is always kept, so that nothing below moves after a tap.
-  const stacked = scale > 1.3;
+  const stacked = useLargeText();
   const caveatRoom = { minHeight: typeScale.small.line * scale * (stacked ? 3 : 2) };
   const caveatText = (
     <Copy

@@ -2,8 +2,8 @@ import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Copy, Eyebrow } from '@/components/ui/Copy';
 import { useIsNarrow } from '@/components/ui/useIsNarrow';
+import { useLargeText } from '@/components/ui/useLargeText';
 import { space } from '@/constants/tokens';
-import { useTextScale } from '@/device/textSize';
 
 interface QuickSectionProps {
   role: 'group' | 'radiogroup';
@@ -18,7 +18,7 @@ interface QuickSectionProps {
 export function QuickSection(props: QuickSectionProps): ReactElement {
   const narrow = useIsNarrow();
   // Large text gets a line for the note whatever it says, so that a tap moves nothing.
-  const stacked = useTextScale() > 1.3;
+  const stacked = useLargeText();
   return (
     <View style={styles.section}>
       <View style={[styles.labels, !stacked && styles.beside]}>

@@ -2,12 +2,12 @@ import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 import { corner, space } from '@/constants/tokens';
 import { tick } from '@/device/haptics';
-import { useTextScale } from '@/device/textSize';
 import { Copy } from './Copy';
 import { Icon } from './Icon';
 import { Swell } from './motion';
 import { Tap, type TapProps } from './Tap';
 import { themedStyles } from './theme';
+import { useLargeText } from './useLargeText';
 
 interface ChoiceRowProps extends Pick<TapProps, 'testID' | 'onPress' | 'style' | 'disabled'> {
   role: 'radio' | 'checkbox';
@@ -27,7 +27,7 @@ export function ChoiceRow(props: ChoiceRowProps): ReactElement {
   const { title, detail, picture, onPress, style, ...tap } = props;
   const styles = useStyles();
   // Large text takes the full width, under the picture and the mark.
-  const stacked = useTextScale() > 1.4 && detail !== undefined;
+  const stacked = useLargeText() && detail !== undefined;
   const words = (
     <View style={stacked ? styles.wordsBelow : styles.words}>
       <Copy strong>{title}</Copy>

@@ -4,6 +4,7 @@ import { space } from '@/constants/tokens';
 import { Copy } from './Copy';
 import { Icon } from './Icon';
 import { Tap, type TapProps } from './Tap';
+import { useLargeText } from './useLargeText';
 
 interface LinkRowProps extends Pick<TapProps, 'testID' | 'onPress'> {
   title: string;
@@ -13,6 +14,7 @@ interface LinkRowProps extends Pick<TapProps, 'testID' | 'onPress'> {
 
 /** A row that leads somewhere else. */
 export function LinkRow({ title, detail, leading, ...tap }: LinkRowProps): ReactElement {
+  const roomy = !useLargeText();
   return (
     <Tap once label={detail ? `${title}. ${detail}` : title} style={styles.row} {...tap}>
       {leading}
@@ -24,7 +26,7 @@ export function LinkRow({ title, detail, leading, ...tap }: LinkRowProps): React
           </Copy>
         )}
       </View>
-      <Icon name="chevron-forward" size={18} tone="muted" />
+      {roomy && <Icon name="chevron-forward" size={18} tone="muted" />}
     </Tap>
   );
 }
