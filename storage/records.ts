@@ -48,13 +48,9 @@ export async function readRecords(db: Db, range?: DayRange): Promise<DiaryRecord
   if (!preparedReads.has(db)) preparedReads.set(db, prepareReads(db));
   const reads = preparedReads.get(db)!;
   const bounds = { ...(range ? { ...range, ...instantsOf(range) } : ALL_TIME) };
-  return {
-    bowelMovements: await reads.bowelMovements.all(bounds),
-    painReadings: await reads.painReadings.all(bounds),
-    dailyAssessments: await reads.dailyAssessments.all(bounds),
-    weightEntries: await reads.weightEntries.all(bounds),
-    notes: await reads.notes.all(bounds),
-  };
+  // Sent together, because each statement costs up to three round trips to SQLite's thread.
+  const lists = Object.entries(reads).map(async ([name, query]) => [name, await query.all(bounds)]);
+  return Object.fromEntries(await Promise.all(lists));
 }
 
 export function readDay(db: Db, day: Day): Promise<DiaryRecords> {

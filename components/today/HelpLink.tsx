@@ -1,5 +1,5 @@
 import { router } from 'expo-router';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Copy } from '@/components/ui/Copy';
 import { Icon } from '@/components/ui/Icon';
@@ -11,34 +11,37 @@ import { warningSignsOf } from '@/utils/warningSigns';
 import { listOf } from '@/utils/wording';
 
 /** Names what the HBI can miss, and leads to "When to get help". Quiet when there is nothing. */
-export function HelpLink({ records }: { records: DiaryRecords }): ReactElement {
-  const styles = useStyles();
-  const { t } = useTranslation();
-  const signs = listOf(warningSignsOf(records).map((sign) => t(`hbi.sign.${sign}`)));
-  const tone = signs ? 'danger' : 'muted';
-  const help = t('info.help.title');
-  return (
-    <Tap
-      testID="get-help"
-      once
-      role="link"
-      label={signs ? `${signs}. ${help}` : help}
-      onPress={() => router.push('/help')}
-      style={[styles.help, signs !== '' && styles.warning]}
-    >
-      <Icon name={signs ? 'alert-circle' : 'help-buoy-outline'} size={18} tone={tone} />
-      <Copy variant="small" tone={tone} style={styles.helpText}>
-        {signs !== '' && (
-          <Copy testID="warning-signs" variant="small" tone={tone} strong>
-            {`${signs}. `}
-          </Copy>
-        )}
-        {help}
-      </Copy>
-      <Icon name="chevron-forward" size={16} tone={tone} />
-    </Tap>
-  );
-}
+export const HelpLink = memo(
+  function HelpLink({ records }: { records: DiaryRecords }): ReactElement {
+    const styles = useStyles();
+    const { t } = useTranslation();
+    const signs = listOf(warningSignsOf(records).map((sign) => t(`hbi.sign.${sign}`)));
+    const tone = signs ? 'danger' : 'muted';
+    const help = t('info.help.title');
+    return (
+      <Tap
+        testID="get-help"
+        once
+        role="link"
+        label={signs ? `${signs}. ${help}` : help}
+        onPress={() => router.push('/help')}
+        style={[styles.help, signs !== '' && styles.warning]}
+      >
+        <Icon name={signs ? 'alert-circle' : 'help-buoy-outline'} size={18} tone={tone} />
+        <Copy variant="small" tone={tone} style={styles.helpText}>
+          {signs !== '' && (
+            <Copy testID="warning-signs" variant="small" tone={tone} strong>
+              {`${signs}. `}
+            </Copy>
+          )}
+          {help}
+        </Copy>
+        <Icon name="chevron-forward" size={16} tone={tone} />
+      </Tap>
+    );
+  },
+  (previous, next) => `${warningSignsOf(previous.records)}` === `${warningSignsOf(next.records)}`,
+);
 
 const useStyles = themedStyles((palette) => ({
   help: {

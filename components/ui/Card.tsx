@@ -1,9 +1,14 @@
 import { LinearGradient } from 'expo-linear-gradient';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { StyleSheet, View, type ViewProps } from 'react-native';
 import { corner, space } from '@/constants/tokens';
 import { Eyebrow } from './Copy';
 import { themedStyles, usePalette } from './theme';
+
+const Sheen = memo(function Sheen(): ReactElement {
+  const { cardTop, cardBottom } = usePalette();
+  return <LinearGradient colors={[cardTop, cardBottom]} style={useStyles().gradient} />;
+});
 
 interface CardProps extends ViewProps {
   title?: string;
@@ -11,10 +16,9 @@ interface CardProps extends ViewProps {
 
 export function Card({ title, style, children, ...view }: CardProps): ReactElement {
   const styles = useStyles();
-  const { cardTop, cardBottom } = usePalette();
   return (
     <View style={[styles.card, style]} {...view}>
-      <LinearGradient colors={[cardTop, cardBottom]} style={styles.gradient} />
+      <Sheen />
       {title !== undefined && <Eyebrow>{title}</Eyebrow>}
       {children}
     </View>

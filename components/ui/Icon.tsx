@@ -1,5 +1,5 @@
 import Ionicons from '@expo/vector-icons/Ionicons';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import type { Tone } from './Copy';
 import { usePalette } from './theme';
 
@@ -14,6 +14,10 @@ interface IconProps {
 }
 
 /** Decoration: the control around it carries the name. */
-export function Icon({ name, size = 22, tone = 'text' }: IconProps): ReactElement {
+export const Icon = memo(function Icon({
+  name,
+  size = 22,
+  tone = 'text',
+}: IconProps): ReactElement {
   return <Ionicons aria-hidden name={name} size={size} color={usePalette()[tone]} />;
-}
+});

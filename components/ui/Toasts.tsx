@@ -1,5 +1,5 @@
 import { useIsFocused } from 'expo-router';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { COLUMN_WIDTH, corner, space } from '@/constants/tokens';
@@ -24,6 +24,29 @@ export function useToasts(): Toast[] {
   return useStoreSelector((state) => (focused ? state.toasts : NO_TOASTS));
 }
 
+const FlagBox = memo(function FlagBox(props: { flag: 'blood' | 'urgent'; checked: boolean }) {
+  const { flag, checked } = props;
+  const styles = useStyles();
+  const dispatch = useStoreDispatch();
+  const label = useTranslation().t(`entry.bowel.${flag}`);
+  return (
+    <Tap
+      testID={`toast-${flag}`}
+      once
+      role="checkbox"
+      checked={checked}
+      label={label}
+      onPress={() => dispatch(toggleOnLogged(flag))}
+      style={styles.action}
+    >
+      <Icon name={checked ? 'checkbox' : 'square-outline'} size={18} tone="onToast" />
+      <Copy variant="small" tone="onToast" strong>
+        {label}
+      </Copy>
+    </Tap>
+  );
+});
+
 function ToastBar({ toast }: { toast: Toast }): ReactElement {
   const styles = useStyles();
   const { t } = useTranslation();
@@ -37,21 +60,7 @@ function ToastBar({ toast }: { toast: Toast }): ReactElement {
       </Copy>
       {logged?.kind === 'bowel' &&
         (['blood', 'urgent'] as const).map((flag) => (
-          <Tap
-            key={flag}
-            testID={`toast-${flag}`}
-            once
-            role="checkbox"
-            checked={logged[flag]}
-            label={t(`entry.bowel.${flag}`)}
-            onPress={() => dispatch(toggleOnLogged(flag))}
-            style={styles.action}
-          >
-            <Icon name={logged[flag] ? 'checkbox' : 'square-outline'} size={18} tone="onToast" />
-            <Copy variant="small" tone="onToast" strong>
-              {t(`entry.bowel.${flag}`)}
-            </Copy>
-          </Tap>
+          <FlagBox key={flag} flag={flag} checked={logged[flag]} />
         ))}
       {toast.change && (
         <Tap
