@@ -1,5 +1,6 @@
 import { closeDatabase } from '@/storage/database';
 import { device, setZone } from './device';
+import { files } from './files';
 import { disk } from './sqlite';
 
 jest.mock('../../node_modules/expo-sqlite/build/ExpoSQLite', () => ({
@@ -17,6 +18,9 @@ jest.mock('expo-localization', () => {
     getCalendars: () => [{ timeZone: device.zone }],
   };
 });
+jest.mock('expo-file-system', () => jest.requireActual('./files').fileSystem);
+jest.mock('expo-print', () => jest.requireActual('./files').print);
+jest.mock('expo-sharing', () => jest.requireActual('./files').sharing);
 jest.mock('expo-haptics', () => ({ selectionAsync: jest.fn(async () => {}) }));
 jest.mock('@react-native-community/datetimepicker', () => ({
   __esModule: true,
@@ -32,6 +36,7 @@ beforeEach(async () => {
   disk.onStatement = null;
   await closeDatabase();
   disk.bytes = undefined;
+  files.reset();
   jest.useRealTimers();
   jest.clearAllMocks();
   Object.assign(device, { region: 'GB', restarts: 0 });

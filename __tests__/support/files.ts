@@ -1,0 +1,131 @@
+// expo-file-system, expo-print and expo-sharing, over a disk in memory.
+
+const DOCUMENTS = 'file:///documents';
+const CACHE = 'file:///cache';
+
+const parentOf = (uri: string) => uri.slice(0, uri.lastIndexOf('/'));
+
+/** Reset before each test. */
+export const files = {
+  /** Every file's text, by URI. A "PDF" holds the HTML that it was printed from. */
+  contents: new Map<string, string>(),
+  folders: new Set<string>(),
+  /** What each share sheet was given. */
+  shared: [] as { uri: string; name: string; mimeType: string; text: string }[],
+  /** How many more writes succeed. The next one stops half way, as on a full disk. */
+  writesLeft: Infinity,
+
+  /** Puts a file anywhere, such as `file:///cache/DocumentPicker/a.json`, and returns its URI. */
+  put(uri: string, text: string) {
+    makeFolders(parentOf(uri));
+    files.contents.set(uri, text);
+    return uri;
+  },
+  uris: () => [...files.contents.keys()].sort(),
+  reset() {
+    files.contents.clear();
+    files.folders = new Set([DOCUMENTS, CACHE]);
+    files.shared = [];
+    files.writesLeft = Infinity;
+  },
+};
+
+function makeFolders(uri: string) {
+  for (; uri.length > 'file:///'.length; uri = parentOf(uri)) files.folders.add(uri);
+}
+
+function write(uri: string, text: string) {
+  const full = files.writesLeft-- <= 0;
+  files.contents.set(uri, full ? text.slice(0, text.length / 2) : text);
+  if (full) throw new Error('No space left on device');
+}
+
+function insist(condition: boolean, problem: string) {
+  if (!condition) throw new Error(problem);
+}
+
+class Item {
+  uri: string;
+
+  constructor(...parts: (string | Item)[]) {
+    this.uri = parts.map((part) => (typeof part === 'string' ? part : part.uri)).join('/');
+  }
+  get name() {
+    return this.uri.split('/').at(-1);
+  }
+}
+
+class File extends Item {
+  get exists() {
+    return files.contents.has(this.uri);
+  }
+  get size() {
+    return Buffer.byteLength(files.contents.get(this.uri) ?? '');
+  }
+  create({ intermediates = false, overwrite = false } = {}) {
+    insist(overwrite || !this.exists, `${this.uri} exists`);
+    insist(intermediates || files.folders.has(parentOf(this.uri)), `${this.uri} has no folder`);
+    files.put(this.uri, '');
+  }
+  write(text: string) {
+    insist(files.folders.has(parentOf(this.uri)), `${this.uri} has no folder`);
+    write(this.uri, text);
+  }
+  async text() {
+    insist(this.exists, `${this.uri} does not exist`);
+    return files.contents.get(this.uri);
+  }
+  async move(target: File) {
+    const text = await this.text();
+    target.create();
+    files.put(target.uri, text);
+    this.delete();
+    this.uri = target.uri;
+  }
+  delete() {
+    insist(files.contents.delete(this.uri), `${this.uri} does not exist`);
+  }
+}
+
+class Directory extends Item {
+  get exists() {
+    return files.folders.has(this.uri);
+  }
+  create({ idempotent = false } = {}) {
+    insist(idempotent || !this.exists, `${this.uri} exists`);
+    makeFolders(this.uri);
+  }
+  list() {
+    insist(this.exists, `${this.uri} does not exist`);
+    const inside = files.uris().filter((uri) => parentOf(uri) === this.uri);
+    return inside.map((uri) => new File(uri));
+  }
+  delete() {
+    insist(this.exists, `${this.uri} does not exist`);
+    for (const store of [files.contents, files.folders]) {
+      for (const uri of store.keys()) if (`${uri}/`.startsWith(`${this.uri}/`)) store.delete(uri);
+    }
+  }
+}
+
+export const fileSystem = {
+  File,
+  Directory,
+  Paths: { document: new Directory(DOCUMENTS), cache: new Directory(CACHE) },
+};
+
+export const print = {
+  printToFileAsync: jest.fn(async ({ html }) => {
+    const uri = files.put(`${CACHE}/Print/output-${files.contents.size}.pdf`, '');
+    write(uri, html);
+    return { uri, numberOfPages: 1 };
+  }),
+  printAsync: jest.fn(async ({ uri }) => void (await new File(uri).text())),
+};
+
+export const sharing = {
+  shareAsync: jest.fn(async (uri, { mimeType }) => {
+    const file = new File(uri);
+    files.shared.push({ uri, name: file.name, mimeType, text: await file.text() });
+  }),
+};

@@ -1,0 +1,28 @@
+import { File } from 'expo-file-system';
+import { shareAsync } from 'expo-sharing';
+import { Refusal } from '@/utils/refusal';
+import { cacheFolder, removeIfThere } from './cacheFolders';
+
+/** Opens the share sheet. A cancel looks like success, so never tell the user that it was sent. */
+export async function shareFile(file: File, mimeType: string): Promise<void> {
+  try {
+    await shareAsync(file.uri, { mimeType });
+  } catch {
+    throw new Refusal('reports.shareFailed');
+  }
+}
+
+/** The copy stays until the next one, because the receiving app may read it after the sheet closes. */
+export async function shareText(name: string, text: string, mimeType: string): Promise<void> {
+  const folder = cacheFolder('shared');
+  removeIfThere(folder);
+  const file = new File(folder, name);
+  try {
+    file.create({ intermediates: true });
+    file.write(text);
+  } catch (error) {
+    removeIfThere(folder);
+    throw error;
+  }
+  await shareFile(file, mimeType);
+}
