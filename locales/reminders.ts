@@ -1,3 +1,32 @@
 import { area } from './area';
 
-export const reminders = area({});
+export const reminders = area({
+  title: 'Reminders',
+  notice: { title: 'Time for your diary', body: 'Take a moment to note how today is going.' },
+  intro: 'A nudge to fill in your diary, at times that suit you. Its text names no illness.',
+  none: 'No reminders yet',
+  add: 'Add a reminder',
+  edit: 'Edit reminder',
+  editThis: 'Edit reminder: {{time}}, {{days}}',
+  switchThis: 'Reminder at {{time}}, {{days}}',
+  delete: 'Delete reminder',
+  time: 'Time',
+  days: 'Days',
+  everyDay: 'Every day',
+  noDays: 'Choose at least one day.',
+  tooMany:
+    'That would make {{total}} notifications a week, and a phone holds only {{limit}}. Choose fewer days, or switch another reminder off.',
+  notScheduled: 'The phone would not set your reminders. Try again, or restart the app.',
+  denied:
+    'Notifications are off for this app, so your reminders are saved but switched off. Allow notifications, then switch them on here.',
+  openSettings: 'Open system settings',
+  exact: {
+    title: 'Arriving late?',
+    body: 'Android can hold a reminder back for up to an hour unless this app is allowed under Alarms & reminders.',
+    open: 'Open Alarms & reminders',
+  },
+  phoneOnly: {
+    title: 'Reminders need the phone app',
+    body: 'A browser cannot remind you once this page is closed. Set reminders in the app on your iPhone or Android phone.',
+  },
+});

@@ -16,6 +16,7 @@ export const startup = area({
   newerDiary: 'This diary was saved by a newer version of the app. Update the app to open it.',
   diskFull: 'Not enough storage. Free some space, then try again.',
   unknown: 'The database reported: {{detail}}',
+  cloudBackupOn: 'The diary could not be left out of iCloud Backup. Restart the app to try again.',
   crashTitle: 'Something went wrong',
   crashBody: 'This screen could not be shown. Everything you saved is safe.',
 });

@@ -1,6 +1,7 @@
 import { closeDatabase } from '@/storage/database';
 import { device, setZone } from './device';
 import { files } from './files';
+import { resetNotifier } from './notifications';
 import { disk } from './sqlite';
 
 jest.mock('../../node_modules/expo-sqlite/build/ExpoSQLite', () => ({
@@ -21,6 +22,10 @@ jest.mock('expo-localization', () => {
 jest.mock('expo-file-system', () => jest.requireActual('./files').fileSystem);
 jest.mock('expo-print', () => jest.requireActual('./files').print);
 jest.mock('expo-sharing', () => jest.requireActual('./files').sharing);
+jest.mock('expo-notifications', () => jest.requireActual('./notifications').fakeNotifications);
+jest.mock('@/modules/backup-exclusion', () => ({
+  backupExclusion: { excludeDocuments: jest.fn(async () => {}) },
+}));
 jest.mock('expo-haptics', () => ({ selectionAsync: jest.fn(async () => {}) }));
 jest.mock('@react-native-community/datetimepicker', () => ({
   __esModule: true,
@@ -40,6 +45,7 @@ beforeEach(async () => {
   jest.useRealTimers();
   jest.clearAllMocks();
   Object.assign(device, { region: 'GB', restarts: 0 });
+  resetNotifier();
   setZone('Europe/London');
   globalThis.expo.reloadAppAsync = async () => void (device.restarts += 1);
 });

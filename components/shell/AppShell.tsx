@@ -15,11 +15,13 @@ import { openDiary, restartWhenIdle } from '@/store/startup';
 import { FailureScreen } from './FailureScreen';
 import { Themed } from './Themed';
 import { useClock } from './useClock';
+import { usePhoneServices } from './usePhoneServices';
 
 void SplashScreen.preventAutoHideAsync();
 
 function OpenDiary(): ReactElement {
   useClock();
+  usePhoneServices();
   return <RootStack />;
 }
 

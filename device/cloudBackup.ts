@@ -1,0 +1,2 @@
+/** Android's manifest switches backup off, and a browser has none. */
+export async function keepOutOfCloudBackup(): Promise<void> {}

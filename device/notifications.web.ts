@@ -1,0 +1,15 @@
+import type { NotificationAccess } from './notifications';
+
+// A page cannot notify anyone once it is closed.
+
+export async function notificationAccess(): Promise<NotificationAccess> {
+  return 'unavailable';
+}
+
+export const askForNotifications = notificationAccess;
+
+export async function replaceSchedule(): Promise<void> {}
+
+export function watchReminders(): () => void {
+  return () => {};
+}

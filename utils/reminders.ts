@@ -1,0 +1,50 @@
+import type { Day, Reminder } from '@/types/records';
+import { dayOf, shiftDay } from './days';
+
+/** iOS keeps 64 pending notifications, and silently drops the rest. */
+export const NOTIFICATION_LIMIT = 63;
+
+/** A time of the week. Each has one notification, however many reminders share it. */
+export interface Slot {
+  /** ISO: 1 is Monday. */
+  weekday: number;
+  time: string;
+}
+
+export function slotId({ weekday, time }: Slot): string {
+  return `reminder-${weekday}-${time}`;
+}
+
+export function parseSlotId(id: string): Slot | null {
+  const parts = /^reminder-([1-7])-(\d\d:\d\d)$/.exec(id);
+  return parts && { weekday: Number(parts[1]), time: parts[2] };
+}
+
+export function slotsOf(reminders: Reminder[]): Slot[] {
+  const slots = reminders
+    .filter(({ enabled }) => enabled)
+    .flatMap(({ weekdays, time }) => weekdays.map((weekday) => ({ weekday, time })));
+  return [...new Map(slots.map((slot) => [slotId(slot), slot])).values()];
+}
+
+/** Switches off each reminder that would take the notifications past `limit`. */
+export function keepWithin(reminders: Reminder[], limit: number): Reminder[] {
+  const kept: Reminder[] = [];
+  for (const reminder of reminders) {
+    const fits = slotsOf([...kept, reminder]).length <= limit;
+    kept.push(fits ? reminder : { ...reminder, enabled: false });
+  }
+  return kept;
+}
+
+/** The moment on the day of `now` when the clock shows `time`. */
+export function momentAt(time: string, now: Date): Date {
+  const [hour, minute] = time.split(':').map(Number);
+  return new Date(now.getFullYear(), now.getMonth(), now.getDate(), hour, minute);
+}
+
+/** The day on which a slot last came round, however late its notification is shown or tapped. */
+export function lastDayOf({ weekday, time }: Slot, now: Date): Day {
+  const daysAgo = (now.getDay() - weekday + 7) % 7;
+  return shiftDay(dayOf(now), daysAgo === 0 && momentAt(time, now) > now ? -7 : -daysAgo);
+}
