@@ -3,12 +3,11 @@ import { area } from './area';
 export const backup = area({
   title: 'Backup',
   about:
-    'The diary is left out of cloud backups, so a backup file is the only way to move it to a new phone. Anyone who has the file can read it.',
-  last: 'Last backup made {{when}}',
+    'The diary is left out of cloud backups, so a backup file is the only way to move it to a new phone. Anyone who has the file can read it. Restoring adds to what is here.',
+  last: 'Last made {{day}}, {{time}}',
   never: 'No backup made yet',
   make: 'Make a backup file',
   restore: 'Restore from a backup',
-  restoreHint: 'Restoring adds to what is here and erases nothing.',
   restoring: 'Restoring… {{percent}}%',
   restored_one: 'Restored {{count}} record',
   restored_other: 'Restored {{count, number}} records',

@@ -1,3 +1,22 @@
 import { area } from './area';
 
-export const settings = area({});
+export const settings = area({
+  appearance: 'Appearance',
+  look: { light: 'Light', dark: 'Dark', system: 'System' },
+  reminders: 'Reminders',
+  remindersHint: 'A nudge to fill in the diary',
+  health: 'Health',
+  healthHint: 'Read and write your weight',
+  about: 'About',
+  wipe: {
+    title: 'Delete all data',
+    warning:
+      'This deletes every entry, report, export, reminder and setting on this device. It cannot be undone.',
+    untouched: 'Weights in Health, and files that you have already shared, are not touched.',
+    word: 'DELETE',
+    field: 'Type {{word}} to confirm',
+    mismatch: 'Type {{word}} above to confirm. Nothing has been deleted.',
+    failed: 'Not everything could be deleted. Try again.',
+    confirm: 'Delete everything',
+  },
+});

@@ -1,3 +1,4 @@
+import { BACKUP_FORMAT, BACKUP_VERSION } from '@/constants/backup';
 import type { Backup } from '@/types/backup';
 import type { DiaryRecords } from '@/types/records';
 import type { Settings } from '@/types/settings';
@@ -20,6 +21,10 @@ export async function readBackup(db: Db, settings: Settings): Promise<Backup> {
     reminders: reminders.map(({ notificationIds, ...reminder }) => reminder),
     settings: { locale, weightUnit, appearance },
   };
+}
+
+export function backupText(backup: Backup): string {
+  return JSON.stringify({ format: BACKUP_FORMAT, version: BACKUP_VERSION, ...backup });
 }
 
 /** A reminder has no age to compare, so one that is already here, by id or by schedule, stays. */

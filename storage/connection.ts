@@ -1,8 +1,13 @@
-import { openDatabaseAsync, type SQLiteBindValue, type SQLiteStatement } from 'expo-sqlite';
+import {
+  deleteDatabaseAsync,
+  openDatabaseAsync,
+  type SQLiteBindValue,
+  type SQLiteStatement,
+} from 'expo-sqlite';
 import { Refusal } from '@/utils/refusal';
 import { MIGRATIONS } from './migrations';
 
-export const DATABASE_NAME = 'diary.db';
+const DATABASE_NAME = 'diary.db';
 
 /** Enough for every fixed query. Statements past it are prepared for one use. */
 const KEPT_STATEMENTS = 64;
@@ -65,7 +70,10 @@ export async function connect(): Promise<Connection> {
         throw error;
       }
     },
-    close: () => database.closeAsync(),
+    async close() {
+      for (const statement of statements.values()) await statement.finalizeAsync();
+      await database.closeAsync();
+    },
   };
 
   try {
@@ -76,4 +84,9 @@ export async function connect(): Promise<Connection> {
     await connection.close().catch(ignore);
     throw error;
   }
+}
+
+/** Needs no free space, and leaves no page behind. The connection must be closed. */
+export function deleteDatabaseFile(): Promise<void> {
+  return deleteDatabaseAsync(DATABASE_NAME);
 }

@@ -1,5 +1,5 @@
 import { drizzle, type SqliteRemoteDatabase } from 'drizzle-orm/sqlite-proxy';
-import { connect, type Connection } from './connection';
+import { connect, deleteDatabaseFile, type Connection } from './connection';
 
 /** Only a job given to `read` or `write` holds one, so statements never interleave. */
 export type Db = SqliteRemoteDatabase & { connection: Connection };
@@ -32,11 +32,21 @@ export function write<Result>(job: (db: Db) => Promise<Result>): Promise<Result>
   return read((db) => db.connection.transaction(() => job(db)));
 }
 
+async function close(): Promise<void> {
+  const closing = open;
+  open = null;
+  await closing?.connection.close();
+}
+
 /** Waits for pending jobs. The next job opens the database again. */
 export function closeDatabase(): Promise<void> {
-  return inTurn(async () => {
-    const closing = open;
-    open = null;
-    await closing?.connection.close();
+  return inTurn(close);
+}
+
+/** Waits for pending jobs. The next job starts an empty database. */
+export function destroyDatabase(): Promise<void> {
+  return read(async () => {
+    await close();
+    await deleteDatabaseFile();
   });
 }

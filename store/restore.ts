@@ -2,12 +2,13 @@ import { BACKUP_LIMIT_BYTES } from '@/constants/backup';
 import type { PickedFile } from '@/device/pickFile';
 import { i18n } from '@/locales';
 import { mergeBackup } from '@/storage/backup';
-import { parseBackup } from '@/storage/backupFile';
 import { write } from '@/storage/database';
+import { parseBackup } from '@/storage/parseBackup';
 import { patchSettings } from '@/storage/settings';
 import { Refusal } from '@/utils/refusal';
 import type { Thunk } from '.';
 import { diaryApi } from './api';
+import { syncReminders } from './reminders';
 import { applySettings } from './settings';
 import { showToast } from './toasts';
 
@@ -29,5 +30,6 @@ export function restoreBackup(file: PickedFile, onProgress: (share: number) => v
     dispatch(diaryApi.util.invalidateTags(['Day', 'Derived', 'Reminders']));
     dispatch(applySettings(settings));
     dispatch(showToast(i18n.t(count ? 'backup.restored' : 'backup.nothingNew', { count })));
+    await dispatch(syncReminders());
   };
 }

@@ -71,4 +71,5 @@ export const nativeSqlite = {
   NativeStatement,
   defaultDatabaseDirectory: '/documents/SQLite',
   ensureDatabasePathExistsAsync: async () => {},
+  deleteDatabaseAsync: async () => void (disk.bytes = undefined),
 };

@@ -1,7 +1,1 @@
-import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
-import { TabScreen } from '@/components/ui/Screen';
-
-export default function SettingsRoute(): ReactElement {
-  return <TabScreen title={useTranslation().t('common.tab.settings')}>{null}</TabScreen>;
-}
+export { SettingsScreen as default } from '@/components/settings/SettingsScreen';

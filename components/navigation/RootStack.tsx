@@ -11,6 +11,7 @@ export function RootStack(): ReactElement {
     <Stack screenOptions={{ headerShown: false, contentStyle: { backgroundColor: page } }}>
       <Stack.Protected guard={onboarded}>
         <Stack.Screen name="(tabs)" />
+        <Stack.Screen name="delete-all" />
         <Stack.Screen
           name="entry/[kind]"
           options={{ animation: 'fade_from_bottom', animationDuration: 200 }}

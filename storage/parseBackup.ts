@@ -2,10 +2,6 @@ import { BACKUP_FORMAT, BACKUP_VERSION } from '@/constants/backup';
 import { backupSchema, type Backup } from '@/types/backup';
 import { Refusal } from '@/utils/refusal';
 
-export function backupText(backup: Backup): string {
-  return JSON.stringify({ format: BACKUP_FORMAT, version: BACKUP_VERSION, ...backup });
-}
-
 function parseJson(text: string): { format?: unknown; version?: unknown } | null {
   try {
     // Trimming also drops a byte order mark.

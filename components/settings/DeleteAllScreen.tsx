@@ -1,0 +1,52 @@
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button } from '@/components/ui/Button';
+import { Card } from '@/components/ui/Card';
+import { Copy } from '@/components/ui/Copy';
+import { Problem } from '@/components/ui/Problem';
+import { SubScreen } from '@/components/ui/Screen';
+import { TextField } from '@/components/ui/TextField';
+import { useAction } from '@/components/ui/useAction';
+import { deleteAllData } from '@/store/deleteAll';
+import { useStoreDispatch } from '@/store/hooks';
+import { Refusal } from '@/utils/refusal';
+
+export function DeleteAllScreen(): ReactElement {
+  const { t } = useTranslation();
+  const dispatch = useStoreDispatch();
+  const { run, busy, problem } = useAction();
+  const [typed, setTyped] = useState('');
+  const word = t('settings.wipe.word');
+  const confirm = async (): Promise<void> => {
+    if (typed.trim().toUpperCase() !== word) throw new Refusal('settings.wipe.mismatch', { word });
+    await dispatch(deleteAllData());
+  };
+  return (
+    <SubScreen
+      title={t('settings.wipe.title')}
+      footer={
+        <Button
+          testID="confirm-delete-all"
+          look="danger"
+          label={t('settings.wipe.confirm')}
+          busy={busy}
+          onPress={() => run(confirm)}
+        />
+      }
+    >
+      <Card>
+        <Copy strong>{t('settings.wipe.warning')}</Copy>
+        <Copy tone="muted">{t('settings.wipe.untouched')}</Copy>
+        <TextField
+          testID="delete-word"
+          label={t('settings.wipe.field', { word })}
+          autoCapitalize="characters"
+          autoCorrect={false}
+          value={typed}
+          onChangeText={setTyped}
+        />
+        <Problem message={problem?.message} />
+      </Card>
+    </SubScreen>
+  );
+}

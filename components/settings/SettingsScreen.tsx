@@ -1,0 +1,74 @@
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button } from '@/components/ui/Button';
+import { Card } from '@/components/ui/Card';
+import { Eyebrow } from '@/components/ui/Copy';
+import { Icon, type IconName } from '@/components/ui/Icon';
+import { LinkRow } from '@/components/ui/LinkRow';
+import { TabScreen } from '@/components/ui/Screen';
+import { Segmented } from '@/components/ui/Segmented';
+import { useStoreDispatch, useStoreSelector } from '@/store/hooks';
+import { saveSettings } from '@/store/settings';
+import { orToast } from '@/store/toasts';
+import { APPEARANCES, type Settings } from '@/types/settings';
+import { BackupCard } from './BackupCard';
+import { LanguageAndUnit } from './LanguageAndUnit';
+
+function link(route: string, icon: IconName, title: string, detail?: string): ReactElement {
+  return (
+    <LinkRow
+      testID={`open-${route}`}
+      leading={<Icon name={icon} tone="accent" />}
+      title={title}
+      detail={detail}
+      onPress={() => router.push(`/${route}`)}
+    />
+  );
+}
+
+export function SettingsScreen(): ReactElement {
+  const { t } = useTranslation();
+  const dispatch = useStoreDispatch();
+  const appearance = useStoreSelector((state) => state.settings.appearance);
+  const change = (patch: Partial<Settings>): void => void dispatch(orToast(saveSettings(patch)));
+  return (
+    <TabScreen title={t('common.tab.settings')}>
+      <Card>
+        <LanguageAndUnit onChange={change} />
+        <Eyebrow>{t('settings.appearance')}</Eyebrow>
+        <Segmented
+          label={t('settings.appearance')}
+          options={APPEARANCES.map((value) => ({
+            value,
+            label: t(`settings.look.${value}`),
+            testID: `appearance-${value}`,
+          }))}
+          value={appearance}
+          onChange={(value) => change({ appearance: value })}
+        />
+      </Card>
+      <Card>
+        {link(
+          'reminders',
+          'notifications-outline',
+          t('settings.reminders'),
+          t('settings.remindersHint'),
+        )}
+        {link('health', 'heart-outline', t('settings.health'), t('settings.healthHint'))}
+      </Card>
+      <BackupCard />
+      <Card title={t('settings.about')}>
+        {link('help', 'help-buoy-outline', t('info.help.title'))}
+        {link('scales', 'book-outline', t('info.scales.title'))}
+        {link('privacy', 'lock-closed-outline', t('info.privacy.title'))}
+      </Card>
+      <Button
+        testID="delete-all"
+        look="danger"
+        label={t('settings.wipe.title')}
+        onPress={() => router.push('/delete-all')}
+      />
+    </TabScreen>
+  );
+}
