@@ -1,8 +1,5 @@
-import { createServer } from 'node:http';
-import sirv from 'sirv';
+import { serveBuild } from './serveBuild';
 
-const port = Number(process.env.PORT ?? 4173);
-
-createServer(sirv('dist', { single: true, dev: true })).listen(port, '127.0.0.1', () =>
-  console.log(`Serving dist/ at http://127.0.0.1:${port}`),
+void serveBuild(Number(process.env.PORT ?? 4173)).then(({ url }) =>
+  console.log(`Serving dist/ at ${url}`),
 );
