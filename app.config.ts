@@ -2,6 +2,19 @@ import type { ExpoConfig } from 'expo/config';
 
 const APP_ID = 'org.crohnsdiary.app';
 
+const NETWORK = ['android.permission.INTERNET', 'android.permission.ACCESS_NETWORK_STATE'];
+/** Added by Expo's template or by libraries, for things that the diary never does. */
+const UNUSED = [
+  'android.permission.SYSTEM_ALERT_WINDOW',
+  'android.permission.READ_EXTERNAL_STORAGE',
+  'android.permission.WRITE_EXTERNAL_STORAGE',
+  'com.google.android.c2dm.permission.RECEIVE',
+  'com.google.android.finsky.permission.BIND_GET_INSTALL_REFERRER_SERVICE',
+];
+
+// Only a development build has the network, to reach Metro.
+const development = process.env.APP_VARIANT === 'development';
+
 const config: ExpoConfig = {
   name: 'Crohn’s Diary',
   slug: 'crohns-diary',
@@ -13,10 +26,22 @@ const config: ExpoConfig = {
   ios: { bundleIdentifier: APP_ID, supportsTablet: false },
   android: {
     package: APP_ID,
+    allowBackup: false,
+    permissions: [
+      'android.permission.SCHEDULE_EXACT_ALARM',
+      'android.permission.health.READ_WEIGHT',
+      'android.permission.health.WRITE_WEIGHT',
+      'android.permission.health.READ_HEALTH_DATA_HISTORY',
+    ],
+    blockedPermissions: development ? UNUSED : [...NETWORK, ...UNUSED],
     adaptiveIcon: { foregroundImage: './assets/adaptive-icon.png', backgroundColor: '#00796B' },
   },
   web: { output: 'single', favicon: './assets/favicon.png' },
   plugins: [
+    // Listed first so that it runs last, after expo-notifications.
+    './plugins/withoutPush.ts',
+    './plugins/withoutAndroidBackup.ts',
+    './plugins/withPrivacyRationale.ts',
     ['expo-router', { sitemap: false }],
     [
       'expo-splash-screen',
@@ -31,6 +56,19 @@ const config: ExpoConfig = {
     'expo-localization',
     'expo-sqlite',
     '@react-native-community/datetimepicker',
+    ['expo-notifications', { icon: './assets/adaptive-icon.png', color: '#00796B' }],
+    [
+      '@kingstinct/react-native-healthkit',
+      {
+        background: false,
+        NSHealthShareUsageDescription: 'Your weight is read when you import it into your diary.',
+        NSHealthUpdateUsageDescription:
+          'New weights that you type are added to Health, if you switch that on.',
+      },
+    ],
+    'react-native-health-connect',
+    // Health Connect needs Android 8.
+    ['expo-build-properties', { android: { minSdkVersion: 26 } }],
   ],
 };
 
