@@ -45,6 +45,7 @@ const light = {
   accentTint: '#E0F2F1',
   danger: '#C62828',
   dangerTint: '#FEE2E2',
+  switchThumb: '#FFFFFF',
   dock: '#EEEFF3F7',
   toast: '#26262B',
   onToast: '#F2F2F7',
@@ -69,6 +70,7 @@ const dark: Palette = {
   accentTint: '#1A3333',
   danger: '#FF8A80',
   dangerTint: '#3D1919',
+  switchThumb: '#F2F2F7',
   dock: '#2C2C2EF7',
   // Dark on dark: a bright bar would dazzle at night.
   toast: '#48484C',

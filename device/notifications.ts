@@ -1,4 +1,5 @@
 import * as Notifications from 'expo-notifications';
+import { Platform } from 'react-native';
 import { parseSlotId, slotId, type Slot } from '@/utils/reminders';
 
 const CHANNEL = 'reminders';
@@ -12,12 +13,14 @@ export interface ReminderText {
 
 /** Never prompts. */
 export async function notificationAccess(channelName: string): Promise<NotificationAccess> {
-  // Android prompts only once a channel exists, and lets the user block the channel alone.
-  const channel = await Notifications.setNotificationChannelAsync(CHANNEL, {
-    name: channelName,
-    importance: Notifications.AndroidImportance.HIGH,
-  });
-  if (channel?.importance === Notifications.AndroidImportance.NONE) return 'denied';
+  if (Platform.OS === 'android') {
+    // Android prompts only once a channel exists, and lets the user block the channel alone.
+    const channel = await Notifications.setNotificationChannelAsync(CHANNEL, {
+      name: channelName,
+      importance: Notifications.AndroidImportance.HIGH,
+    });
+    if (channel?.importance === Notifications.AndroidImportance.NONE) return 'denied';
+  }
   // On Android `granted` stays true after notifications are switched off.
   return (await Notifications.getPermissionsAsync()).status;
 }

@@ -1,12 +1,18 @@
+import { format } from 'date-fns/format';
 import type { Day, Reminder } from '@/types/records';
+import type { Locale } from '@/types/settings';
+import { FIRST_WEEKDAY } from './dateFormats';
 import { dayOf, shiftDay } from './days';
+import type { Wording } from './wording';
+
+/** ISO: 1 is Monday. */
+export const WEEKDAYS = [1, 2, 3, 4, 5, 6, 7];
 
 /** iOS keeps 64 pending notifications, and silently drops the rest. */
 export const NOTIFICATION_LIMIT = 63;
 
 /** A time of the week. Each has one notification, however many reminders share it. */
 export interface Slot {
-  /** ISO: 1 is Monday. */
   weekday: number;
   time: string;
 }
@@ -37,14 +43,31 @@ export function keepWithin(reminders: Reminder[], limit: number): Reminder[] {
   return kept;
 }
 
-/** The moment on the day of `now` when the clock shows `time`. */
-export function momentAt(time: string, now: Date): Date {
+/** A date that shows `time`, on a day when no clocks change. */
+export function clockAt(time: string): Date {
   const [hour, minute] = time.split(':').map(Number);
-  return new Date(now.getFullYear(), now.getMonth(), now.getDate(), hour, minute);
+  return new Date(2024, 0, 15, hour, minute);
 }
 
 /** The day on which a slot last came round, however late its notification is shown or tapped. */
 export function lastDayOf({ weekday, time }: Slot, now: Date): Day {
   const daysAgo = (now.getDay() - weekday + 7) % 7;
-  return shiftDay(dayOf(now), daysAgo === 0 && momentAt(time, now) > now ? -7 : -daysAgo);
+  return shiftDay(dayOf(now), daysAgo === 0 && time > format(now, 'HH:mm') ? -7 : -daysAgo);
+}
+
+export function weekdaysInOrder(locale: Locale): number[] {
+  return FIRST_WEEKDAY[locale] === 1 ? WEEKDAYS : [7, ...WEEKDAYS.slice(0, 6)];
+}
+
+export function nameWeekday(weekday: number, length: 'short' | 'long'): string {
+  // 1 January 2024 was a Monday.
+  return format(new Date(2024, 0, weekday), length === 'short' ? 'EEE' : 'EEEE');
+}
+
+export function describeWeekdays(weekdays: number[], { t, locale }: Wording): string {
+  if (weekdays.length === WEEKDAYS.length) return t('reminders.everyDay');
+  return weekdaysInOrder(locale)
+    .filter((weekday) => weekdays.includes(weekday))
+    .map((weekday) => nameWeekday(weekday, 'short'))
+    .join(', ');
 }

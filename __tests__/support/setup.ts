@@ -1,6 +1,7 @@
 import { closeDatabase } from '@/storage/database';
 import { device, setZone } from './device';
 import { files } from './files';
+import { resetHealthData } from './health';
 import { resetNotifier } from './notifications';
 import { disk } from './sqlite';
 
@@ -23,6 +24,10 @@ jest.mock('expo-file-system', () => jest.requireActual('./files').fileSystem);
 jest.mock('expo-print', () => jest.requireActual('./files').print);
 jest.mock('expo-sharing', () => jest.requireActual('./files').sharing);
 jest.mock('expo-notifications', () => jest.requireActual('./notifications').fakeNotifications);
+jest.mock('@/device/health', () => ({
+  healthStore: jest.requireActual('./health').memoryHealthStore,
+  openHealthSettings: jest.fn(async () => {}),
+}));
 jest.mock('@/modules/backup-exclusion', () => ({
   backupExclusion: { excludeDocuments: jest.fn(async () => {}) },
 }));
@@ -45,6 +50,7 @@ beforeEach(async () => {
   jest.useRealTimers();
   jest.clearAllMocks();
   Object.assign(device, { region: 'GB', restarts: 0 });
+  resetHealthData();
   resetNotifier();
   setZone('Europe/London');
   globalThis.expo.reloadAppAsync = async () => void (device.restarts += 1);

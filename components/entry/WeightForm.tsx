@@ -1,10 +1,12 @@
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { HealthImport } from '@/components/settings/HealthImport';
 import { Card } from '@/components/ui/Card';
 import { Problem } from '@/components/ui/Problem';
 import { TextField } from '@/components/ui/TextField';
 import { space } from '@/constants/tokens';
-import { useWording } from '@/store/hooks';
+import { copyToHealth } from '@/store/health';
+import { useStoreDispatch, useStoreSelector, useWording } from '@/store/hooks';
 import { newId } from '@/utils/ids';
 import { parseWeight, weightText, type WeightText } from '@/utils/weight';
 import { EntryFrame } from './EntryFrame';
@@ -13,6 +15,10 @@ import { useDailyWhen } from './useWhen';
 
 export function WeightForm({ day, original }: FormProps<'weight'>): ReactElement {
   const { t, weightUnit } = useWording();
+  const dispatch = useStoreDispatch();
+  const readsHealth = useStoreSelector(
+    ({ settings }) => settings.healthLinked && settings.healthRead,
+  );
   const when = useDailyWhen(day);
   const opened = original ? weightText(original.kg, weightUnit) : { amount: '', pounds: '' };
   const [text, setText] = useState(opened);
@@ -33,6 +39,9 @@ export function WeightForm({ day, original }: FormProps<'weight'>): ReactElement
         kg: original && !changed ? original.kg : parseWeight(text, weightUnit),
         updatedAt: now,
       };
+    },
+    onSaved(entry) {
+      if (!original && entry.kind === 'weight') void dispatch(copyToHealth(entry));
     },
   });
 
@@ -62,6 +71,7 @@ export function WeightForm({ day, original }: FormProps<'weight'>): ReactElement
           {weightUnit === 'st' && field('pounds', t('entry.weight.pounds'), 'weight-pounds')}
         </View>
         <Problem message={form.valueProblem} />
+        {readsHealth && !original && <HealthImport />}
       </Card>
     </EntryFrame>
   );

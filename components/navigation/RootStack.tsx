@@ -16,6 +16,9 @@ export function RootStack(): ReactElement {
           name="entry/[kind]"
           options={{ animation: 'fade_from_bottom', animationDuration: 200 }}
         />
+        <Stack.Screen name="reminders" />
+        <Stack.Screen name="reminder" />
+        <Stack.Screen name="health" />
       </Stack.Protected>
       <Stack.Protected guard={!onboarded}>
         <Stack.Screen name="first-launch" />

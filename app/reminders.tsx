@@ -1,0 +1,11 @@
+import type { ReactElement } from 'react';
+import { PhoneOnly } from '@/components/settings/PhoneOnly';
+import { RemindersScreen } from '@/components/settings/RemindersScreen';
+
+export default function RemindersRoute(): ReactElement {
+  return (
+    <PhoneOnly feature="reminders">
+      <RemindersScreen />
+    </PhoneOnly>
+  );
+}

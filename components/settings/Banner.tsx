@@ -1,0 +1,24 @@
+import type { ReactElement } from 'react';
+import { Button } from '@/components/ui/Button';
+import { Card } from '@/components/ui/Card';
+import { Copy } from '@/components/ui/Copy';
+import { usePalette } from '@/components/ui/theme';
+import { useAnnouncement } from '@/device/announce';
+
+interface BannerProps {
+  message: string;
+  /** Leads to where it can be put right. */
+  remedy?: { label: string; onPress: () => void };
+}
+
+/** Something that the phone is not allowing. */
+export function Banner({ message, remedy }: BannerProps): ReactElement {
+  const { danger } = usePalette();
+  useAnnouncement(message);
+  return (
+    <Card testID="banner" style={{ borderColor: danger }}>
+      <Copy role="alert">{message}</Copy>
+      {remedy && <Button testID="remedy" look="secondary" icon="open-outline" {...remedy} />}
+    </Card>
+  );
+}

@@ -1,0 +1,29 @@
+import type { ReactElement, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Platform } from 'react-native';
+import { Card } from '@/components/ui/Card';
+import { Copy } from '@/components/ui/Copy';
+import { Icon } from '@/components/ui/Icon';
+import { SubScreen } from '@/components/ui/Screen';
+
+interface PhoneOnlyProps {
+  feature: 'reminders' | 'health';
+  children: ReactNode;
+}
+
+/** In a browser, says that a screen needs the phone app instead of showing it. */
+export function PhoneOnly({ feature, children }: PhoneOnlyProps): ReactElement {
+  const { t } = useTranslation();
+  if (Platform.OS !== 'web') return <>{children}</>;
+  return (
+    <SubScreen title={t(`${feature}.title`)}>
+      <Card testID="phone-only">
+        <Icon name="phone-portrait-outline" size={28} tone="accent" />
+        <Copy role="heading" aria-level={2} variant="subheading">
+          {t(`${feature}.phoneOnly.title`)}
+        </Copy>
+        <Copy tone="muted">{t(`${feature}.phoneOnly.body`)}</Copy>
+      </Card>
+    </SubScreen>
+  );
+}

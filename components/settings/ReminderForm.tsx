@@ -1,0 +1,91 @@
+import { format } from 'date-fns/format';
+import { useLocalSearchParams } from 'expo-router';
+import { useState, type ReactElement } from 'react';
+import { Button, IconButton } from '@/components/ui/Button';
+import { Card } from '@/components/ui/Card';
+import { ChoiceRow } from '@/components/ui/ChoiceRow';
+import { TimeField } from '@/components/ui/PickerField';
+import { Problem } from '@/components/ui/Problem';
+import { SubScreen } from '@/components/ui/Screen';
+import { useAction } from '@/components/ui/useAction';
+import { useLeaveGuard } from '@/components/ui/useLeaveGuard';
+import { useStoreDispatch, useWording } from '@/store/hooks';
+import { deleteReminder, saveReminder, useRemindersQuery } from '@/store/reminders';
+import type { Reminder } from '@/types/records';
+import { newId } from '@/utils/ids';
+import { clockAt, nameWeekday, WEEKDAYS, weekdaysInOrder } from '@/utils/reminders';
+import { toggleIn } from '@/utils/toggle';
+
+/** The evening, when most of the day can be reported. */
+function newReminder(): Reminder {
+  return { id: newId(), time: '20:00', weekdays: WEEKDAYS, enabled: true, notificationIds: [] };
+}
+
+/** Edits the reminder that the route names, from the list behind it, or adds one. */
+export function ReminderForm(): ReactElement {
+  const { t, locale } = useWording();
+  const dispatch = useStoreDispatch();
+  const { id } = useLocalSearchParams<{ id?: string }>();
+  const stored = useRemindersQuery().data?.reminders.find((reminder) => reminder.id === id);
+  const [opened] = useState(stored ?? newReminder);
+  const [draft, setDraft] = useState(opened);
+  const editing = opened.id === id;
+  const guard = useLeaveGuard(
+    draft.time !== opened.time || `${draft.weekdays}` !== `${opened.weekdays}`,
+  );
+  const { run, problem, clear } = useAction();
+  const change = (patch: Partial<Reminder>): void => {
+    setDraft({ ...draft, ...patch });
+    clear();
+  };
+
+  return (
+    <SubScreen
+      title={t(editing ? 'reminders.edit' : 'reminders.add')}
+      action={
+        editing && (
+          <IconButton
+            testID="delete"
+            once
+            icon="trash-outline"
+            tone="danger"
+            label={t('reminders.delete')}
+            onPress={() => run(() => dispatch(deleteReminder(opened.id)).then(guard.leave))}
+          />
+        )
+      }
+      footer={
+        <>
+          <Problem message={problem?.message} />
+          <Button
+            testID="save"
+            label={t('common.save')}
+            onPress={() => run(() => dispatch(saveReminder(draft)).then(guard.leave))}
+          />
+        </>
+      }
+    >
+      <Card>
+        <TimeField
+          testID="reminder-time"
+          label={t('reminders.time')}
+          value={clockAt(draft.time)}
+          onChange={(picked) => change({ time: format(picked, 'HH:mm') })}
+        />
+      </Card>
+      <Card title={t('reminders.days')}>
+        {weekdaysInOrder(locale).map((weekday) => (
+          <ChoiceRow
+            key={weekday}
+            testID={`weekday-${weekday}`}
+            role="checkbox"
+            title={nameWeekday(weekday, 'long')}
+            checked={draft.weekdays.includes(weekday)}
+            onPress={() => change({ weekdays: toggleIn(WEEKDAYS, draft.weekdays, weekday) })}
+          />
+        ))}
+      </Card>
+      {guard.question}
+    </SubScreen>
+  );
+}

@@ -1,0 +1,70 @@
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button } from '@/components/ui/Button';
+import { Card } from '@/components/ui/Card';
+import { Copy } from '@/components/ui/Copy';
+import { SubScreen } from '@/components/ui/Screen';
+import { Unread } from '@/components/ui/Unread';
+import { hasAlarmSettings, openAlarmSettings, openAppSettings } from '@/device/systemSettings';
+import { useStoreDispatch } from '@/store/hooks';
+import { syncReminders, useRemindersQuery } from '@/store/reminders';
+import { Banner } from './Banner';
+import { ReminderCard } from './ReminderCard';
+import { useWhenInFront } from './useWhenInFront';
+
+export function RemindersScreen(): ReactElement {
+  const { t } = useTranslation();
+  const dispatch = useStoreDispatch();
+  const query = useRemindersQuery();
+  const reminders = query.data?.reminders ?? [];
+  // This also makes the alarms exact, once the user has allowed that.
+  useWhenInFront(() => dispatch(syncReminders()));
+
+  return (
+    <SubScreen
+      title={t('reminders.title')}
+      footer={
+        <Button
+          testID="add-reminder"
+          icon="add"
+          label={t('reminders.add')}
+          onPress={() => router.push('/reminder')}
+        />
+      }
+    >
+      {!query.data && <Unread query={query} />}
+      {/* Android reports "denied" before it has ever asked, so an empty list has no banner. */}
+      {query.data?.access === 'denied' && reminders.length > 0 && (
+        <Banner
+          message={t('reminders.denied')}
+          remedy={{ label: t('reminders.openSettings'), onPress: openAppSettings }}
+        />
+      )}
+      {query.data && reminders.length === 0 && (
+        <Card>
+          <Copy role="heading" aria-level={2} variant="subheading">
+            {t('reminders.none')}
+          </Copy>
+          <Copy tone="muted">{t('reminders.intro')}</Copy>
+        </Card>
+      )}
+      {reminders.map((reminder) => (
+        <ReminderCard key={reminder.id} reminder={reminder} />
+      ))}
+      {hasAlarmSettings() && reminders.some(({ enabled }) => enabled) && (
+        <Card title={t('reminders.exact.title')}>
+          <Copy variant="small" tone="muted">
+            {t('reminders.exact.body')}
+          </Copy>
+          <Button
+            testID="alarm-settings"
+            look="secondary"
+            label={t('reminders.exact.open')}
+            onPress={openAlarmSettings}
+          />
+        </Card>
+      )}
+    </SubScreen>
+  );
+}

@@ -1,0 +1,32 @@
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, Switch, View } from 'react-native';
+import { space } from '@/constants/tokens';
+import { Tap, type TapProps } from './Tap';
+import { usePalette } from './theme';
+
+interface SwitchRowProps extends Pick<TapProps, 'testID' | 'label' | 'onPress'> {
+  checked: boolean;
+  children?: ReactNode;
+}
+
+/** The system's switch after its words. The whole row is the one control. */
+export function SwitchRow({ children, ...tap }: SwitchRowProps): ReactElement {
+  const { accent, outline, switchThumb } = usePalette();
+  return (
+    <Tap role="switch" style={styles.row} {...tap}>
+      {children && <View style={styles.words}>{children}</View>}
+      <View aria-hidden pointerEvents="none">
+        <Switch
+          value={tap.checked}
+          trackColor={{ true: accent, false: outline }}
+          thumbColor={switchThumb}
+        />
+      </View>
+    </Tap>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center', gap: space.md, paddingVertical: space.xs },
+  words: { flex: 1 },
+});
