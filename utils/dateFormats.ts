@@ -10,6 +10,9 @@ const PATTERNS = {
   weekdayShort: { 'en-GB': 'EEE d MMM', 'en-US': 'EEE, MMM d' },
   weekdayMedium: { 'en-GB': 'EEE d MMM yyyy', 'en-US': 'EEE, MMM d, yyyy' },
   long: { 'en-GB': 'EEEE d MMMM yyyy', 'en-US': 'EEEE, MMMM d, yyyy' },
+  month: { 'en-GB': 'MMMM yyyy', 'en-US': 'MMMM yyyy' },
+  shortMonth: { 'en-GB': 'MMM yyyy', 'en-US': 'MMM yyyy' },
+  weekday: { 'en-GB': 'EEE', 'en-US': 'EEE' },
 } satisfies Record<string, Record<Locale, string>>;
 export type DayStyle = keyof typeof PATTERNS;
 
