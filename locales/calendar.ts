@@ -1,3 +1,21 @@
 import { area } from './area';
 
-export const calendar = area({});
+export const calendar = area({
+  monthShown: 'Month shown',
+  previousMonth: 'Previous month',
+  nextMonth: 'Next month',
+  day: {
+    scored: '{{date}}, {{title}} {{total}}, {{band}}',
+    incomplete: '{{date}}, HBI incomplete',
+    blank: '{{date}}, no entries',
+  },
+  legend: 'HBI of each day',
+  marked: '* Pain or bowel movements not recorded, so the score may be too low.',
+  blank: 'Days with no entries are blank.',
+  compare: 'Compare',
+  pickFirst: 'Tap the first of two days to compare.',
+  pickSecond: '{{day}} chosen. Tap a second day, in any month.',
+  peakPain: 'Highest {{score}} of 10',
+  liquidOf_one: '{{liquidStools}} of {{count}} movement',
+  liquidOf_other: '{{liquidStools}} of {{count}} movements',
+});

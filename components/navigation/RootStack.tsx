@@ -11,6 +11,8 @@ export function RootStack(): ReactElement {
     <Stack screenOptions={{ headerShown: false, contentStyle: { backgroundColor: page } }}>
       <Stack.Protected guard={onboarded}>
         <Stack.Screen name="(tabs)" />
+        <Stack.Screen name="day/[date]" />
+        <Stack.Screen name="compare" />
         <Stack.Screen name="delete-all" />
         <Stack.Screen
           name="entry/[kind]"

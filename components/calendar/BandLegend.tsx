@@ -1,0 +1,38 @@
+import { memo, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { Card } from '@/components/ui/Card';
+import { Copy } from '@/components/ui/Copy';
+import { Row } from '@/components/ui/Row';
+import { HBI_BANDS } from '@/constants/scales';
+import { bandColours, space } from '@/constants/tokens';
+import { nameBandRange } from '@/utils/describeSummary';
+
+const BANDS = [...HBI_BANDS.map(({ name }) => name), 'incomplete' as const];
+
+export const BandLegend = memo(function BandLegend(): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <Card title={t('calendar.legend')}>
+      <Row style={styles.bands}>
+        {BANDS.map((band) => (
+          <View key={band} style={styles.band}>
+            <View style={[styles.swatch, { backgroundColor: bandColours[band].fill }]} />
+            <Copy variant="small">
+              {band === 'incomplete' ? t('hbi.band.incomplete') : nameBandRange(band, t)}
+            </Copy>
+          </View>
+        ))}
+      </Row>
+      <Copy variant="small" tone="muted">
+        {`${t('calendar.blank')}\n${t('calendar.marked')}`}
+      </Copy>
+    </Card>
+  );
+});
+
+const styles = StyleSheet.create({
+  bands: { columnGap: space.md },
+  band: { flexDirection: 'row', alignItems: 'center', gap: 6 },
+  swatch: { width: 14, height: 14, borderRadius: space.xs },
+});

@@ -1,0 +1,92 @@
+import { useIsFocused } from 'expo-router';
+import { useCallback, useState, type ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import { Button } from '@/components/ui/Button';
+import { Card } from '@/components/ui/Card';
+import { Copy } from '@/components/ui/Copy';
+import { TabScreen } from '@/components/ui/Screen';
+import { Unread } from '@/components/ui/Unread';
+import { useIsNarrow } from '@/components/ui/useIsNarrow';
+import { space, TOUCH_TARGET } from '@/constants/tokens';
+import { useAnnouncement } from '@/device/announce';
+import { useMonthQuery } from '@/store/calendar';
+import { useToday, useWording } from '@/store/hooks';
+import type { Day } from '@/types/records';
+import { monthOf } from '@/utils/months';
+import { shortDate } from '@/utils/wording';
+import { BandLegend } from './BandLegend';
+import { MonthGrid } from './MonthGrid';
+import { MonthStepper } from './MonthStepper';
+import { openComparison, openDay } from './openDay';
+
+function ComparePrompt({ first }: { first: Day | null }): ReactElement {
+  const { t, locale } = useWording();
+  const today = useToday();
+  const prompt = first
+    ? t('calendar.pickSecond', { day: shortDate(first, today, locale) })
+    : t('calendar.pickFirst');
+  useAnnouncement(prompt);
+  return (
+    <Copy testID="compare-prompt" role="status" variant="small" tone="accent" strong centred>
+      {prompt}
+    </Copy>
+  );
+}
+
+export function CalendarScreen(): ReactElement {
+  const { t } = useWording();
+  const narrow = useIsNarrow();
+  const thisMonth = monthOf(useToday());
+  // Null follows the clock into the next month.
+  const [pastMonth, setPastMonth] = useState<Day | null>(null);
+  const [comparing, setComparing] = useState<{ first: Day | null } | null>(null);
+  const month = pastMonth ?? thisMonth;
+  const query = useMonthQuery(month, { skip: !useIsFocused() });
+
+  const choose = useCallback(
+    (day: Day): void => {
+      if (!comparing) return openDay(day);
+      const { first } = comparing;
+      if (first === null || first === day) return setComparing({ first: first ? null : day });
+      setComparing(null);
+      openComparison(first, day);
+    },
+    [comparing],
+  );
+
+  return (
+    <TabScreen
+      title={t('common.tab.calendar')}
+      action={
+        <Button
+          testID="compare"
+          look="secondary"
+          icon={comparing ? 'close' : 'git-compare-outline'}
+          label={t(comparing ? 'common.cancel' : 'calendar.compare')}
+          onPress={() => setComparing(comparing ? null : { first: null })}
+          style={styles.compare}
+        />
+      }
+    >
+      {comparing && <ComparePrompt first={comparing.first} />}
+      <Card style={[styles.month, narrow && styles.narrow]}>
+        <MonthStepper
+          month={month}
+          onChange={(next) => setPastMonth(next < thisMonth ? next : null)}
+        />
+        {query.data && !query.isError ? (
+          <MonthGrid scores={query.data} chosen={comparing?.first} onChoose={choose} />
+        ) : (
+          <Unread query={query} />
+        )}
+      </Card>
+      <BandLegend />
+    </TabScreen>
+  );
+}
+
+const styles = StyleSheet.create({
+  compare: { minHeight: TOUCH_TARGET },
+  month: { paddingHorizontal: space.xs, paddingVertical: space.xs, gap: 0 },
+  narrow: { paddingHorizontal: 0 },
+});

@@ -1,0 +1,66 @@
+import { Redirect, useLocalSearchParams } from 'expo-router';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { HelpLink } from '@/components/today/HelpLink';
+import { Card } from '@/components/ui/Card';
+import { Eyebrow } from '@/components/ui/Copy';
+import { SubScreen } from '@/components/ui/Screen';
+import { Unread } from '@/components/ui/Unread';
+import { space } from '@/constants/tokens';
+import { useDayQuery } from '@/store/api';
+import { useToday, useWording } from '@/store/hooks';
+import type { Day, DiaryDay } from '@/types/records';
+import { warningSignsOf } from '@/utils/warningSigns';
+import { shortDate } from '@/utils/wording';
+import { CompareTable } from './CompareTable';
+import { Disclaimer } from './Disclaimer';
+import { isDiaryDay } from './openDay';
+
+function WarningSigns({ day, records }: DiaryDay): ReactElement | null {
+  const { locale } = useWording();
+  const today = useToday();
+  if (warningSignsOf(records).length === 0) return null;
+  return (
+    <Card style={styles.signs}>
+      <View style={styles.date}>
+        <Eyebrow>{shortDate(day, today, locale)}</Eyebrow>
+      </View>
+      <HelpLink records={records} />
+    </Card>
+  );
+}
+
+function Comparison({ first, second }: { first: Day; second: Day }): ReactElement {
+  const queries = [useDayQuery(first), useDayQuery(second)];
+  const unread = queries.find((query) => !query.data || query.isError);
+  if (unread) return <Unread query={unread} />;
+  const days = queries.flatMap(({ data }) => data ?? []);
+  return (
+    <>
+      <CompareTable days={days} />
+      {days.map((day) => (
+        <WarningSigns key={day.day} {...day} />
+      ))}
+      <Disclaimer />
+    </>
+  );
+}
+
+export function CompareScreen(): ReactElement {
+  const { first, second } = useLocalSearchParams();
+  const { t } = useWording();
+  const today = useToday();
+  if (!isDiaryDay(first, today) || !isDiaryDay(second, today) || first === second) {
+    return <Redirect href="/calendar" />;
+  }
+  return (
+    <SubScreen title={t('calendar.compare')}>
+      <Comparison first={first} second={second} />
+    </SubScreen>
+  );
+}
+
+const styles = StyleSheet.create({
+  signs: { padding: 0, gap: 0 },
+  date: { paddingHorizontal: 12, paddingVertical: space.sm },
+});

@@ -1,0 +1,125 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { scoreRing } from '@/charts/ring';
+import { Card } from '@/components/ui/Card';
+import { Copy, Eyebrow } from '@/components/ui/Copy';
+import { Picture } from '@/components/ui/Picture';
+import { themedStyles } from '@/components/ui/theme';
+import { space } from '@/constants/tokens';
+import { useToday, useWording } from '@/store/hooks';
+import type { DiaryDay } from '@/types/records';
+import { describePart } from '@/utils/describePart';
+import { HBI_PARTS, pointsOf, recordedPoints, scoreDay, type HbiPart } from '@/utils/hbi';
+import type { ScoredRecords } from '@/utils/summary';
+import { capitalise, scoreCaveat, shortDate } from '@/utils/wording';
+
+const RING_SIZE = 72;
+/** Half a small screen holds "Incomplete" up to this size of text. */
+const HALF_WIDTH_SCALE = 1.5;
+
+function Total({ day, snapshot }: ScoredRecords): ReactElement {
+  const styles = useStyles();
+  const { t, locale } = useWording();
+  const today = useToday();
+  const tone = snapshot.total === null ? 'muted' : 'text';
+  const caveat = scoreCaveat(snapshot, t);
+  return (
+    <View accessible testID={`total-${day}`} style={[styles.side, styles.total]}>
+      <Copy strong centred maxScale={HALF_WIDTH_SCALE}>
+        {shortDate(day, today, locale)}
+      </Copy>
+      <Copy variant="small" tone="muted" centred maxScale={HALF_WIDTH_SCALE}>
+        {t(day === today ? 'hbi.soFar' : 'hbi.short')}
+      </Copy>
+      <View>
+        <Picture svg={scoreRing(pointsOf(snapshot), snapshot.band)} width={RING_SIZE} />
+        <View style={styles.inRing}>
+          <Copy testID="compare-total" variant="heading" tone={tone} maxScale={1.4}>
+            {pointsOf(snapshot)}
+          </Copy>
+        </View>
+      </View>
+      <Copy strong tone={tone} maxScale={HALF_WIDTH_SCALE}>
+        {t(`hbi.band.${snapshot.band}`)}
+      </Copy>
+      {caveat !== '' && (
+        <Copy variant="small" tone="muted" centred maxScale={HALF_WIDTH_SCALE}>
+          {caveat}
+        </Copy>
+      )}
+    </View>
+  );
+}
+
+function Points({ part, day, snapshot, records }: ScoredRecords & { part: HbiPart }): ReactElement {
+  const styles = useStyles();
+  const { t, locale } = useWording();
+  const date = shortDate(day, useToday(), locale);
+  const points = recordedPoints(snapshot, part);
+  const value = points === null ? t('hbi.notRecorded') : t('hbi.pointCount', { count: points });
+  const detail = describePart(part, snapshot, records, t);
+  return (
+    <View
+      accessible
+      role="group"
+      testID={`${part}-${day}`}
+      aria-label={[date, value, detail].filter(Boolean).join(', ')}
+      style={styles.side}
+    >
+      <Copy
+        strong={points !== null}
+        tone={points === null ? 'muted' : 'text'}
+        centred
+        maxScale={HALF_WIDTH_SCALE}
+      >
+        {capitalise(value)}
+      </Copy>
+      {detail !== '' && (
+        <Copy variant="small" tone="muted" centred maxScale={HALF_WIDTH_SCALE}>
+          {detail}
+        </Copy>
+      )}
+    </View>
+  );
+}
+
+/** A column for each day: its total, then the five parts that make it up. */
+export function CompareTable({ days }: { days: DiaryDay[] }): ReactElement {
+  const styles = useStyles();
+  const { t } = useWording();
+  const scored = days.map((day) => ({ ...day, snapshot: scoreDay(day.day, day.records) }));
+  return (
+    <Card testID="comparison" style={styles.table}>
+      <View style={styles.sides}>
+        {scored.map((day) => (
+          <Total key={day.day} {...day} />
+        ))}
+      </View>
+      {HBI_PARTS.map((part) => (
+        <View key={part} style={styles.part}>
+          <Eyebrow>{t(`hbi.part.${part}`)}</Eyebrow>
+          <View style={styles.sides}>
+            {scored.map((day) => (
+              <Points key={day.day} part={part} {...day} />
+            ))}
+          </View>
+        </View>
+      ))}
+    </Card>
+  );
+}
+
+const useStyles = themedStyles((palette) => ({
+  table: { paddingHorizontal: space.sm },
+  sides: { flexDirection: 'row', alignSelf: 'stretch', gap: space.sm },
+  side: { flex: 1, alignItems: 'center' },
+  total: { gap: 2 },
+  inRing: { position: 'absolute', inset: 0, alignItems: 'center', justifyContent: 'center' },
+  part: {
+    alignItems: 'center',
+    gap: 2,
+    paddingTop: space.sm,
+    borderTopWidth: 1,
+    borderColor: palette.line,
+  },
+}));

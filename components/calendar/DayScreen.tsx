@@ -1,0 +1,46 @@
+import { Redirect, useLocalSearchParams } from 'expo-router';
+import { useState, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { AddMenu } from '@/components/entry/AddMenu';
+import { DayView } from '@/components/today/DayView';
+import { IconButton } from '@/components/ui/Button';
+import { SubScreen } from '@/components/ui/Screen';
+import { useIsNarrow } from '@/components/ui/useIsNarrow';
+import { space } from '@/constants/tokens';
+import { useToday, useWording } from '@/store/hooks';
+import { formatDay } from '@/utils/dateFormats';
+import { Disclaimer } from './Disclaimer';
+import { isDiaryDay } from './openDay';
+
+export function DayScreen(): ReactElement {
+  const { date } = useLocalSearchParams();
+  const { t, locale } = useWording();
+  const today = useToday();
+  const narrow = useIsNarrow();
+  const [adding, setAdding] = useState(false);
+  if (!isDiaryDay(date, today)) return <Redirect href="/calendar" />;
+  return (
+    <SubScreen
+      title={formatDay(date, 'weekdayMedium', locale)}
+      action={
+        <IconButton
+          testID="add"
+          icon="add-circle"
+          label={t('today.add')}
+          onPress={() => setAdding(true)}
+        />
+      }
+    >
+      <View style={[styles.day, narrow && styles.narrow]}>
+        <DayView day={date} note={<Disclaimer />} />
+      </View>
+      {adding && <AddMenu day={date} onClose={() => setAdding(false)} />}
+    </SubScreen>
+  );
+}
+
+const styles = StyleSheet.create({
+  day: { gap: space.sm },
+  // The seven Bristol pictures need the room that Today gives them.
+  narrow: { marginHorizontal: space.xs - space.md },
+});

@@ -1,0 +1,69 @@
+import { memo, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Copy } from '@/components/ui/Copy';
+import { space } from '@/constants/tokens';
+import type { MonthScores } from '@/store/calendar';
+import { useToday, useWording } from '@/store/hooks';
+import type { Day } from '@/types/records';
+import { formatDay } from '@/utils/dateFormats';
+import { monthOf, weeksOf } from '@/utils/months';
+import { DayCell } from './DayCell';
+
+interface MonthGridProps {
+  scores: MonthScores;
+  /** The first day of a comparison. Undefined while days open instead of being chosen. */
+  chosen?: Day | null;
+  onChoose: (day: Day) => void;
+}
+
+export const MonthGrid = memo(function MonthGrid(props: MonthGridProps): ReactElement {
+  const { scores, chosen, onChoose } = props;
+  const wording = useWording();
+  const today = useToday();
+  const weeks = weeksOf(scores.month, wording.locale);
+  const snapshots = new Map(scores.snapshots.map((snapshot) => [snapshot.date, snapshot]));
+  // Keyed by place, so that turning a month redraws the cells and does not rebuild them.
+  return (
+    <View>
+      <View aria-hidden style={[styles.week, styles.names]}>
+        {weeks[0].map((day, weekday) => (
+          <Copy
+            key={weekday}
+            variant="caption"
+            tone="muted"
+            strong
+            centred
+            maxScale={1.5}
+            style={styles.place}
+          >
+            {formatDay(day, 'weekday', wording.locale)}
+          </Copy>
+        ))}
+      </View>
+      {weeks.map((days, week) => (
+        <View key={week} style={styles.week}>
+          {days.map((day, weekday) => (
+            <View key={weekday} style={styles.place}>
+              {monthOf(day) === scores.month && (
+                <DayCell
+                  day={day}
+                  today={today}
+                  snapshot={snapshots.get(day)}
+                  chosen={chosen === undefined ? undefined : chosen === day}
+                  wording={wording}
+                  onChoose={onChoose}
+                />
+              )}
+            </View>
+          ))}
+        </View>
+      ))}
+    </View>
+  );
+});
+
+const styles = StyleSheet.create({
+  week: { flexDirection: 'row' },
+  names: { paddingBottom: space.xs },
+  place: { flex: 1 },
+});
