@@ -1,7 +1,1 @@
-import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
-import { TabScreen } from '@/components/ui/Screen';
-
-export default function InsightsRoute(): ReactElement {
-  return <TabScreen title={useTranslation().t('common.tab.insights')}>{null}</TabScreen>;
-}
+export { InsightsScreen as default } from '@/components/insights/InsightsScreen';

@@ -1,0 +1,61 @@
+import { memo, type ComponentType, type ReactElement } from 'react';
+import { Card } from '@/components/ui/Card';
+import { Copy } from '@/components/ui/Copy';
+import { useWording } from '@/store/hooks';
+import { TOPICS, type RangeSummary, type Topic } from '@/types/summary';
+import { describeTopic } from '@/utils/describeSummary';
+import { hasEnough } from '@/utils/summary';
+import { PainMap } from './PainMap';
+import { RecentNotes } from './RecentNotes';
+import {
+  BowelBody,
+  ComplicationsBody,
+  HbiBody,
+  PainBody,
+  WeightBody,
+  WellBeingBody,
+  type BodyProps,
+} from './TopicBodies';
+
+const BODIES: Record<Topic, ComponentType<BodyProps>> = {
+  hbi: HbiBody,
+  bowel: BowelBody,
+  pain: PainBody,
+  wellBeing: WellBeingBody,
+  complications: ComplicationsBody,
+  weight: WeightBody,
+  notes: RecentNotes,
+};
+
+function InsightCard({ topic, summary }: { topic: Topic; summary: RangeSummary }): ReactElement {
+  const wording = useWording();
+  const { t } = wording;
+  const enough = hasEnough(summary, topic);
+  const Body = BODIES[topic];
+  return (
+    <Card testID="insight-card" title={t(`insights.topic.${topic}`)}>
+      <Copy testID={`summary-${topic}`}>
+        {enough ? describeTopic(summary, topic, wording) : t('insights.notEnough')}
+      </Copy>
+      {enough ? (
+        <Body summary={summary} />
+      ) : (
+        <Copy variant="small" tone="muted">
+          {t(`insights.needs.${topic}`)}
+        </Copy>
+      )}
+      {/* The heat map draws from the first reading. */}
+      {topic === 'pain' && summary.pain && <PainMap pain={summary.pain} />}
+    </Card>
+  );
+}
+
+export const InsightCards = memo(function InsightCards({ summary }: BodyProps): ReactElement {
+  return (
+    <>
+      {TOPICS.map((topic) => (
+        <InsightCard key={topic} topic={topic} summary={summary} />
+      ))}
+    </>
+  );
+});

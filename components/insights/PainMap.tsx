@@ -1,0 +1,29 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { torsoPicture } from '@/art/torso';
+import { Copy } from '@/components/ui/Copy';
+import { useScheme } from '@/components/ui/theme';
+import { Torso } from '@/components/ui/Torso';
+import { space } from '@/constants/tokens';
+import type { PainSummary } from '@/types/summary';
+import { describePainRegions } from '@/utils/describeSummary';
+
+export function PainMap({ pain }: { pain: PainSummary }): ReactElement {
+  const { t } = useTranslation();
+  const scheme = useScheme();
+  const regions = describePainRegions(pain, t);
+  return (
+    <View testID="pain-map" style={styles.map}>
+      <Copy variant="small" strong>
+        {t('insights.heading.regions')}
+      </Copy>
+      {regions !== '' && <Torso svg={torsoPicture({ scheme, counts: pain.byRegion })} />}
+      <Copy testID="pain-regions" variant="small" tone="muted">
+        {regions || t('insights.noRegions')}
+      </Copy>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ map: { gap: space.sm, paddingTop: space.xs } });

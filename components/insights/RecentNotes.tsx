@@ -1,0 +1,46 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { openDay } from '@/components/calendar/openDay';
+import { Copy } from '@/components/ui/Copy';
+import { Tap } from '@/components/ui/Tap';
+import { themedStyles } from '@/components/ui/theme';
+import { space } from '@/constants/tokens';
+import { useToday, useWording } from '@/store/hooks';
+import { formatTime } from '@/utils/dateFormats';
+import { dayOf } from '@/utils/days';
+import { nameDay } from '@/utils/wording';
+import type { BodyProps } from './TopicBodies';
+
+export function RecentNotes({ summary }: BodyProps): ReactElement {
+  const styles = useStyles();
+  const wording = useWording();
+  const today = useToday();
+  return (
+    <View>
+      {summary.notes?.recent.map(({ id, occurredAt, text }) => {
+        const day = dayOf(occurredAt);
+        const when = `${nameDay(day, today, wording)}, ${formatTime(occurredAt, wording.locale)}`;
+        return (
+          <Tap
+            key={id}
+            testID="recent-note"
+            once
+            label={`${when}: ${text}`}
+            accessibilityHint={wording.t('insights.openDay')}
+            onPress={() => openDay(day)}
+            style={styles.note}
+          >
+            <Copy variant="small" tone="muted">
+              {when}
+            </Copy>
+            <Copy numberOfLines={3}>{text}</Copy>
+          </Tap>
+        );
+      })}
+    </View>
+  );
+}
+
+const useStyles = themedStyles((palette) => ({
+  note: { paddingVertical: space.sm, borderTopWidth: 1, borderColor: palette.line },
+}));
