@@ -1,17 +1,16 @@
 /** Holds the browser's Back and Reload, which bypass the navigator. Returns the release. */
 export function holdPage(onBack: () => void): () => void {
-  const { href } = location;
   const holding = new AbortController();
-  const options = { capture: true, signal: holding.signal };
-  addEventListener('beforeunload', (event) => event.preventDefault(), options);
-  addEventListener(
-    'popstate',
+  const { signal } = holding;
+  addEventListener('beforeunload', (event) => event.preventDefault(), { signal });
+  window.navigation?.addEventListener(
+    'navigate',
     (event) => {
-      event.stopImmediatePropagation();
-      if (location.href === href) onBack();
-      else history.forward();
+      if (event.navigationType !== 'traverse' || !event.cancelable) return;
+      event.preventDefault();
+      onBack();
     },
-    options,
+    { signal },
   );
   return () => holding.abort();
 }

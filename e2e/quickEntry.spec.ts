@@ -73,7 +73,7 @@ test('replacing well-being asks first and shows both answers', async ({ diary, p
 test('leaving a changed form asks first, by the browser too', async ({ diary, page }) => {
   await diary.tap('part-pain', 'back', 'part-pain', 'pain-6', 'back', 'cancel');
   await expect(diary.get('pain-6')).toBeChecked();
-  await page.goBack();
+  await page.evaluate(() => history.back());
   await diary.tap('confirm');
   await expect(diary.get('hbi-card')).toBeVisible();
   await expect(diary.get('entry-row')).toHaveCount(0);

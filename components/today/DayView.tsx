@@ -1,5 +1,5 @@
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Card } from '@/components/ui/Card';
 import { Unread } from '@/components/ui/Unread';
 import { space } from '@/constants/tokens';
@@ -18,13 +18,13 @@ interface DayViewProps {
 
 /** A day's score, its one-tap controls and its entries. */
 export function DayView({ day: wanted, note }: DayViewProps): ReactElement {
-  // While another day loads, the last one stays whole, so that the screen does not blink.
+  // While another day loads, the last one stays so that the screen does not blink, but takes no taps.
   const query = useDayQuery(wanted);
   if (!query.data || query.isError) return <Unread query={query} />;
   const { day, records } = query.data;
   const assessment = records.dailyAssessments.at(0);
   return (
-    <>
+    <View style={[styles.day, day !== wanted && styles.leaving]}>
       <HbiCard day={day} records={records} />
       {note}
       <Card style={styles.quick}>
@@ -33,10 +33,12 @@ export function DayView({ day: wanted, note }: DayViewProps): ReactElement {
         <QuickMass day={day} value={assessment?.abdominalMass ?? null} />
       </Card>
       <EntryList records={records} />
-    </>
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
+  day: { gap: space.sm },
+  leaving: { pointerEvents: 'none' },
   quick: { paddingHorizontal: 0, paddingVertical: space.sm },
 });
