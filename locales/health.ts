@@ -21,7 +21,7 @@ export const health = area({
   intro: 'Bring in weights from your scales or other apps, and send out those that you type.',
   limits:
     'Only weight is shared. Editing or deleting a weight in the diary does not change it in {{app}}.',
-  connect: 'Connect {{app}}',
+  connect: 'Connect',
   disconnect: 'Disconnect',
   open: 'Open {{app}}',
   denied: 'Access was not given. You can still type your weight.',

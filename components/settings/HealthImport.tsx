@@ -1,6 +1,6 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard } from 'react-native';
+import { Keyboard, View } from 'react-native';
 import { Button } from '@/components/ui/Button';
 import { Copy } from '@/components/ui/Copy';
 import { Problem } from '@/components/ui/Problem';
@@ -44,9 +44,9 @@ export function HealthImport(): ReactElement {
       />
       <Problem message={problem?.message} />
       {outcome !== '' && (
-        <Copy testID="import-outcome" aria-live="polite" variant="small">
-          {outcome}
-        </Copy>
+        <View testID="import-outcome" aria-live="polite">
+          <Copy variant="small">{outcome}</Copy>
+        </View>
       )}
     </>
   );

@@ -83,7 +83,7 @@ export function HealthScreen(): ReactElement {
         {!healthLinked && access !== 'unavailable' && (
           <Button
             testID="health-connect"
-            label={t('health.connect', { app })}
+            label={t('health.connect')}
             busy={busy}
             onPress={() => run(connect)}
           />
