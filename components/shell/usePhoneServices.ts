@@ -13,6 +13,11 @@ import type { Day } from '@/types/records';
 import { dayOf } from '@/utils/days';
 import { lastDayOf } from '@/utils/reminders';
 
+function showTodayTab(): void {
+  if (router.canDismiss()) router.dismissAll();
+  router.navigate('/');
+}
+
 /** Shows the day that a tapped reminder was for. Under an open form, that waits until it closes. */
 function useReminderTaps(): void {
   const store = useStore() as Store;
@@ -24,8 +29,8 @@ function useReminderTaps(): void {
       tapped = null;
       store.dispatch(clockRead(dayOf(new Date())));
       store.dispatch(dayShown(day));
-      if (router.canDismiss()) router.dismissAll();
-      router.navigate('/');
+      // The router has yet to hear of a form that is closing, or of its own first screen.
+      setTimeout(showTodayTab);
     };
     const unsubscribe = store.subscribe(showWhenFree);
     const unwatch = watchReminders((slot) => {
