@@ -1,7 +1,1 @@
-import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
-import { TabScreen } from '@/components/ui/Screen';
-
-export default function ReportsRoute(): ReactElement {
-  return <TabScreen title={useTranslation().t('common.tab.reports')}>{null}</TabScreen>;
-}
+export { ReportsScreen as default } from '@/components/reports/ReportsScreen';

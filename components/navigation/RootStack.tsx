@@ -21,6 +21,9 @@ export function RootStack(): ReactElement {
         <Stack.Screen name="reminders" />
         <Stack.Screen name="reminder" />
         <Stack.Screen name="health" />
+        <Stack.Screen name="report/new-pdf" />
+        <Stack.Screen name="report/export-csv" />
+        <Stack.Screen name="report/[id]" />
       </Stack.Protected>
       <Stack.Protected guard={!onboarded}>
         <Stack.Screen name="first-launch" />

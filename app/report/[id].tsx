@@ -1,0 +1,1 @@
+export { HistoryFileScreen as default } from '@/components/reports/HistoryFileScreen';

@@ -1,0 +1,1 @@
+export { CsvForm as default } from '@/components/reports/CsvForm';

@@ -1,0 +1,1 @@
+export { PdfForm as default } from '@/components/reports/PdfForm';

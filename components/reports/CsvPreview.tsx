@@ -1,0 +1,42 @@
+import { useMemo, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Card } from '@/components/ui/Card';
+import { Copy } from '@/components/ui/Copy';
+import { Unread } from '@/components/ui/Unread';
+import { firstRows } from '@/reports/csv';
+import { useFileTextQuery } from '@/store/history';
+import type { GeneratedFile } from '@/types/records';
+
+/** Enough for the whole key. */
+const ROWS_SHOWN = 100;
+
+/** A row is a paragraph, since fifteen columns do not fit a phone. Its first cells are the title. */
+export function CsvPreview({ file }: { file: GeneratedFile }): ReactElement {
+  const { t } = useTranslation();
+  const query = useFileTextQuery(file.path);
+  const start = useMemo(() => firstRows(query.data ?? '', ROWS_SHOWN), [query.data]);
+  if (query.data === undefined) return <Unread query={query} />;
+
+  const [header, ...rows] = start.rows;
+  const isKey = file.kind === 'csv_key';
+  const titleCells = isKey ? 2 : 3;
+  const named = (cell: string, column: number): string =>
+    cell && !isKey ? `${header[column]}: ${cell}` : cell;
+  const line = (cells: string[]): string => cells.filter(Boolean).join(' · ');
+  return (
+    <Card testID="csv-preview">
+      <Copy variant="small" tone="muted">
+        {t(start.more ? 'reports.file.firstRows' : 'reports.file.rows', { count: rows.length })}
+      </Copy>
+      {rows.map((row, index) => (
+        <View key={index}>
+          <Copy variant="small" strong>
+            {line(row.slice(0, titleCells))}
+          </Copy>
+          <Copy variant="small">{line(row.map(named).slice(titleCells))}</Copy>
+        </View>
+      ))}
+    </Card>
+  );
+}

@@ -1,0 +1,35 @@
+import { File } from 'expo-file-system';
+import { printAsync, printToFileAsync } from 'expo-print';
+import { PAGE_MARGIN, type Paper } from '@/constants/paper';
+import { Refusal } from '@/utils/refusal';
+import { cacheFolder, removeIfThere } from './cacheFolders';
+import { historyFile, moveToHistory } from './historyFolder';
+
+export const REPORT_FORMAT = { extension: 'pdf', mimeType: 'application/pdf' };
+
+/** Prints a report into the history folder, and returns its size in bytes. */
+export async function writeReport(name: string, html: string, paper: Paper): Promise<number> {
+  try {
+    const { uri } = await printToFileAsync({
+      html,
+      width: paper.width,
+      height: paper.height,
+      // For iOS. Android takes them from the report's own @page rule.
+      margins: { top: PAGE_MARGIN, right: PAGE_MARGIN, bottom: PAGE_MARGIN, left: PAGE_MARGIN },
+      textZoom: 100,
+    });
+    return await moveToHistory(new File(uri), name);
+  } finally {
+    removeIfThere(cacheFolder('print'));
+  }
+}
+
+/** Shows the pages in the system's print preview. */
+export async function previewReport(name: string): Promise<void> {
+  try {
+    await printAsync({ uri: historyFile(name).uri });
+  } catch (error) {
+    // iOS rejects with this when the preview is closed without printing.
+    if (!/did not complete/.test(String(error))) throw new Refusal('reports.previewFailed');
+  }
+}

@@ -1,0 +1,58 @@
+import type { TFunction } from 'i18next';
+import { parse, unparse } from 'papaparse';
+import type { DiaryRecords } from '@/types/records';
+import { entriesOf } from '@/utils/entries';
+import { scoreDay } from '@/utils/hbi';
+import { infoSections } from '@/utils/infoPages';
+import { groupByDay } from '@/utils/records';
+import { CSV_COLUMN_NAMES, CSV_COLUMNS, type Cell } from './csvColumns';
+
+/** Without it, Excel does not read the file as UTF-8. */
+const BYTE_ORDER_MARK = '\uFEFF';
+/** What a spreadsheet would run as a formula, and the guard itself so that it can be undone. */
+const NEEDS_GUARD = /^[=+\-@\t\r']/;
+
+function csvOf(header: string[], rows: Cell[][]): string {
+  const body = unparse(rows, {
+    quotes: (cell) => typeof cell === 'string',
+    escapeFormulae: NEEDS_GUARD,
+  });
+  return `${BYTE_ORDER_MARK}${header.join()}\r\n${body}\r\n`;
+}
+
+/** One row for each entry, in the order of the diary. */
+export function diaryCsv(records: DiaryRecords): string {
+  const columns = Object.values(CSV_COLUMNS);
+  const rows = [...groupByDay(records)].flatMap(([day, ofDay]) => {
+    const snapshot = scoreDay(day, ofDay);
+    return entriesOf(ofDay).map((entry) => columns.map(({ cell }) => cell(entry, snapshot)));
+  });
+  return csvOf(CSV_COLUMN_NAMES, rows);
+}
+
+/** Explains each column, then each of its codes, and ends with the scales. */
+export function csvKey(zone: string, t: TFunction): string {
+  const columns = CSV_COLUMN_NAMES.flatMap((name): Cell[][] => {
+    const column = CSV_COLUMNS[name];
+    const codes = 'codes' in column ? (column.codes?.(t) ?? []) : [];
+    return [
+      [name, null, t(`reports.key.column.${name}`, { zone })],
+      ...codes.map(([code, meaning]) => [name, code, meaning]),
+    ];
+  });
+  const scales = infoSections('scales', t).map(({ heading, lines }) => {
+    const body = lines.map(({ text, bullet }) => (bullet ? `• ${text}` : text));
+    return [null, null, [heading, ...body].join('\n')];
+  });
+  return csvOf(['column', 'code', 'meaning'], [...columns, ...scales]);
+}
+
+/** The header and the first rows of a file made here. */
+export function firstRows(csv: string, count: number): { rows: string[][]; more: boolean } {
+  const { data } = parse<string[]>(csv, {
+    delimiter: ',',
+    preview: count + 2,
+    skipEmptyLines: true,
+  });
+  return { rows: data.slice(0, count + 1), more: data.length > count + 1 };
+}

@@ -1,0 +1,102 @@
+import type { Day, HbiSnapshot } from '@/types/records';
+import type { Topic } from '@/types/summary';
+import { formatDay } from '@/utils/dateFormats';
+import { shiftDay } from '@/utils/days';
+import { pointsOf, recordedPoints } from '@/utils/hbi';
+import type { ScoredRecords } from '@/utils/summary';
+import { listOf, scoreCaveat } from '@/utils/wording';
+import { signsShown, type Report } from './context';
+import { tag, type Content, type Html } from './html';
+
+/** Each block has its own header and is never split, since iOS repeats no header on a new page. */
+const DAYS_PER_BLOCK = 15;
+const NOT_RECORDED = '–';
+
+interface Column {
+  /** The column is there only if all of these are ticked. */
+  needs: Topic[];
+  value(day: ScoredRecords): number | null;
+}
+
+const COLUMNS = {
+  wellBeing: { needs: ['wellBeing'], value: ({ snapshot }) => snapshot.wellBeing },
+  pain: { needs: ['hbi', 'pain'], value: ({ snapshot }) => recordedPoints(snapshot, 'pain') },
+  liquid: { needs: ['bowel'], value: ({ snapshot }) => recordedPoints(snapshot, 'liquidStools') },
+  mass: { needs: ['hbi'], value: ({ snapshot }) => snapshot.mass },
+  complications: {
+    needs: ['complications'],
+    value: ({ records }) => records.dailyAssessments.at(0)?.complications.length ?? null,
+  },
+  stools: { needs: ['bowel'], value: ({ records }) => records.bowelMovements.length || null },
+  peak: {
+    needs: ['pain'],
+    value: ({ records: { painReadings } }) =>
+      painReadings.length > 0 ? Math.max(...painReadings.map(({ score }) => score)) : null,
+  },
+} satisfies Record<string, Column>;
+type ColumnName = keyof typeof COLUMNS;
+
+function score(snapshot: HbiSnapshot, { t }: Report): Content {
+  const { band, total } = snapshot;
+  const figure = total ?? `(${pointsOf(snapshot)})`;
+  return [tag(`span.total.${band}`, figure), ' ', t(`hbi.band.${band}`)];
+}
+
+function remarks(scored: ScoredRecords, report: Report): Content {
+  const { t } = report;
+  const signs = listOf(signsShown(scored, report).map((sign) => t(`hbi.sign.${sign}`)));
+  const scoring = report.sections.includes('hbi');
+  const caveat = scoring && scoreCaveat(scored.snapshot, t);
+  return [
+    signs && tag('div', tag('b', signs)),
+    caveat && tag('div.muted', caveat),
+    scoring && scored.day === report.today && tag('div.muted', t('hbi.soFar')),
+  ];
+}
+
+/** Every day of the range, once. Absent if no ticked section has a column. */
+export function dayTable(report: Report): Content {
+  const { t, locale, sections, range } = report;
+  const columns = (Object.keys(COLUMNS) as ColumnName[]).filter((name) =>
+    COLUMNS[name].needs.every((section) => sections.includes(section)),
+  );
+  if (columns.length === 0) return null;
+  const scoring = sections.includes('hbi');
+  const byDay = new Map(report.days.map((scored) => [scored.day, scored]));
+
+  const header = tag(
+    'tr',
+    tag('th.day', t('reports.page.day')),
+    scoring && tag('th.score', t('hbi.short')),
+    columns.map((name) => tag('th.part', t(`reports.page.column.${name}`))),
+    tag('th', t('reports.page.remarks')),
+  );
+  const row = (day: Day): Html => {
+    const scored = byDay.get(day);
+    return tag(
+      'tr',
+      tag('td.day', formatDay(day, 'weekdayMedium', locale)),
+      scoring && tag('td.score', scored && score(scored.snapshot, report)),
+      columns.map((name) =>
+        tag('td.part', scored && (COLUMNS[name].value(scored) ?? NOT_RECORDED)),
+      ),
+      scored ? tag('td', remarks(scored, report)) : tag('td.muted', t('reports.page.noEntry')),
+    );
+  };
+
+  const rows = Array.from({ length: report.summary.daysInRange }, (_, at) =>
+    row(shiftDay(range.start, at)),
+  );
+  const [first, ...rest] = Array.from(
+    { length: Math.ceil(rows.length / DAYS_PER_BLOCK) },
+    (_, at) =>
+      tag(
+        'table.days.whole',
+        tag('thead', header),
+        tag('tbody', rows.slice(at * DAYS_PER_BLOCK, (at + 1) * DAYS_PER_BLOCK)),
+      ),
+  );
+  const guide = [t('reports.page.dash'), scoring && [' ', t('reports.page.brackets')]];
+  const opening = [tag('h2', t('reports.page.dayByDay')), tag('p.lead', guide), first];
+  return tag('section', tag('div.whole', opening), rest);
+}

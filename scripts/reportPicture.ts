@@ -1,0 +1,45 @@
+// Draws the cover of a report on a generated diary to docs/images/report.png.
+// Run with `npx tsx scripts/reportPicture.ts`. It needs pdftoppm, from Poppler.
+import { execFileSync } from 'node:child_process';
+import { join } from 'node:path';
+
+import { chromium } from '@playwright/test';
+
+import { i18n } from '@/locales';
+import { reportHtml } from '@/reports/report';
+import { chromiumPath } from '@/scripts/chromium';
+import { sampleDiary } from '@/scripts/sampleDiary';
+import { TOPICS } from '@/types/summary';
+import { lastDays } from '@/utils/ranges';
+
+const DAYS = 90;
+const LAST_DAY = '2026-03-03';
+
+async function drawCover() {
+  const html = reportHtml(
+    {
+      range: lastDays(DAYS, LAST_DAY),
+      sections: TOPICS,
+      label: 'Generated example',
+      comment: 'I would like to talk about my last flare, and what to do when the next one starts.',
+    },
+    sampleDiary({ seed: 1, days: DAYS, lastDay: LAST_DAY }),
+    '2026-03-04',
+    { t: i18n.t, locale: 'en-GB', weightUnit: 'kg' },
+  );
+  const browser = await chromium.launch({ executablePath: chromiumPath() });
+  try {
+    const page = await browser.newPage();
+    await page.setContent(html);
+    const input = await page.pdf({ preferCSSPageSize: true });
+    const output = join(__dirname, '../docs/images/report');
+    execFileSync('pdftoppm', ['-png', '-r', '110', '-singlefile', '-', output], { input });
+  } finally {
+    await browser.close();
+  }
+}
+
+drawCover().catch((error: unknown) => {
+  console.error(error);
+  process.exitCode = 1;
+});
