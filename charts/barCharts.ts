@@ -55,7 +55,7 @@ interface BarRow {
 function barList(rows: BarRow[], { width, scheme }: ChartOptions): Chart {
   const { accent, text: ink } = palettes[scheme];
   const left = Math.max(...rows.map(({ name }) => widthOf(name))) + 6;
-  const room = width - left - Math.max(...rows.map(({ text }) => widthOf(text))) - 6;
+  const room = width - left - Math.max(...rows.map(({ text }) => widthOf(text))) - 10;
   const length = scaleLinear([0, Math.max(...rows.map(({ count }) => count))], [0, room]);
   const layers = rows.flatMap(({ name, count, text, pale }, at) => {
     const y = (at + 0.5) * ROW_HEIGHT;

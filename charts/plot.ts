@@ -99,7 +99,8 @@ export function valueLabels(slots: Slot[], plot: Plot, format = formatFigure): s
 export function trendLayers(slots: Slot[], plot: Plot, dots: Slot[] = slots): string[] {
   const { y, slotWidth, grain } = plot;
   const { accent } = palettes[plot.scheme];
-  const radius = slotWidth > 12 ? 3.5 : slotWidth > 5 ? 2.5 : 1.5;
+  const room = Math.min(slotWidth * 2, (plot.right - plot.left) / slots.length);
+  const radius = room > 16 ? 3.5 : room > 4.5 ? 2.2 : 1.5;
   const spreads = (grain === 'day' ? [] : slots).map(({ x, low, high }) =>
     boxPath(x - slotWidth * 0.4, y(high), slotWidth * 0.8, y(low) - y(high)),
   );

@@ -10,15 +10,24 @@ const DAY_MS = 86_400_000;
 const timeOf = (day: Day): number => Date.parse(day);
 const dayAt = (time: number): Day => new Date(time).toISOString().slice(0, 10);
 
-const DAYS_IN = { day: 1, week: 7, month: 30.44, year: 365.25 };
+/** Counts months from January of year 0. */
+const monthNumberOf = (day: Day): number =>
+  Number(day.slice(0, 4)) * 12 + Number(day.slice(5, 7)) - 1;
+const timeOfMonth = (month: number): number => new Date(0).setUTCFullYear(0, month, 1);
+
+const DAYS_IN = { day: 1, week: 7, month: 30.44, quarter: 91.31, year: 365.25 };
+const MONTHS_IN = { month: 1, quarter: 3, year: 12 };
 export type Grain = keyof typeof DAYS_IN;
 
-/** Narrower than this, days are averaged by week, weeks by month, and months by year. */
-const NARROWEST_SLOT = 1.4;
-const NARROWEST_DAY = 1.8;
-const TICK_ROOM = 58;
+/** Days are drawn singly down to this width, which fits 90 of them on the smallest phone. */
+const NARROWEST_DAY = 1.6;
+const NARROWEST_AVERAGE = 3;
+/** An axis of more days than this names months and not dates. */
+const LONGEST_DATED = 120;
+const DATE_ROOM = 58;
+const MONTH_ROOM = 42;
 
-/** The days of one day, week, month or year that have a value. */
+/** The days of one day, week, month, quarter or year that have a value. */
 export interface Slot<Point extends DayValue = DayValue> {
   /** Neighbours in time differ by one. */
   index: number;
@@ -38,8 +47,8 @@ export interface TimeAxis {
 
 function grainFor(dayWidth: number): Grain {
   if (dayWidth >= NARROWEST_DAY) return 'day';
-  if (dayWidth * DAYS_IN.week >= 2 * NARROWEST_DAY) return 'week';
-  return dayWidth * DAYS_IN.month >= NARROWEST_SLOT ? 'month' : 'year';
+  const grains = ['week', 'month', 'quarter'] as const;
+  return grains.find((grain) => dayWidth * DAYS_IN[grain] >= NARROWEST_AVERAGE) ?? 'year';
 }
 
 /** A slot's index, its first moment and the first one after it. Weeks count from `origin`. */
@@ -49,24 +58,37 @@ function periodOf(day: Day, grain: Grain, origin: number): [number, number, numb
     const index = Math.floor((timeOf(day) - origin) / length);
     return [index, origin + index * length, origin + (index + 1) * length];
   }
-  const [year, month] = day.split('-').map(Number);
-  if (grain === 'year') return [year, Date.UTC(year, 0), Date.UTC(year + 1, 0)];
-  return [year * 12 + month, Date.UTC(year, month - 1), Date.UTC(year, month)];
+  const months = MONTHS_IN[grain];
+  const index = Math.floor(monthNumberOf(day) / months);
+  return [index, timeOfMonth(index * months), timeOfMonth((index + 1) * months)];
 }
 
-function tickDays(from: number, until: number, most: number): Day[] {
-  const days = (until - from) / DAY_MS;
-  if (days > 40 * most) {
-    const ticksFor = (count: number): Date[] =>
-      scaleUtc([from, until - DAY_MS], [0, 1]).ticks(count);
-    const ticks = ticksFor(most).length > most ? ticksFor(most / 2) : ticksFor(most);
-    return ticks.map((tick) => dayAt(tick.getTime()));
+type DayTick = { day: Day; text: string };
+
+/** Even steps back from the last day. */
+function dateTicks({ start, end }: DayRange, dayWidth: number, locale: Locale): DayTick[] {
+  const step = Math.ceil(DATE_ROOM / dayWidth) * DAY_MS;
+  const ticks: DayTick[] = [];
+  for (let time = timeOf(end); time >= timeOf(start); time -= step) {
+    ticks.unshift({ day: dayAt(time), text: formatDay(dayAt(time), 'short', locale) });
   }
-  const step = Math.ceil(days / most);
-  const count = Math.ceil(days / step);
-  return Array.from({ length: count }, (_, index) =>
-    dayAt(until - (1 + (count - 1 - index) * step) * DAY_MS),
-  );
+  return ticks;
+}
+
+/** The first days of months, with the year standing for January. */
+function monthTicks({ start, end }: DayRange, dayWidth: number, locale: Locale): DayTick[] {
+  const fewest = MONTH_ROOM / (dayWidth * DAYS_IN.month);
+  const step = [1, 2, 3, 4, 6].find((months) => months >= fewest) ?? Math.ceil(fewest / 12) * 12;
+  const ticks: DayTick[] = [];
+  const last = Math.floor(monthNumberOf(end) / step) * step;
+  for (let month = last; timeOfMonth(month) >= timeOf(start); month -= step) {
+    const day = dayAt(timeOfMonth(month));
+    ticks.unshift({
+      day,
+      text: month % 12 === 0 ? day.slice(0, 4) : formatDay(day, 'shortMonth', locale),
+    });
+  }
+  return ticks;
 }
 
 /** Spreads every day of a range evenly from `left` to `right`, whether or not it has a value. */
@@ -75,25 +97,20 @@ export function timeAxis(range: DayRange, left: number, right: number, locale: L
   const x = scaleUtc([from, until], [left, right]).clamp(true);
   const dayWidth = ((right - left) * DAY_MS) / (until - from);
   const grain = grainFor(dayWidth);
-
-  const days = tickDays(from, until, Math.max(2, Math.floor((right - left) / TICK_ROOM)));
-  const allEnd = (ending: string): boolean =>
-    grain !== 'day' && days.every((day) => day.endsWith(ending));
-  const textOf = (day: Day): string =>
-    allEnd('-01-01')
-      ? day.slice(0, 4)
-      : formatDay(day, allEnd('-01') ? 'shortMonth' : 'short', locale);
+  const ticksOf = until - from > LONGEST_DATED * DAY_MS ? monthTicks : dateTicks;
+  const ticks = ticksOf(range, dayWidth, locale);
 
   return {
     grain,
     slotWidth: dayWidth * DAYS_IN[grain],
-    ticks: days.map((day) => ({ x: x(timeOf(day) + DAY_MS / 2), text: textOf(day) })),
+    ticks: ticks.map(({ day, text }) => ({ x: x(timeOf(day) + DAY_MS / 2), text })),
     slotsOf<Point extends DayValue>(all: Point[]) {
       const groups: Pick<Slot<Point>, 'index' | 'x' | 'points'>[] = [];
       for (const point of all) {
         const [index, start, end] = periodOf(point.day, grain, from);
-        if (groups.at(-1)?.index !== index)
+        if (groups.at(-1)?.index !== index) {
           groups.push({ index, x: (x(start) + x(end)) / 2, points: [] });
+        }
         groups[groups.length - 1].points.push(point);
       }
       return groups.map((group) => {

@@ -38,9 +38,10 @@ export const insights = area({
     marked_one: '{{mark}} on {{count}} day',
     marked_other: '{{mark}} on {{count}} days',
     bowel:
-      'Average {{stools}} a day, {{liquid}} of them liquid, {{days}}. Blood on {{blood}}, urgency on {{urgent}}.',
+      'Average {{stools}} a day ({{liquid}} liquid), {{days}}. Blood on {{blood}}, urgency on {{urgent}}.',
     pain_one: 'One reading, {{peak}} out of 10, on {{days}}.',
-    pain_other: 'Average {{average}} and peak {{peak}} out of 10, {{count}} readings on {{days}}.',
+    pain_other:
+      'Average {{average}} and peak {{peak}} out of 10, from {{count}} readings on {{days}}.',
     wellBeing: 'Average {{average}} ({{level}}), {{days}}.',
     noComplications_one: 'None recorded on the {{count}} day assessed.',
     noComplications_other: 'None recorded on the {{count}} days assessed.',
@@ -74,6 +75,7 @@ export const insights = area({
   key: {
     week: 'Weekly average',
     month: 'Monthly average',
+    quarter: 'Quarterly average',
     year: 'Yearly average',
     spread: 'Lowest to highest day',
     mostly: 'Most days: {{mark}}',

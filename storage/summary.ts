@@ -29,15 +29,12 @@ async function slicesOf(range: DayRange): Promise<DayRange[]> {
 
 /**
  * Each slice takes its own turn at the database, so that taps and saves get in between.
- * Stops early, with an error, once `wanted` says that nobody is waiting.
+ * Stops early, with an error, once it is aborted.
  */
-export async function readSummary(
-  range: DayRange,
-  wanted: () => boolean = () => true,
-): Promise<RangeSummary> {
+export async function readSummary(range: DayRange, signal: AbortSignal): Promise<RangeSummary> {
   const days: ScoredRecords[] = [];
   for (const slice of await slicesOf(range)) {
-    if (!wanted()) throw new Error('The summary is no longer wanted.');
+    if (signal.aborted) throw new Error('The summary is no longer wanted.');
     days.push(...scoreDays(await read((db) => readRecords(db, slice))));
   }
   return summariseDays(days, range);

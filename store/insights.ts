@@ -7,7 +7,7 @@ export const { useSummaryQuery } = diaryApi.injectEndpoints({
   endpoints: (build) => ({
     summary: build.query<RangeSummary, DayRange>({
       queryFn: (range, { signal }) =>
-        readSummary(range, () => !signal.aborted).then(
+        readSummary(range, signal).then(
           (data) => ({ data }),
           (error) => ({ error: String(error) }),
         ),

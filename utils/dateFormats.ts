@@ -11,7 +11,7 @@ const PATTERNS = {
   weekdayMedium: { 'en-GB': 'EEE d MMM yyyy', 'en-US': 'EEE, MMM d, yyyy' },
   long: { 'en-GB': 'EEEE d MMMM yyyy', 'en-US': 'EEEE, MMMM d, yyyy' },
   month: { 'en-GB': 'MMMM yyyy', 'en-US': 'MMMM yyyy' },
-  shortMonth: { 'en-GB': 'MMM yyyy', 'en-US': 'MMM yyyy' },
+  shortMonth: { 'en-GB': 'MMM', 'en-US': 'MMM' },
   weekday: { 'en-GB': 'EEE', 'en-US': 'EEE' },
 } satisfies Record<string, Record<Locale, string>>;
 export type DayStyle = keyof typeof PATTERNS;

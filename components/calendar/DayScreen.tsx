@@ -3,7 +3,7 @@ import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { AddMenu } from '@/components/entry/AddMenu';
 import { DayView } from '@/components/today/DayView';
-import { IconButton } from '@/components/ui/Button';
+import { Button } from '@/components/ui/Button';
 import { SubScreen } from '@/components/ui/Screen';
 import { useIsNarrow } from '@/components/ui/useIsNarrow';
 import { space } from '@/constants/tokens';
@@ -23,10 +23,11 @@ export function DayScreen(): ReactElement {
     <SubScreen
       title={formatDay(date, 'weekdayMedium', locale)}
       action={
-        <IconButton
+        <Button
           testID="add"
+          look="plain"
           icon="add-circle"
-          label={t('today.add')}
+          label={t('calendar.add')}
           onPress={() => setAdding(true)}
         />
       }

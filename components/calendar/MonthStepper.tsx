@@ -36,7 +36,7 @@ export function MonthStepper({ month, onChange }: MonthStepperProps): ReactEleme
         onPick={(picked) => onChange(monthOf(dayOf(picked)))}
         style={styles.name}
       >
-        <Copy testID="month-name" aria-live="polite" variant="subheading" centred>
+        <Copy testID="month-name" aria-live="polite" variant="subheading" centred maxScale={1.4}>
           {name}
         </Copy>
       </PickerTrigger>
