@@ -26,6 +26,8 @@ const project = (platform, folders) => ({
       '<rootDir>/node_modules/react-native-gesture-handler/src/components$1',
   },
   modulePathIgnorePatterns: ['<rootDir>/.cache'],
+  // The presets' own transform passes over .mjs files, which d3 ships.
+  transform: { '\\.mjs$': 'babel-jest' },
   transformIgnorePatterns: [`/node_modules/(?!${UNTRANSPILED.join('|')})`],
   setupFilesAfterEnv: ['<rootDir>/__tests__/support/setup.ts'],
 });
