@@ -13,7 +13,7 @@ import { HBI_PARTS, pointsOf, recordedPoints, scoreDay, type HbiPart } from '@/u
 import type { ScoredRecords } from '@/utils/summary';
 import { capitalise, scoreCaveat, shortDate } from '@/utils/wording';
 
-const RING_SIZE = 72;
+const TOTAL_DIAMETER = 72;
 /** Half a small screen holds "Incomplete" up to this size of text. */
 const HALF_WIDTH_SCALE = 1.5;
 
@@ -32,7 +32,7 @@ function Total({ day, snapshot }: ScoredRecords): ReactElement {
         {t(day === today ? 'hbi.soFar' : 'hbi.short')}
       </Copy>
       <View>
-        <Picture svg={scoreRing(pointsOf(snapshot), snapshot.band)} width={RING_SIZE} />
+        <Picture svg={scoreRing(pointsOf(snapshot), snapshot.band)} width={TOTAL_DIAMETER} />
         <View style={styles.inRing}>
           <Copy testID="compare-total" variant="heading" tone={tone} maxScale={1.4}>
             {pointsOf(snapshot)}

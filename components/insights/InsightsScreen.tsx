@@ -13,7 +13,7 @@ import { formatRange, lastDays, refusalOfRange } from '@/utils/ranges';
 import { explainFailure } from '@/utils/refusal';
 import { InsightCards } from './InsightCards';
 
-const PRESETS = [7, 30, 90];
+const USUAL_SPANS = [7, 30, 90];
 const FIRST_PRESET = 30;
 
 function Summary({ range }: { range: DayRange }): ReactElement {
@@ -22,7 +22,7 @@ function Summary({ range }: { range: DayRange }): ReactElement {
   const summary = query.data;
   // The last cards stay while a preset loads, so that the screen does not blink. Years take longer.
   const stale = summary?.range.start !== range.start || summary.range.end !== range.end;
-  const slow = stale && countDays(range) > Math.max(...PRESETS);
+  const slow = stale && countDays(range) > Math.max(...USUAL_SPANS);
   if (!summary || slow || query.isError) return <Unread query={query} />;
   return (
     <>
@@ -49,7 +49,7 @@ export function InsightsScreen(): ReactElement {
       <Segmented<number | 'custom'>
         label={t('insights.range.label')}
         options={[
-          ...PRESETS.map((count) => ({
+          ...USUAL_SPANS.map((count) => ({
             value: count,
             label: t('insights.dayCount', { count }),
             testID: `range-${count}`,
