@@ -6,7 +6,8 @@ export const reports = area({
     detail: 'A summary and charts for your doctor',
     generate: 'Generate report',
     sections: 'Sections',
-    sectionsHint: 'What you leave out is not shown. It still counts in the HBI total.',
+    sectionsHint:
+      'A section that you leave out is not shown. The HBI total still counts all five of its parts.',
     cover: 'On the cover',
     label: 'Name or label (optional)',
     comment: 'Comment for your doctor (optional)',
@@ -73,7 +74,7 @@ export const reports = area({
     median: 'Median HBI',
     scored: 'Days scored',
     symptoms: 'Summary',
-    recordedOn: 'Recorded on {{days}}',
+    basedOn: 'Based on {{days}}',
     stools: 'Stools a day',
     liquid: 'Liquid stools a day',
     bloodDays: 'Days with blood',
@@ -96,7 +97,7 @@ export const reports = area({
     brackets: 'An incomplete day has no total: the points that it has are in brackets.',
     day: 'Day',
     remarks: 'Remarks',
-    noEntry: 'No entries',
+    noEntry: 'No entries for these columns',
     column: {
       wellBeing: 'Well-being',
       pain: 'Pain points',

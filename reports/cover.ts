@@ -55,7 +55,7 @@ function symptomTiles(report: Report): Html[] {
   const { t, weightUnit } = report;
   const { bowel, pain, wellBeing, weight } = report.summary;
   const over = ({ points }: { points: unknown[] }): string =>
-    t('reports.page.recordedOn', { days: outOf(points.length, report) });
+    t('reports.page.basedOn', { days: outOf(points.length, report) });
   const tiles: Html[] = [];
   if (bowel) {
     const { stools, liquidStools, blood } = bowel;

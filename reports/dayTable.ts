@@ -34,7 +34,7 @@ const COLUMNS = {
       painReadings.length > 0 ? Math.max(...painReadings.map(({ score }) => score)) : null,
   },
 } satisfies Record<string, Column>;
-type ColumnName = keyof typeof COLUMNS;
+const ALL_COLUMNS = Object.keys(COLUMNS) as (keyof typeof COLUMNS)[];
 
 function score(snapshot: HbiSnapshot, { t }: Report): Content {
   const { band, total } = snapshot;
@@ -57,12 +57,15 @@ function remarks(scored: ScoredRecords, report: Report): Content {
 /** Every day of the range, once. Absent if no ticked section has a column. */
 export function dayTable(report: Report): Content {
   const { t, locale, sections, range } = report;
-  const columns = (Object.keys(COLUMNS) as ColumnName[]).filter((name) =>
+  const columns = ALL_COLUMNS.filter((name) =>
     COLUMNS[name].needs.every((section) => sections.includes(section)),
   );
   if (columns.length === 0) return null;
   const scoring = sections.includes('hbi');
-  const byDay = new Map(report.days.map((scored) => [scored.day, scored]));
+  // A day with only a hidden note, say, must look the same as a day with nothing.
+  const isShown = (scored: ScoredRecords): boolean =>
+    (scoring ? ALL_COLUMNS : columns).some((name) => COLUMNS[name].value(scored) !== null);
+  const byDay = new Map(report.days.filter(isShown).map((scored) => [scored.day, scored]));
 
   const header = tag(
     'tr',

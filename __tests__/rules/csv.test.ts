@@ -1,0 +1,124 @@
+import * as fc from 'fast-check';
+import { parse } from 'papaparse';
+import { BRISTOL_TYPES, COMPLICATIONS, PAIN_REGIONS, PAIN_SCORES } from '@/constants/scales';
+import { i18n } from '@/locales';
+import { csvKey, diaryCsv, firstRows } from '@/reports/csv';
+import { sampleDiary } from '@/scripts/sampleDiary';
+import { noRecords } from '@/utils/records';
+import { bowel, note, pain, weight } from '../support/entries';
+
+const HEADER =
+  'type,date,time,bristol_type,urgent,blood,pain_score,pain_regions,well_being,abdominal_mass,complications,weight_kg,note,hbi_total,hbi_band';
+
+const rowsOf = (csv: string) =>
+  parse<any>(csv, { header: true, newline: '\r\n', skipEmptyLines: true }).data;
+const listIn = (cell: string) => (cell ? cell.split(';') : []);
+
+test('a day is written with a BOM, CRLF, local times and its HBI on every row', () => {
+  const csv = diaryCsv({
+    bowelMovements: [bowel('2026-06-30T23:30Z', 7, { blood: true })],
+    painReadings: [pain('2026-07-01T14:05Z', 0), pain('2026-07-02T08:00Z', 5, ['RLQ', 'LLQ'])],
+    dailyAssessments: [
+      { date: '2026-07-01', wellBeing: 0, abdominalMass: 0, complications: ['uveitis', 'abscess'] },
+    ],
+    weightEntries: [weight('2026-07-01', 66.67807839)],
+    notes: [note('2026-07-01T20:00Z', '=1+1, "so"\nthere')],
+  });
+  expect(csv.split('\r\n')).toEqual([
+    `\uFEFF${HEADER}`,
+    '"well_being","2026-07-01",,,,,,,0,,,,,3,"remission"',
+    '"abdominal_mass","2026-07-01",,,,,,,,0,,,,3,"remission"',
+    '"complications","2026-07-01",,,,,,,,,"uveitis;abscess",,,3,"remission"',
+    '"weight","2026-07-01",,,,,,,,,,66.678,,3,"remission"',
+    '"bowel_movement","2026-07-01","00:30",7,false,true,,,,,,,,3,"remission"',
+    '"pain","2026-07-01","15:05",,,,0,,,,,,,3,"remission"',
+    `"note","2026-07-01","21:00",,,,,,,,,,"'=1+1, ""so""\nthere",3,"remission"`,
+    '"pain","2026-07-02","09:00",,,,5,"RLQ;LLQ",,,,,,,"incomplete"',
+    '',
+  ]);
+});
+
+test('a parser gets every entry and note back, and no cell is a formula', () => {
+  const awkward = fc.constantFrom(...`"',;=+-@\t\r\n `, '\r\n', '💩', '👩‍⚕️');
+  const unit = fc.oneof(awkward, fc.string({ unit: 'grapheme', minLength: 1, maxLength: 3 }));
+  const day = fc.record({
+    text: fc.string({ unit, minLength: 1 }),
+    type: fc.constantFrom(...BRISTOL_TYPES),
+    urgent: fc.boolean(),
+    blood: fc.boolean(),
+    score: fc.constantFrom(...PAIN_SCORES),
+    regions: fc.subarray([...PAIN_REGIONS]),
+    wellBeing: fc.nat(4),
+    abdominalMass: fc.nat(3),
+    complications: fc.subarray([...COMPLICATIONS], { minLength: 1 }),
+    kg: fc.integer({ min: 2000, max: 30000 }).map((hundredths) => hundredths / 100),
+  });
+  const property = fc.property(fc.array(day, { minLength: 1, maxLength: 9 }), (drawn) => {
+    const days = drawn.map((values, at) => ({ ...values, date: `2026-01-0${at + 1}` }));
+    const rows = rowsOf(
+      diaryCsv({
+        bowelMovements: days.map(({ date, type, urgent, blood }) =>
+          bowel(`${date}T07:00Z`, type, { urgent, blood }),
+        ),
+        painReadings: days.map(({ date, score, regions }) =>
+          pain(`${date}T08:00Z`, score, regions),
+        ),
+        dailyAssessments: days,
+        weightEntries: days.map(({ date, kg }) => weight(date, kg)),
+        notes: days.map(({ date, text }) => note(`${date}T09:00Z`, text)),
+      }),
+    );
+    expect(rows).toHaveLength(days.length * 7);
+    for (const written of days) {
+      const of = (type) => rows.find((row) => row.date === written.date && row.type === type);
+      expect(of('note').note).not.toMatch(/^[=+\-@\t\r]/);
+      expect({
+        date: of('note').date,
+        text: of('note').note.replace(/^'/, ''),
+        type: Number(of('bowel_movement').bristol_type),
+        urgent: JSON.parse(of('bowel_movement').urgent),
+        blood: JSON.parse(of('bowel_movement').blood),
+        score: JSON.parse(of('pain').pain_score),
+        regions: listIn(of('pain').pain_regions),
+        wellBeing: JSON.parse(of('well_being').well_being),
+        abdominalMass: JSON.parse(of('abdominal_mass').abdominal_mass),
+        complications: listIn(of('complications').complications),
+        kg: Number(of('weight').weight_kg),
+      }).toEqual(written);
+    }
+  });
+  fc.assert(property, { seed: 5, numRuns: 150 });
+});
+
+test('the key explains every column, and every code in a year of data', () => {
+  const key = rowsOf(csvKey('Europe/London', i18n.t));
+  const meaning = (column, code = '') =>
+    key.find((row) => row.column === column && row.code === code)?.meaning;
+  const uncoded = ['date', 'time', 'weight_kg', 'note', 'hbi_total'];
+  const rows = rowsOf(diaryCsv(sampleDiary({ seed: 1, days: 366, lastDay: '2026-03-03' })));
+  for (const column of HEADER.split(',')) {
+    const codes = uncoded.includes(column) ? [] : rows.flatMap((row) => listIn(row[column]));
+    for (const code of new Set(['', ...codes])) expect(meaning(column, code)).toMatch(/^[A-Z]/);
+  }
+  expect(meaning('time')).toContain('Europe/London');
+  expect(meaning('note')).toContain("an extra '");
+  expect(meaning('hbi_total')).toContain('per day');
+  expect(meaning('hbi_band', 'moderate')).toBe('Moderate 8–16');
+});
+
+test('the key has the same codes in US English, with US wording', () => {
+  const [uk, us] = ['en-GB', 'en-US'].map((locale) =>
+    rowsOf(csvKey('UTC', i18n.getFixedT(locale))),
+  );
+  expect(us.map(({ code }) => code)).toEqual(uk.map(({ code }) => code));
+  expect(JSON.stringify(us)).toContain('Diarrhea');
+});
+
+test('a preview says whether the file has more rows', () => {
+  const csv = diaryCsv({
+    ...noRecords(),
+    notes: [1, 2].map((h) => note(`2026-01-01T0${h}:00Z`, 'a\nb')),
+  });
+  expect(firstRows(csv, 1)).toEqual({ rows: [HEADER.split(','), expect.any(Array)], more: true });
+  expect(firstRows(csv, 2).more).toBe(false);
+});
