@@ -1,3 +1,4 @@
+import { readFile, writeFile } from 'node:fs/promises';
 import { expect, test } from './diary';
 
 const stamp = '2026-03-03T09:00:00Z';
@@ -25,4 +26,72 @@ test('a restore at first launch leads straight to Today', async ({ diary }) => {
   await diary.restore(RECORDS);
   await expect(diary.get('hbi-total')).toHaveText('6');
   await expect(diary.get('entry-row')).toHaveCount(5);
+});
+
+/** Runs in the page: whether any file that the app has stored holds `text`. */
+async function storedBytesHold(text: string) {
+  const search = async (folder) => {
+    for await (const handle of folder.values()) {
+      const found =
+        handle.kind === 'directory'
+          ? await search(handle)
+          : (await (await handle.getFile()).text()).includes(text);
+      if (found) return true;
+    }
+    return false;
+  };
+  return (await search(await navigator.storage.getDirectory())) || (await caches.keys()).length > 0;
+}
+
+test('back up, delete everything, and restore', async ({ diary, page }) => {
+  await diary.restore(RECORDS);
+  await diary.tap('tab-reports', 'export-csv', 'generate');
+  await expect(diary.get('share-csv').first()).toBeVisible();
+  await page.goto('/settings');
+  await diary.tap('unit-st', 'appearance-dark');
+  await expect(diary.get('last-backup')).toHaveText('No backup made yet');
+  const download = page.waitForEvent('download');
+  await diary.tap('backup');
+  const file = await readFile(await (await download).path(), 'utf8');
+  await expect(diary.get('last-backup')).toContainText('Last made 3 Mar 2026');
+  expect(await page.evaluate(storedBytesHold, 'Soup for lunch')).toBe(true);
+
+  await diary.tap('delete-all', 'confirm-delete-all');
+  await expect(diary.get('problem')).toContainText('Nothing has been deleted');
+  await diary.get('delete-word').fill(' delete ');
+  await diary.tap('confirm-delete-all');
+  await expect(diary.get('start')).toBeVisible();
+  expect(await page.evaluate(storedBytesHold, 'Soup for lunch')).toBe(false);
+
+  await diary.chooseBackup(file.slice(0, -30));
+  await expect(diary.get('problem')).toContainText('cut off');
+  await diary.chooseBackup(file);
+  await expect(diary.get('hbi-total')).toHaveText('6');
+  await expect(diary.row('9 st 9.6 lb')).toBeVisible();
+  await diary.tap('tab-settings');
+  await expect(diary.get('appearance-dark')).toBeChecked();
+  await diary.chooseBackup(file);
+  await expect(diary.get('toast')).toContainText('already here');
+});
+
+test('a file over 64 MB is refused', async ({ diary, page }, testInfo) => {
+  const path = testInfo.outputPath('large.json');
+  await writeFile(path, Buffer.alloc(64 * 1024 * 1024 + 1, ' '));
+  await diary.open();
+  const chooser = page.waitForEvent('filechooser');
+  await diary.tap('restore');
+  await (await chooser).setFiles(path);
+  await expect(diary.get('problem')).toContainText('over 64 MB');
+  await expect(diary.get('start')).toBeVisible();
+});
+
+test('language, unit and appearance take effect at once, and are kept', async ({ diary, page }) => {
+  await diary.restore(RECORDS);
+  await diary.tap('tab-settings', 'locale-en-US', 'unit-lb', 'appearance-dark', 'tab-today');
+  for (const again of [false, true]) {
+    if (again) await page.reload();
+    await expect(diary.get('entry-row')).toContainText([/135.6 lb/, /9:00 AM/]);
+    await expect(page.getByText('Lump in your belly?')).toBeVisible();
+    await expect(page.getByRole('main')).toHaveCSS('background-color', 'rgb(28, 28, 30)');
+  }
 });

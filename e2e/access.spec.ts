@@ -1,0 +1,106 @@
+import { sampleDiary } from '@/scripts/sampleDiary';
+import { expect, test, type Diary } from './diary';
+
+/** The taps that lead from Today to each screen, and those that lead back. */
+const TOURS: [string[], string[]][] = [
+  [['quick-well-being-2', 'quick-mass-3', 'quick-bristol-7', 'toast-blood'], []],
+  [['quick-well-being-4'], ['cancel']],
+  [['add'], ['add-bowel', 'back']],
+  [['part-bowel', 'save'], []],
+  [['bristol-6', 'urgent'], []],
+  [['back'], ['confirm']],
+  [['part-pain'], []],
+  [['pain-7', 'region-RLQ'], []],
+  [['pain-0'], ['save']],
+  [['part-well-being'], ['back']],
+  [['part-mass'], ['back']],
+  [['part-complications', 'complication-uveitis'], ['save']],
+  [['add', 'add-weight', 'save'], ['back']],
+  [['add', 'add-note'], ['back']],
+  [['tab-calendar'], []],
+  [['day-2026-03-02'], ['back']],
+  [['tab-insights'], []],
+  [['tab-reports'], []],
+  [['new-pdf'], ['back']],
+  [['export-csv'], ['back']],
+  [['tab-settings'], []],
+  ...['reminders', 'health', 'help', 'scales', 'privacy'].map((page): [string[], string[]] => [
+    [`open-${page}`],
+    ['back'],
+  ]),
+  [['delete-all', 'confirm-delete-all'], ['back']],
+];
+
+async function onEveryScreen(diary: Diary, check: () => Promise<void>) {
+  test.slow();
+  await diary.open();
+  await expect(diary.get('start')).toBeVisible();
+  await check();
+  await diary.restore(sampleDiary({ seed: 11, days: 40, lastDay: '2026-03-02' }));
+  await check();
+  for (const [there, back] of TOURS) {
+    await test.step(there.join(', '), async () => {
+      await diary.tap(...there);
+      await diary.page.waitForTimeout(400);
+      await check();
+      await diary.tap(...back);
+    });
+  }
+}
+
+/** Runs in the page: controls under 44 points, and anything cut off or spilling sideways. */
+function layoutFaults() {
+  const name = (element) => element.getAttribute('aria-label') ?? element.textContent;
+  const shown = [...document.querySelectorAll('body *')].filter(
+    (element) => element.checkVisibility() && !element.closest('svg, [aria-hidden="true"]'),
+  );
+  return shown.flatMap((element) => {
+    const { left, right, width, height } = element.getBoundingClientRect();
+    const isControl = element.matches(
+      'button, input, textarea, [role][tabindex="0"]:not([role="dialog"], [role="none"], [role="presentation"])',
+    );
+    const isText = element.matches('[dir="auto"]');
+    if (isControl && Math.min(width, height) < 43.9) return `small: ${name(element)}`;
+    if ((isControl || isText) && (left < -0.5 || right > innerWidth + 0.5))
+      return `off screen: ${name(element)}`;
+    if (isText && element.scrollWidth > element.clientWidth + 1) return `clipped: ${name(element)}`;
+    return [];
+  });
+}
+
+for (const [colorScheme, locale] of [
+  ['light', 'en-GB'],
+  ['dark', 'en-US'],
+] as const) {
+  test.describe(`${colorScheme}, ${locale}`, () => {
+    test.use({ colorScheme, locale });
+    test('no screen has an axe violation', ({ diary }) =>
+      onEveryScreen(diary, () => diary.expectAccessible()));
+  });
+}
+
+test.describe('320 points wide', () => {
+  test.use({ viewport: { width: 320, height: 568 } });
+  for (const percent of [100, 200]) {
+    test(`nothing is small, clipped or out of reach at ${percent}% text`, async ({
+      diary,
+      page,
+    }) => {
+      const devtools = await page.context().newCDPSession(page);
+      await devtools.send('Page.setFontSizes', { fontSizes: { standard: 0.16 * percent } });
+      await onEveryScreen(diary, async () => {
+        expect(await page.evaluate(() => getComputedStyle(document.documentElement).fontSize)).toBe(
+          `${0.16 * percent}px`,
+        );
+        expect.soft(await page.evaluate(layoutFaults)).toEqual([]);
+      });
+    });
+  }
+});
+
+test('nothing moves under reduced motion', async ({ diary, page }) => {
+  await page.emulateMedia({ reducedMotion: 'reduce' });
+  await diary.start();
+  await diary.tap('quick-well-being-1');
+  await expect(diary.get('toast')).toHaveCSS('animation-name', 'none');
+});
