@@ -56,7 +56,7 @@ const config: ExpoConfig = {
     'expo-localization',
     'expo-sqlite',
     '@react-native-community/datetimepicker',
-    ['expo-notifications', { icon: './assets/adaptive-icon.png', color: '#00796B' }],
+    ['expo-notifications', { icon: './assets/notification-icon.png', color: '#00796B' }],
     [
       '@kingstinct/react-native-healthkit',
       {

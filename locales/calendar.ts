@@ -1,9 +1,6 @@
 import { area } from './area';
 
 export const calendar = area({
-  monthShown: 'Month shown',
-  previousMonth: 'Previous month',
-  nextMonth: 'Next month',
   day: {
     scored: '{{date}}, {{title}} {{total}}, {{band}}',
     incomplete: '{{date}}, HBI incomplete',

@@ -11,9 +11,10 @@ export const common = area({
   },
   today: 'Today',
   yesterday: 'Yesterday',
-  dayShown: 'Day shown',
-  previousDay: 'Previous day',
-  nextDay: 'Next day',
+  stepper: {
+    day: { shown: 'Day shown', previous: 'Previous day', next: 'Next day' },
+    month: { shown: 'Month shown', previous: 'Previous month', next: 'Next month' },
+  },
   back: 'Back',
   cancel: 'Cancel',
   close: 'Close',

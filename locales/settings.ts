@@ -1,8 +1,17 @@
 import { area } from './area';
 
 export const settings = area({
-  appearance: 'Appearance',
-  look: { light: 'Light', dark: 'Dark', system: 'System' },
+  choice: { locale: 'Language', weightUnit: 'Weight unit', appearance: 'Appearance' },
+  option: {
+    'en-GB': 'UK English',
+    'en-US': 'US English',
+    kg: 'kg',
+    lb: 'lb',
+    st: 'st and lb',
+    light: 'Light',
+    dark: 'Dark',
+    system: 'System',
+  },
   reminders: 'Reminders',
   remindersHint: 'A nudge to fill in the diary',
   health: 'Health',

@@ -5,10 +5,6 @@ export const startup = area({
   privacyTitle: 'Your diary stays with you',
   privacy:
     'There is no account, and nothing leaves this device unless you share a file. That rules out cloud backup too, so make a backup file in Settings now and then.',
-  language: 'Language',
-  locale: { 'en-GB': 'UK English', 'en-US': 'US English' },
-  weightUnit: 'Weight unit',
-  unit: { kg: 'kg', lb: 'lb', st: 'st and lb' },
   start: 'Start my diary',
   failedTitle: 'Your diary would not open',
   untouched: 'Your entries have not been changed or deleted.',

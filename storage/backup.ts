@@ -6,14 +6,24 @@ import { mergeDiaries } from '@/utils/mergeDiaries';
 import { countRecords } from '@/utils/records';
 import type { Db } from './database';
 import { readRecords } from './records';
+import { putReminders, readReminders } from './reminders';
 import { putRows } from './rows';
-import * as tables from './schema';
+import {
+  bowelMovements,
+  dailyAssessments,
+  importedSamples,
+  notes,
+  painReadings,
+  weightEntries,
+} from './schema';
 import { rescoreAll } from './snapshots';
+
+const RECORD_TABLES = { bowelMovements, painReadings, dailyAssessments, weightEntries, notes };
 
 export async function readBackup(db: Db, settings: Settings): Promise<Backup> {
   const { locale, weightUnit, appearance } = settings;
-  const reminders = await db.select().from(tables.reminders);
-  const samples = await db.select().from(tables.importedSamples);
+  const reminders = await readReminders(db);
+  const samples = await db.select().from(importedSamples);
   return {
     exportedAt: new Date().toISOString(),
     ...(await readRecords(db)),
@@ -29,7 +39,7 @@ export function backupText(backup: Backup): string {
 
 /** A reminder has no age to compare, so one that is already here, by id or by schedule, stays. */
 async function addReminders(db: Db, incoming: Backup['reminders']): Promise<void> {
-  const stored = await db.select().from(tables.reminders);
+  const stored = await readReminders(db);
   const fresh = incoming.filter(
     ({ id, time, weekdays }) =>
       !stored.some(
@@ -37,7 +47,7 @@ async function addReminders(db: Db, incoming: Backup['reminders']): Promise<void
       ),
   );
   const rows = fresh.map((reminder) => ({ ...reminder, notificationIds: [] }));
-  await putRows(db, tables.reminders, rows);
+  await putReminders(db, rows);
 }
 
 /** Merges a backup into the diary, and returns how many records that added or changed. */
@@ -50,7 +60,9 @@ export async function mergeBackup(
   const total = countRecords(changed);
   let written = 0;
   for (const name of Object.keys(changed) as (keyof DiaryRecords)[]) {
-    await putRows(db, tables[name], changed[name], (rows) => onProgress((written += rows) / total));
+    await putRows(db, RECORD_TABLES[name], changed[name], (rows) =>
+      onProgress((written += rows) / total),
+    );
   }
   const sampleIds = [
     ...backup.importedSampleIds,
@@ -58,7 +70,7 @@ export async function mergeBackup(
   ];
   await putRows(
     db,
-    tables.importedSamples,
+    importedSamples,
     sampleIds.map((externalId) => ({ externalId })),
   );
   await addReminders(db, backup.reminders);

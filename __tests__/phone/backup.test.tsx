@@ -2,8 +2,10 @@ import { getDocumentAsync } from 'expo-document-picker';
 import { screen } from 'expo-router/testing-library';
 import { closeDatabase, write } from '@/storage/database';
 import { putReminders } from '@/storage/reminders';
+import { noRecords } from '@/utils/records';
 import { launch, launchAndOnboard, relaunch, tap, type } from '../support/app';
 import { setClock } from '../support/device';
+import { note } from '../support/entries';
 import { files } from '../support/files';
 import { notifier } from '../support/notifications';
 import { disk } from '../support/sqlite';
@@ -14,7 +16,8 @@ jest.mock('expo-document-picker', () => ({ getDocumentAsync: jest.fn() }));
 const REMARK = 'A very private remark';
 
 async function restore(text: string | null) {
-  const assets = text === null ? null : [{ uri: files.put('file:///cache/DocumentPicker/a', text) }];
+  const assets =
+    text === null ? null : [{ uri: files.put('file:///cache/DocumentPicker/a', text) }];
   jest.mocked(getDocumentAsync).mockResolvedValueOnce({ canceled: !assets, assets } as never);
   await tap('restore');
 }
@@ -35,7 +38,10 @@ test('a backup is shared, Delete all leaves nothing, and a restore brings all ba
 
   await tap('tab-settings', 'backup');
   const [backup] = files.shared;
-  expect(backup).toMatchObject({ name: 'diary-backup-2026-03-03.json', mimeType: 'application/json' });
+  expect(backup).toMatchObject({
+    name: 'diary-backup-2026-03-03.json',
+    mimeType: 'application/json',
+  });
   expect(screen.getByTestId('last-backup')).toHaveTextContent('Last made 3 Mar 2026, 14:00');
 
   files.put('file:///cache/Print/left.pdf', REMARK);
@@ -63,6 +69,17 @@ test('after Delete all, a new diary starts empty and with no Undo', async () => 
   await tap('confirm-delete-all', 'start');
   expect(screen.getByTestId('hbi-card')).toBeOnTheScreen();
   expect([screen.queryByTestId('entry-row'), screen.queryByTestId('undo')]).toEqual([null, null]);
+});
+
+test('a restore from Settings shows on a day that was just logged', async () => {
+  await launchAndOnboard();
+  await tap('quick-bristol-4', 'tab-settings');
+  const notes = [note('2026-03-03T09:00Z', REMARK)];
+  await restore(
+    JSON.stringify({ format: 'crohns-diary-backup', version: 1, ...noRecords(), notes }),
+  );
+  await tap('tab-today');
+  expect(screen.getAllByTestId('entry-row')).toHaveLength(2);
 });
 
 test('a cancelled or refused restore stays at first launch, and keeps no copy', async () => {

@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { sampleDiary } from '@/scripts/sampleDiary';
 import { backupText, mergeBackup, readBackup } from '@/storage/backup';
 import { commitChange } from '@/storage/changes';

@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { COMPLICATIONS } from '@/constants/scales';
 import { commitChange, revertChange } from '@/storage/changes';
 import { closeDatabase } from '@/storage/database';

@@ -4,6 +4,7 @@ import { StyleSheet } from 'react-native';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { Copy } from '@/components/ui/Copy';
+import { DateStepper } from '@/components/ui/DateStepper';
 import { TabScreen } from '@/components/ui/Screen';
 import { Unread } from '@/components/ui/Unread';
 import { useIsNarrow } from '@/components/ui/useIsNarrow';
@@ -12,11 +13,11 @@ import { useAnnouncement } from '@/device/announce';
 import { useMonthQuery } from '@/store/calendar';
 import { useToday, useWording } from '@/store/hooks';
 import type { Day } from '@/types/records';
+import { formatDay } from '@/utils/dateFormats';
 import { monthOf } from '@/utils/months';
 import { shortDate } from '@/utils/wording';
 import { BandLegend } from './BandLegend';
 import { MonthGrid } from './MonthGrid';
-import { MonthStepper } from './MonthStepper';
 import { openComparison, openDay } from './openDay';
 
 function ComparePrompt({ first }: { first: Day | null }): ReactElement {
@@ -34,13 +35,14 @@ function ComparePrompt({ first }: { first: Day | null }): ReactElement {
 }
 
 export function CalendarScreen(): ReactElement {
-  const { t } = useWording();
+  const { t, locale } = useWording();
   const narrow = useIsNarrow();
   const thisMonth = monthOf(useToday());
   // Null follows the clock into the next month.
   const [pastMonth, setPastMonth] = useState<Day | null>(null);
   const [comparing, setComparing] = useState<{ first: Day | null } | null>(null);
   const month = pastMonth ?? thisMonth;
+  const monthName = formatDay(month, 'month', locale);
   const query = useMonthQuery(month, { skip: !useIsFocused() });
 
   const choose = useCallback(
@@ -70,10 +72,17 @@ export function CalendarScreen(): ReactElement {
     >
       {comparing && <ComparePrompt first={comparing.first} />}
       <Card style={[styles.month, narrow && styles.narrow]}>
-        <MonthStepper
-          month={month}
-          onChange={(next) => setPastMonth(next < thisMonth ? next : null)}
-        />
+        <DateStepper
+          unit="month"
+          value={month}
+          last={thisMonth}
+          spoken={monthName}
+          onChange={(day) => setPastMonth(day < thisMonth ? monthOf(day) : null)}
+        >
+          <Copy testID="month-name" aria-live="polite" variant="subheading" centred maxScale={1.4}>
+            {monthName}
+          </Copy>
+        </DateStepper>
         {query.data && !query.isError ? (
           <MonthGrid scores={query.data} chosen={comparing?.first} onChoose={choose} />
         ) : (

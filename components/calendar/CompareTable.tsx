@@ -1,19 +1,17 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { scoreRing } from '@/charts/ring';
 import { Card } from '@/components/ui/Card';
 import { Copy, Eyebrow } from '@/components/ui/Copy';
-import { Picture } from '@/components/ui/Picture';
+import { ScoreRing } from '@/components/ui/ScoreRing';
 import { themedStyles } from '@/components/ui/theme';
 import { space } from '@/constants/tokens';
 import { useToday, useWording } from '@/store/hooks';
 import type { DiaryDay } from '@/types/records';
 import { describePart } from '@/utils/describePart';
-import { HBI_PARTS, pointsOf, recordedPoints, scoreDay, type HbiPart } from '@/utils/hbi';
+import { HBI_PARTS, recordedPoints, scoreDay, type HbiPart } from '@/utils/hbi';
 import type { ScoredRecords } from '@/utils/summary';
 import { capitalise, scoreCaveat, shortDate } from '@/utils/wording';
 
-const TOTAL_DIAMETER = 72;
 /** Half a small screen holds "Incomplete" up to this size of text. */
 const HALF_WIDTH_SCALE = 1.5;
 
@@ -31,14 +29,7 @@ function Total({ day, snapshot }: ScoredRecords): ReactElement {
       <Copy variant="small" tone="muted" centred maxScale={HALF_WIDTH_SCALE}>
         {t(day === today ? 'hbi.soFar' : 'hbi.short')}
       </Copy>
-      <View>
-        <Picture svg={scoreRing(pointsOf(snapshot), snapshot.band)} width={TOTAL_DIAMETER} />
-        <View style={styles.inRing}>
-          <Copy testID="compare-total" variant="heading" tone={tone} maxScale={1.4}>
-            {pointsOf(snapshot)}
-          </Copy>
-        </View>
-      </View>
+      <ScoreRing snapshot={snapshot} testID="compare-total" />
       <Copy strong tone={tone} maxScale={HALF_WIDTH_SCALE}>
         {t(`hbi.band.${snapshot.band}`)}
       </Copy>
@@ -114,7 +105,6 @@ const useStyles = themedStyles((palette) => ({
   sides: { flexDirection: 'row', alignSelf: 'stretch', gap: space.sm },
   side: { flex: 1, alignItems: 'center' },
   total: { gap: 2 },
-  inRing: { position: 'absolute', inset: 0, alignItems: 'center', justifyContent: 'center' },
   part: {
     alignItems: 'center',
     gap: 2,

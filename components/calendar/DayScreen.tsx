@@ -32,7 +32,7 @@ export function DayScreen(): ReactElement {
         />
       }
     >
-      <View style={[styles.day, narrow && styles.narrow]}>
+      <View style={narrow && styles.narrow}>
         <DayView day={date} note={<Disclaimer />} />
       </View>
       {adding && <AddMenu day={date} onClose={() => setAdding(false)} />}
@@ -41,7 +41,6 @@ export function DayScreen(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  day: { gap: space.sm },
   // The seven Bristol pictures need the room that Today gives them.
   narrow: { marginHorizontal: space.xs - space.md },
 });

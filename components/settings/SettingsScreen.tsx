@@ -3,17 +3,15 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
-import { Eyebrow } from '@/components/ui/Copy';
 import { Icon, type IconName } from '@/components/ui/Icon';
 import { LinkRow } from '@/components/ui/LinkRow';
 import { TabScreen } from '@/components/ui/Screen';
-import { Segmented } from '@/components/ui/Segmented';
-import { useStoreDispatch, useStoreSelector } from '@/store/hooks';
+import { useStoreDispatch } from '@/store/hooks';
 import { saveSettings } from '@/store/settings';
 import { orToast } from '@/store/toasts';
-import { APPEARANCES, type Settings } from '@/types/settings';
+import type { Settings } from '@/types/settings';
 import { BackupCard } from './BackupCard';
-import { LanguageAndUnit } from './LanguageAndUnit';
+import { SettingChoice } from './SettingChoice';
 
 function link(route: string, icon: IconName, title: string, detail?: string): ReactElement {
   return (
@@ -30,23 +28,13 @@ function link(route: string, icon: IconName, title: string, detail?: string): Re
 export function SettingsScreen(): ReactElement {
   const { t } = useTranslation();
   const dispatch = useStoreDispatch();
-  const appearance = useStoreSelector((state) => state.settings.appearance);
   const change = (patch: Partial<Settings>): void => void dispatch(orToast(saveSettings(patch)));
   return (
     <TabScreen title={t('common.tab.settings')}>
       <Card>
-        <LanguageAndUnit onChange={change} />
-        <Eyebrow>{t('settings.appearance')}</Eyebrow>
-        <Segmented
-          label={t('settings.appearance')}
-          options={APPEARANCES.map((value) => ({
-            value,
-            label: t(`settings.look.${value}`),
-            testID: `appearance-${value}`,
-          }))}
-          value={appearance}
-          onChange={(value) => change({ appearance: value })}
-        />
+        <SettingChoice name="locale" onChange={change} />
+        <SettingChoice name="weightUnit" onChange={change} />
+        <SettingChoice name="appearance" onChange={change} />
       </Card>
       <Card>
         {link(

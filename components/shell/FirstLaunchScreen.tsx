@@ -2,8 +2,8 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { appMark } from '@/art/appMark';
-import { LanguageAndUnit } from '@/components/settings/LanguageAndUnit';
 import { RestoreButton } from '@/components/settings/RestoreButton';
+import { SettingChoice } from '@/components/settings/SettingChoice';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { Copy } from '@/components/ui/Copy';
@@ -14,12 +14,15 @@ import { useAction } from '@/components/ui/useAction';
 import { space } from '@/constants/tokens';
 import { useStoreDispatch, useStoreSelector } from '@/store/hooks';
 import { applySettings, saveSettings } from '@/store/settings';
+import type { Settings } from '@/types/settings';
 
 export function FirstLaunchScreen(): ReactElement {
   const { t } = useTranslation();
   const dispatch = useStoreDispatch();
   const settings = useStoreSelector((state) => state.settings);
   const start = useAction();
+  const preview = (patch: Partial<Settings>): void =>
+    dispatch(applySettings({ ...settings, ...patch }));
   return (
     <PlainScreen>
       <View style={styles.masthead}>
@@ -35,7 +38,8 @@ export function FirstLaunchScreen(): ReactElement {
         <Copy variant="small">{t('startup.privacy')}</Copy>
       </Card>
       <Card>
-        <LanguageAndUnit onChange={(patch) => dispatch(applySettings({ ...settings, ...patch }))} />
+        <SettingChoice name="locale" onChange={preview} />
+        <SettingChoice name="weightUnit" onChange={preview} />
       </Card>
       <Problem message={start.problem?.message} />
       <Button

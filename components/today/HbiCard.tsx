@@ -1,11 +1,10 @@
 import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { scoreRing } from '@/charts/ring';
 import { openNewEntry } from '@/components/entry/openEntry';
 import { Card } from '@/components/ui/Card';
 import { Copy, Eyebrow } from '@/components/ui/Copy';
-import { Picture } from '@/components/ui/Picture';
+import { ScoreRing } from '@/components/ui/ScoreRing';
 import { Tap } from '@/components/ui/Tap';
 import { themedStyles } from '@/components/ui/theme';
 import { useLargeText } from '@/components/ui/useLargeText';
@@ -18,8 +17,6 @@ import type { Day, DiaryRecords, HbiSnapshot } from '@/types/records';
 import { HBI_PARTS, pointsOf, recordedPoints, scoreDay, type HbiPart } from '@/utils/hbi';
 import { scoreCaveat } from '@/utils/wording';
 import { HelpLink } from './HelpLink';
-
-const RING_SIZE = 76;
 
 const FORM_OF_PART: Record<HbiPart, EntryKind> = {
   wellBeing: 'well-being',
@@ -66,19 +63,7 @@ function Headline({ snapshot }: { snapshot: HbiSnapshot }): ReactElement {
       aria-atomic
       style={styles.headline}
     >
-      <View>
-        <Picture svg={scoreRing(points, snapshot.band)} width={RING_SIZE} />
-        <View style={styles.inRing}>
-          <Copy
-            testID={total === null ? 'hbi-points' : 'hbi-total'}
-            variant="title"
-            tone={total === null ? 'muted' : 'text'}
-            maxScale={1.3}
-          >
-            {points}
-          </Copy>
-        </View>
-      </View>
+      <ScoreRing snapshot={snapshot} testID={total === null ? 'hbi-points' : 'hbi-total'} />
       <View style={styles.verdict}>
         <Eyebrow>{title}</Eyebrow>
         <Copy
@@ -146,7 +131,6 @@ const useStyles = themedStyles((palette) => ({
     paddingTop: 10,
     paddingBottom: space.xs,
   },
-  inRing: { position: 'absolute', inset: 0, alignItems: 'center', justifyContent: 'center' },
   verdict: { flex: 1 },
   fullWidth: { width: '100%' },
   parts: {

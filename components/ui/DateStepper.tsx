@@ -1,57 +1,59 @@
-import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
-import { corner } from '@/constants/tokens';
-import { useToday, useWording } from '@/store/hooks';
+import type { ReactElement, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 import type { Day } from '@/types/records';
-import { formatDay } from '@/utils/dateFormats';
 import { dayOf, shiftDay, startOf } from '@/utils/days';
-import { shortDate } from '@/utils/wording';
+import { shiftMonth } from '@/utils/months';
 import { IconButton } from './Button';
-import { Card } from './Card';
-import { Copy } from './Copy';
 import { PickerTrigger } from './PickerTrigger';
 
 interface DateStepperProps {
-  day: Day;
+  unit: 'day' | 'month';
+  value: Day;
+  /** The forward arrow stops here. */
+  last: Day;
+  /** The value in words, for a screen reader. */
+  spoken: string;
   onChange: (day: Day) => void;
+  children: ReactNode;
 }
 
-export function DateStepper({ day, onChange }: DateStepperProps): ReactElement {
-  const { t, locale } = useWording();
-  const today = useToday();
+/** The arrows take one step, and the date between them opens a picker for longer jumps. */
+export function DateStepper(props: DateStepperProps): ReactElement {
+  const { unit, value, onChange } = props;
+  const { t } = useTranslation();
+  const shift = unit === 'day' ? shiftDay : shiftMonth;
   return (
-    <Card style={styles.stepper}>
+    <View style={styles.stepper}>
       <IconButton
-        testID="previous-day"
+        testID={`previous-${unit}`}
         icon="chevron-back"
-        label={t('common.previousDay')}
-        onPress={() => onChange(shiftDay(day, -1))}
+        label={t(`common.stepper.${unit}.previous`)}
+        onPress={() => onChange(shift(value, -1))}
       />
       <PickerTrigger
-        testID="shown-day"
+        testID={`shown-${unit}`}
         mode="date"
-        label={t('common.dayShown')}
-        spoken={formatDay(day, 'long', locale)}
-        value={startOf(day)}
+        label={t(`common.stepper.${unit}.shown`)}
+        spoken={props.spoken}
+        value={startOf(value)}
         onPick={(picked) => onChange(dayOf(picked))}
         style={styles.date}
       >
-        <Copy variant="small" strong centred>
-          {shortDate(day, today, locale)}
-        </Copy>
+        {props.children}
       </PickerTrigger>
       <IconButton
-        testID="next-day"
+        testID={`next-${unit}`}
         icon="chevron-forward"
-        label={t('common.nextDay')}
-        disabled={day >= today}
-        onPress={() => onChange(shiftDay(day, 1))}
+        label={t(`common.stepper.${unit}.next`)}
+        disabled={value >= props.last}
+        onPress={() => onChange(shift(value, 1))}
       />
-    </Card>
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
-  stepper: { flexDirection: 'row', padding: 0, gap: 0, maxWidth: '100%', borderRadius: corner.lg },
+  stepper: { flexDirection: 'row' },
   date: { flexGrow: 1, flexShrink: 1, minWidth: 80 },
 });

@@ -77,7 +77,12 @@ export function SubScreen(props: SubScreenProps): ReactElement {
   const insets = useSafeAreaInsets();
   const { scrollRef, footer } = props;
   return (
-    <KeyboardAvoidingView role="main" behavior="padding" style={styles.page}>
+    <KeyboardAvoidingView
+      role="main"
+      behavior="padding"
+      keyboardVerticalOffset={-insets.bottom}
+      style={styles.page}
+    >
       <View style={[styles.bar, styles.header, { paddingTop: insets.top }]}>
         <View style={[styles.column, styles.headerRow]}>
           <IconButton

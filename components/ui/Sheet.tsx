@@ -29,6 +29,7 @@ export function Sheet({ title, onClose, children }: SheetProps): ReactElement {
     >
       <KeyboardAvoidingView
         behavior="padding"
+        keyboardVerticalOffset={-insets.bottom}
         style={[styles.scrim, { paddingTop: insets.top + space.lg }]}
       >
         <View
