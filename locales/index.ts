@@ -1,5 +1,4 @@
 import { createInstance } from 'i18next';
-import { initReactI18next } from 'react-i18next';
 import { backup } from './backup';
 import { calendar } from './calendar';
 import { common } from './common';
@@ -45,7 +44,7 @@ function translation(variety: 'gb' | 'us'): { translation: object } {
 
 export const i18n = createInstance();
 
-void i18n.use(initReactI18next).init({
+void i18n.init({
   lng: 'en-GB',
   fallbackLng: 'en-GB',
   resources: { 'en-GB': translation('gb'), 'en-US': translation('us') },

@@ -12,28 +12,36 @@ import { orToast, showToast, toastRemoved, type Toast } from './toasts';
 
 /** Shows what a commit returned, with no second read. */
 function showCommitted(days: DiaryDay[]): Thunk<void> {
-  return (dispatch) => {
+  return (dispatch, getState) => {
     dispatch(
       diaryApi.util.upsertQueryEntries(
         days.map((value) => ({ endpointName: 'day', arg: value.day, value })),
       ),
     );
     dispatch(diaryApi.util.invalidateTags(['Derived']));
-    dispatch(clockRead(dayOf(new Date())));
+    const today = dayOf(new Date());
+    if (today !== getState().session.today) dispatch(clockRead(today));
   };
 }
 
-function commit(change: Change, message: string, kind: Toast['kind']): Thunk {
+function commit(
+  change: Change,
+  message: string,
+  kind: Toast['kind'],
+  onCommitted?: () => void,
+): Thunk {
   return async (dispatch) => {
     dispatch(showCommitted(await commitChange(change)));
     dispatch(showToast(message, kind, kind === 'notice' ? undefined : change));
+    // In the same turn, so that React draws the entry, the toast and the form's exit at once.
+    onCommitted?.();
   };
 }
 
 /** Saves a form. Rejects, with nothing changed, if the entry is refused or the write fails. */
-export function saveEntry(entry: Entry, original: Entry | null): Thunk {
+export function saveEntry(entry: Entry, original: Entry | null, onCommitted: () => void): Thunk {
   const message = i18n.t('today.saved', { what: i18n.t(`entry.kind.${entry.kind}`) });
-  return commit({ before: original, after: entry }, message, 'notice');
+  return commit({ before: original, after: entry }, message, 'notice', onCommitted);
 }
 
 /** Deletes at once, so that it holds even if the app is killed while Undo is on offer. */

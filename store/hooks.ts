@@ -1,9 +1,9 @@
-import { useMemo } from 'react';
-import { useTranslation } from 'react-i18next';
+import { use } from 'react';
 import { useDispatch, useSelector } from 'react-redux';
 import type { Day } from '@/types/records';
 import type { Wording } from '@/utils/wording';
 import type { State, Store } from '.';
+import { WordingContext } from './wording';
 
 export const useStoreDispatch = useDispatch.withTypes<Store['dispatch']>();
 export const useStoreSelector = useSelector.withTypes<State>();
@@ -13,8 +13,5 @@ export function useToday(): Day {
 }
 
 export function useWording(): Wording {
-  const { t } = useTranslation();
-  const locale = useStoreSelector((state) => state.settings.locale);
-  const weightUnit = useStoreSelector((state) => state.settings.weightUnit);
-  return useMemo(() => ({ t, locale, weightUnit }), [t, locale, weightUnit]);
+  return use(WordingContext);
 }

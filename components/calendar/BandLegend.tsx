@@ -1,17 +1,17 @@
 import { memo, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Card } from '@/components/ui/Card';
 import { Copy } from '@/components/ui/Copy';
 import { Row } from '@/components/ui/Row';
 import { HBI_BANDS } from '@/constants/scales';
 import { bandColours, space } from '@/constants/tokens';
+import { useWording } from '@/store/hooks';
 import { nameBandRange } from '@/utils/describeSummary';
 
 const BANDS = [...HBI_BANDS.map(({ name }) => name), 'incomplete' as const];
 
 export const BandLegend = memo(function BandLegend(): ReactElement {
-  const { t } = useTranslation();
+  const { t } = useWording();
   return (
     <Card title={t('calendar.legend')}>
       <Row style={styles.bands}>

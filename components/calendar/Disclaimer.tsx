@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Copy } from '@/components/ui/Copy';
+import { useWording } from '@/store/hooks';
 
 export function Disclaimer(): ReactElement {
   return (
     <Copy testID="disclaimer" variant="small" tone="muted" centred>
-      {useTranslation().t('hbi.disclaimer')}
+      {useWording().t('hbi.disclaimer')}
     </Copy>
   );
 }

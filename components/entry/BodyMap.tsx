@@ -1,5 +1,4 @@
 import { memo } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { REGION_BOXES, torsoPicture } from '@/art/torso';
 import { Tap } from '@/components/ui/Tap';
@@ -7,6 +6,7 @@ import { useScheme } from '@/components/ui/theme';
 import { Torso, TORSO_SCALE } from '@/components/ui/Torso';
 import { PAIN_REGIONS, type PainRegion } from '@/constants/scales';
 import { tick } from '@/device/haptics';
+import { useWording } from '@/store/hooks';
 import { nameRegions } from '@/utils/describeEntry';
 import { toggleIn } from '@/utils/toggle';
 
@@ -17,7 +17,7 @@ interface BodyMapProps {
 }
 
 export const BodyMap = memo(function BodyMap({ chosen, onChange, disabled }: BodyMapProps) {
-  const { t } = useTranslation();
+  const { t } = useWording();
   const svg = torsoPicture({ scheme: useScheme(), chosen });
   return (
     <View role="group" aria-label={t('entry.pain.where')}>

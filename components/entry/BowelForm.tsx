@@ -1,10 +1,10 @@
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { ChoiceRow } from '@/components/ui/ChoiceRow';
 import { Problem } from '@/components/ui/Problem';
 import { Row } from '@/components/ui/Row';
 import type { BristolType } from '@/constants/scales';
+import { useWording } from '@/store/hooks';
 import type { EntryOf } from '@/types/entry';
 import { Refusal } from '@/utils/refusal';
 import { stampRecord } from '@/utils/stamps';
@@ -21,7 +21,7 @@ interface BowelFormProps extends FormProps<'bowel'> {
 }
 
 export function BowelForm({ day, original, tapped }: BowelFormProps): ReactElement {
-  const { t } = useTranslation();
+  const { t } = useWording();
   const when = useTimedWhen(day, original);
   const [type, setType] = useState(original?.bristolType ?? tapped ?? null);
   const [{ urgent, blood }, setFlags] = useState(original ?? NO_FLAGS);

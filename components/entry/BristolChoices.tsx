@@ -1,5 +1,4 @@
 import { memo, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { bristolPicture } from '@/art/bristol';
 import { ChoiceRow } from '@/components/ui/ChoiceRow';
@@ -8,6 +7,7 @@ import { Picture } from '@/components/ui/Picture';
 import { useScheme } from '@/components/ui/theme';
 import { BRISTOL_GROUPS, type BristolGroup, type BristolType } from '@/constants/scales';
 import { space } from '@/constants/tokens';
+import { useWording } from '@/store/hooks';
 import { nameBristol } from '@/utils/describeEntry';
 
 interface BristolChoicesProps {
@@ -18,7 +18,7 @@ interface BristolChoicesProps {
 export const BristolChoices = memo(function BristolChoices(
   props: BristolChoicesProps,
 ): ReactElement {
-  const { t } = useTranslation();
+  const { t } = useWording();
   const scheme = useScheme();
   return (
     <View role="radiogroup" aria-label={t('entry.bowel.types')} style={styles.groups}>

@@ -1,14 +1,14 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ChoiceRow } from '@/components/ui/ChoiceRow';
 import { COMPLICATIONS } from '@/constants/scales';
+import { useWording } from '@/store/hooks';
 import { toggleIn } from '@/utils/toggle';
 import { DailyForm } from './DailyForm';
 import { Question } from './Question';
 import type { FormProps } from './useEntryForm';
 
 export function ComplicationsForm(props: FormProps<'complications'>): ReactElement {
-  const { t } = useTranslation();
+  const { t } = useWording();
   return (
     <DailyForm kind="complications" unanswered={[]} {...props}>
       {(ticked, choose) => (

@@ -1,14 +1,14 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Copy } from '@/components/ui/Copy';
 import { useDayQuery } from '@/store/api';
+import { useWording } from '@/store/hooks';
 import type { Change } from '@/types/entry';
 import type { Day } from '@/types/records';
 import { describeEffect } from '@/utils/describeEffect';
 
 /** What the form would do to its day's HBI. `change.after` is null until something is chosen. */
 export function EffectLine({ day, change }: { day: Day; change: Change }): ReactElement {
-  const { t } = useTranslation();
+  const { t } = useWording();
   const records = useDayQuery(day).currentData?.records;
   const known = records && change.after;
   return (

@@ -1,12 +1,11 @@
 import { Redirect, useLocalSearchParams } from 'expo-router';
 import { useState, type ComponentType, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Copy } from '@/components/ui/Copy';
 import { SubScreen } from '@/components/ui/Screen';
 import { Unread } from '@/components/ui/Unread';
 import { BRISTOL_TYPES, type BristolType } from '@/constants/scales';
 import { useDayQuery } from '@/store/api';
-import { useToday } from '@/store/hooks';
+import { useToday, useWording } from '@/store/hooks';
 import { ENTRY_KINDS, type Entry, type EntryKind } from '@/types/entry';
 import { isDay } from '@/utils/days';
 import { entriesOf, keyOf } from '@/utils/entries';
@@ -32,7 +31,7 @@ const FORMS: { [Kind in EntryKind]: ComponentType<FormProps<Kind>> } = {
 
 /** Opens the form that the route names, on the entry that it names, if any. */
 export function EntryScreen(): ReactElement {
-  const { t } = useTranslation();
+  const { t } = useWording();
   const { kind, edit, ...params } = useLocalSearchParams<EntryParams>();
   const today = useToday();
   const [day] = useState(params.day && isDay(params.day) ? params.day : today);

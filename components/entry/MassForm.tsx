@@ -1,14 +1,14 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ChoiceRow } from '@/components/ui/ChoiceRow';
 import { MASS_LEVELS } from '@/constants/scales';
+import { useWording } from '@/store/hooks';
 import { Refusal } from '@/utils/refusal';
 import { DailyForm } from './DailyForm';
 import { Question } from './Question';
 import type { FormProps } from './useEntryForm';
 
 export function MassForm(props: FormProps<'mass'>): ReactElement {
-  const { t } = useTranslation();
+  const { t } = useWording();
   return (
     <DailyForm kind="mass" unanswered={new Refusal('entry.mass.unchosen')} {...props}>
       {(value, choose) => (

@@ -1,9 +1,9 @@
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Card } from '@/components/ui/Card';
 import { Copy } from '@/components/ui/Copy';
 import { Problem } from '@/components/ui/Problem';
 import { TextField } from '@/components/ui/TextField';
+import { useWording } from '@/store/hooks';
 import { stampRecord } from '@/utils/stamps';
 import { NOTE_LIMIT, noteLength, tidyNote } from '@/utils/validation';
 import { EntryFrame } from './EntryFrame';
@@ -11,7 +11,7 @@ import { useEntryForm, type FormProps } from './useEntryForm';
 import { useTimedWhen } from './useWhen';
 
 export function NoteForm({ day, original }: FormProps<'note'>): ReactElement {
-  const { t } = useTranslation();
+  const { t } = useWording();
   const when = useTimedWhen(day, original);
   const [typed, setTyped] = useState(original?.text ?? '');
   const text = tidyNote(typed);

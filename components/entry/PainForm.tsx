@@ -1,11 +1,11 @@
 import { useCallback, useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { Copy } from '@/components/ui/Copy';
 import { Problem } from '@/components/ui/Problem';
 import type { PainScore } from '@/constants/scales';
 import { useLastRegionsQuery } from '@/store/api';
+import { useWording } from '@/store/hooks';
 import type { EntryOf } from '@/types/entry';
 import { nameRegions } from '@/utils/describeEntry';
 import { Refusal } from '@/utils/refusal';
@@ -17,7 +17,7 @@ import { useEntryForm, type FormProps } from './useEntryForm';
 import { useTimedWhen } from './useWhen';
 
 export function PainForm({ day, original }: FormProps<'pain'>): ReactElement {
-  const { t } = useTranslation();
+  const { t } = useWording();
   const when = useTimedWhen(day, original);
   const [score, setScore] = useState(original?.score ?? null);
   const [regions, setRegions] = useState(original?.regions ?? []);

@@ -1,5 +1,4 @@
 import { memo, useRef, useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { painFace } from '@/art/faces';
 import { Card } from '@/components/ui/Card';
@@ -11,6 +10,7 @@ import { useLargeText } from '@/components/ui/useLargeText';
 import { PAIN_SCORES, type PainScore } from '@/constants/scales';
 import { corner, space } from '@/constants/tokens';
 import { tick } from '@/device/haptics';
+import { useWording } from '@/store/hooks';
 import { painLevelOf } from '@/utils/hbi';
 import { PainSlider } from './PainSlider';
 
@@ -21,7 +21,7 @@ interface PainScaleProps {
 
 const NumberButtons = memo(function NumberButtons({ value, onChange }: PainScaleProps) {
   const styles = useStyles();
-  const { t } = useTranslation();
+  const { t } = useWording();
   return (
     <View role="radiogroup" aria-label={t('entry.pain.question')} style={styles.numbers}>
       {PAIN_SCORES.map((score) => (
@@ -59,7 +59,7 @@ const NumberButtons = memo(function NumberButtons({ value, onChange }: PainScale
 /** The face, its words, the slider and the numbers. A drag stays in here until it is released. */
 export function PainScale({ value, onChange }: PainScaleProps): ReactElement {
   const styles = useStyles();
-  const { t } = useTranslation();
+  const { t } = useWording();
   const scheme = useScheme();
   const stacked = useLargeText();
   const held = useRef(false);

@@ -1,17 +1,17 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { wellBeingFace } from '@/art/faces';
 import { ChoiceRow } from '@/components/ui/ChoiceRow';
 import { Picture } from '@/components/ui/Picture';
 import { useScheme } from '@/components/ui/theme';
 import { WELL_BEING_LEVELS } from '@/constants/scales';
+import { useWording } from '@/store/hooks';
 import { Refusal } from '@/utils/refusal';
 import { DailyForm } from './DailyForm';
 import { Question } from './Question';
 import type { FormProps } from './useEntryForm';
 
 export function WellBeingForm(props: FormProps<'well-being'>): ReactElement {
-  const { t } = useTranslation();
+  const { t } = useWording();
   const scheme = useScheme();
   return (
     <DailyForm kind="well-being" unanswered={new Refusal('entry.wellBeing.unchosen')} {...props}>

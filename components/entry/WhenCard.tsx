@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Card } from '@/components/ui/Card';
 import { DayField, TimeField } from '@/components/ui/PickerField';
 import { Problem } from '@/components/ui/Problem';
 import { Row } from '@/components/ui/Row';
 import { Segmented } from '@/components/ui/Segmented';
+import { useWording } from '@/store/hooks';
 import type { TimedWhen, When } from './useWhen';
 
 const SHORT_CUT_MINUTES = [0, 15, 60] as const;
@@ -15,7 +15,7 @@ interface WhenCardProps {
 }
 
 export function WhenCard({ when, problem }: WhenCardProps): ReactElement {
-  const { t } = useTranslation();
+  const { t } = useWording();
   const timed = 'moment' in when ? when : null;
   return (
     <Card title={t('entry.when.title')}>

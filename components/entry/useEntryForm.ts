@@ -37,7 +37,7 @@ export interface EntryForm extends FormOptions, ReturnType<typeof useLeaveGuard>
 /** What all seven forms share: saving, deleting, their failures, and the question on leaving. */
 export function useEntryForm(options: FormOptions): EntryForm {
   const dispatch = useStoreDispatch();
-  const { run, problem, clear } = useAction();
+  const { run, problem, clear } = useAction({ brief: true });
   const guard = useLeaveGuard(options.changed || options.when.changed);
   return {
     ...options,
@@ -48,9 +48,8 @@ export function useEntryForm(options: FormOptions): EntryForm {
     save: (next = guard.leave) =>
       run(async () => {
         const entry = options.build();
-        await dispatch(saveEntry(entry, options.original));
+        await dispatch(saveEntry(entry, options.original, next));
         options.onSaved?.(entry);
-        next();
       }),
     remove: () =>
       run(async () => {

@@ -1,17 +1,17 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Card } from '@/components/ui/Card';
 import { Copy } from '@/components/ui/Copy';
 import { SubScreen } from '@/components/ui/Screen';
 import { themedStyles } from '@/components/ui/theme';
 import { space } from '@/constants/tokens';
+import { useWording } from '@/store/hooks';
 import { infoSections, type InfoPage } from '@/utils/infoPages';
 
 /** One of the fixed pages: when to get help, the scales, or privacy. */
 export function InfoScreen({ page }: { page: InfoPage }): ReactElement {
   const styles = useStyles();
-  const { t } = useTranslation();
+  const { t } = useWording();
   return (
     <SubScreen title={t(`info.${page}.title`)}>
       {infoSections(page, t).map(({ name, heading, lines }) => (

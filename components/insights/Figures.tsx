@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Copy } from '@/components/ui/Copy';
 import { Row } from '@/components/ui/Row';
 import { themedStyles } from '@/components/ui/theme';
 import { space } from '@/constants/tokens';
 import type { insights } from '@/locales/insights';
+import { useWording } from '@/store/hooks';
 
 type Figure = keyof typeof insights.gb.figure;
 
@@ -16,7 +16,7 @@ export function Figures({
   values: Partial<Record<Figure, string | number>>;
 }): ReactElement {
   const styles = useStyles();
-  const { t } = useTranslation();
+  const { t } = useWording();
   return (
     <Row style={styles.figures}>
       {(Object.keys(values) as Figure[]).map((figure) => (

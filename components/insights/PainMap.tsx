@@ -1,16 +1,16 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { torsoPicture } from '@/art/torso';
 import { Copy } from '@/components/ui/Copy';
 import { useScheme } from '@/components/ui/theme';
 import { Torso } from '@/components/ui/Torso';
 import { space } from '@/constants/tokens';
+import { useWording } from '@/store/hooks';
 import type { PainSummary } from '@/types/summary';
 import { describePainRegions } from '@/utils/describeSummary';
 
 export function PainMap({ pain }: { pain: PainSummary }): ReactElement {
-  const { t } = useTranslation();
+  const { t } = useWording();
   const scheme = useScheme();
   const regions = describePainRegions(pain, t);
   return (

@@ -1,17 +1,16 @@
-import { LinearGradient } from 'expo-linear-gradient';
 import { useFocusEffect } from 'expo-router';
 import type { BottomTabBarProps } from 'expo-router/js-tabs';
 import { useCallback, useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { AddMenu } from '@/components/entry/AddMenu';
 import { Copy } from '@/components/ui/Copy';
+import { Gradient } from '@/components/ui/Gradient';
 import { Icon } from '@/components/ui/Icon';
 import { Tap } from '@/components/ui/Tap';
 import { themedStyles, usePalette } from '@/components/ui/theme';
 import { useIsNarrow } from '@/components/ui/useIsNarrow';
 import { COLUMN_WIDTH, corner, DOCK_HEIGHT, space } from '@/constants/tokens';
-import { useStoreDispatch, useStoreSelector } from '@/store/hooks';
+import { useStoreDispatch, useStoreSelector, useWording } from '@/store/hooks';
 import { clockRead, dayShown } from '@/store/session';
 import { dayOf } from '@/utils/days';
 import { DockGround } from './DockGround';
@@ -44,7 +43,7 @@ function useJustUncovered(): boolean {
 /** The floating pill of tabs, with the "+" beside it where it covers nothing. */
 export function Dock({ state, navigation, insets }: BottomTabBarProps): ReactElement {
   const styles = useStyles();
-  const { t } = useTranslation();
+  const { t } = useWording();
   const dispatch = useStoreDispatch();
   const { page } = usePalette();
   const bottom = insets.bottom + space.sm;
@@ -58,9 +57,10 @@ export function Dock({ state, navigation, insets }: BottomTabBarProps): ReactEle
 
   return (
     <View role="navigation" style={[styles.dock, narrow && styles.narrow, { bottom }]}>
-      <LinearGradient
-        colors={[`${page}00`, page]}
-        locations={[0, 0.35]}
+      <Gradient
+        top={`${page}00`}
+        bottom={page}
+        end={0.35}
         style={[styles.fade, { bottom: -bottom }]}
       />
       <View role="tablist" style={styles.pill}>

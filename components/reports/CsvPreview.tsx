@@ -1,11 +1,11 @@
 import { useMemo, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Card } from '@/components/ui/Card';
 import { Copy } from '@/components/ui/Copy';
 import { Unread } from '@/components/ui/Unread';
 import { firstRows } from '@/reports/csv';
 import { useFileTextQuery } from '@/store/history';
+import { useWording } from '@/store/hooks';
 import type { GeneratedFile } from '@/types/records';
 
 /** Enough for the whole key. */
@@ -13,7 +13,7 @@ const ROWS_SHOWN = 100;
 
 /** A row is a paragraph, since fifteen columns do not fit a phone. Its first cells are the title. */
 export function CsvPreview({ file }: { file: GeneratedFile }): ReactElement {
-  const { t } = useTranslation();
+  const { t } = useWording();
   const query = useFileTextQuery(file.path);
   const start = useMemo(() => firstRows(query.data ?? '', ROWS_SHOWN), [query.data]);
   if (query.data === undefined) return <Unread query={query} />;

@@ -1,5 +1,4 @@
 import { useState, type ReactElement, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { Copy } from '@/components/ui/Copy';
@@ -9,7 +8,7 @@ import { SubScreen } from '@/components/ui/Screen';
 import { useAction } from '@/components/ui/useAction';
 import { useLeaveGuard } from '@/components/ui/useLeaveGuard';
 import { STAGES, type Generation, type Stage } from '@/store/generate';
-import { useStoreDispatch, useToday } from '@/store/hooks';
+import { useStoreDispatch, useToday, useWording } from '@/store/hooks';
 import type { DayRange, GeneratedFile } from '@/types/records';
 import { lastDays } from '@/utils/ranges';
 import { FileScreen } from './FileScreen';
@@ -27,7 +26,7 @@ interface GenerateFrameProps {
 /** What both forms share: the range, progress and failure, and then the files that were made. */
 export function GenerateFrame(props: GenerateFrameProps): ReactElement {
   const { kind, typed = false } = props;
-  const { t } = useTranslation();
+  const { t } = useWording();
   const dispatch = useStoreDispatch();
   const today = useToday();
   const [range, setRange] = useState(() => lastDays(DEFAULT_DAYS, today));

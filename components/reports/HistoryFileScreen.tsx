@@ -1,14 +1,14 @@
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Problem } from '@/components/ui/Problem';
 import { SubScreen } from '@/components/ui/Screen';
 import { Unread } from '@/components/ui/Unread';
 import { useHistoryQuery } from '@/store/history';
+import { useWording } from '@/store/hooks';
 import { FileScreen } from './FileScreen';
 
 export function HistoryFileScreen(): ReactElement {
-  const { t } = useTranslation();
+  const { t } = useWording();
   const { id } = useLocalSearchParams<{ id: string }>();
   const query = useHistoryQuery(undefined, { refetchOnMountOrArgChange: true });
   const item = query.data?.find((file) => file.id === id);

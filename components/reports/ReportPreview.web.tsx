@@ -1,10 +1,10 @@
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
 import { themedStyles } from '@/components/ui/theme';
 import { Unread } from '@/components/ui/Unread';
 import { corner } from '@/constants/tokens';
 import { useFileTextQuery } from '@/store/history';
+import { useWording } from '@/store/hooks';
 import type { GeneratedFile } from '@/types/records';
 
 /** The report is laid out at a page's width, and shrunk to fit as a PDF viewer would. */
@@ -14,7 +14,7 @@ const SURROUND = 150;
 
 export function ReportPreview({ file }: { file: GeneratedFile }): ReactElement {
   const styles = useStyles();
-  const { t } = useTranslation();
+  const { t } = useWording();
   const query = useFileTextQuery(file.path);
   const height = useWindowDimensions().height - SURROUND;
   const [width, setWidth] = useState(0);

@@ -1,14 +1,14 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Card } from '@/components/ui/Card';
 import { LinkRow } from '@/components/ui/LinkRow';
 import { TabScreen } from '@/components/ui/Screen';
+import { useWording } from '@/store/hooks';
 import { FileBadge } from './FileBadge';
 import { History } from './History';
 
 export function ReportsScreen(): ReactElement {
-  const { t } = useTranslation();
+  const { t } = useWording();
   return (
     <TabScreen title={t('common.tab.reports')}>
       <Card>

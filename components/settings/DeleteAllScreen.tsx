@@ -1,5 +1,4 @@
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { Copy } from '@/components/ui/Copy';
@@ -8,11 +7,11 @@ import { SubScreen } from '@/components/ui/Screen';
 import { TextField } from '@/components/ui/TextField';
 import { useAction } from '@/components/ui/useAction';
 import { deleteAllData } from '@/store/deleteAll';
-import { useStoreDispatch } from '@/store/hooks';
+import { useStoreDispatch, useWording } from '@/store/hooks';
 import { Refusal } from '@/utils/refusal';
 
 export function DeleteAllScreen(): ReactElement {
-  const { t } = useTranslation();
+  const { t } = useWording();
   const dispatch = useStoreDispatch();
   const { run, busy, problem } = useAction();
   const [typed, setTyped] = useState('');

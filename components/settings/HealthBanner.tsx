@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { openHealthSettings } from '@/device/health';
 import { HEALTH_APP } from '@/store/health';
+import { useWording } from '@/store/hooks';
 import type { HealthAccess } from '@/types/health';
 import { Banner } from './Banner';
 
@@ -14,7 +14,7 @@ interface HealthBannerProps {
 
 /** What the health store is not allowing, and how to allow it. */
 export function HealthBanner({ access, linked, asked }: HealthBannerProps): ReactElement | null {
-  const { t } = useTranslation();
+  const { t } = useWording();
   if (access === 'unavailable') return <Banner message={t(`${HEALTH_APP}.unavailable`)} />;
   if (access === 'granted' || !(linked || asked)) return null;
   const app = t(`${HEALTH_APP}.name`);

@@ -1,5 +1,4 @@
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Keyboard, View } from 'react-native';
 import { Button } from '@/components/ui/Button';
 import { Copy } from '@/components/ui/Copy';
@@ -7,12 +6,12 @@ import { Problem } from '@/components/ui/Problem';
 import { useAction } from '@/components/ui/useAction';
 import { useAnnouncement } from '@/device/announce';
 import { HEALTH_APP, importFromHealth } from '@/store/health';
-import { useStoreDispatch } from '@/store/hooks';
+import { useStoreDispatch, useWording } from '@/store/hooks';
 import { WEIGHT_LIMITS_KG } from '@/utils/weight';
 
 /** "Import from Health", with its outcome beneath. It leaves what is typed in the form alone. */
 export function HealthImport(): ReactElement {
-  const { t } = useTranslation();
+  const { t } = useWording();
   const dispatch = useStoreDispatch();
   const { run, busy, problem } = useAction();
   const [outcome, setOutcome] = useState('');

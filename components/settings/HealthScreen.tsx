@@ -1,6 +1,5 @@
 import { router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { Copy } from '@/components/ui/Copy';
@@ -16,14 +15,14 @@ import {
   HEALTH_APP,
   switchHealthUse,
 } from '@/store/health';
-import { useStoreDispatch, useStoreSelector } from '@/store/hooks';
+import { useStoreDispatch, useStoreSelector, useWording } from '@/store/hooks';
 import type { HealthAccess } from '@/types/health';
 import type { HealthUse } from '@/utils/health';
 import { HealthBanner } from './HealthBanner';
 import { useWhenInFront } from './useWhenInFront';
 
 export function HealthScreen(): ReactElement {
-  const { t } = useTranslation();
+  const { t } = useWording();
   const dispatch = useStoreDispatch();
   const { healthLinked, healthRead, healthWrite } = useStoreSelector((state) => state.settings);
   const [access, setAccess] = useState<HealthAccess | null>(null);

@@ -1,10 +1,10 @@
 import type { ReactElement, ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Platform } from 'react-native';
 import { Card } from '@/components/ui/Card';
 import { Copy } from '@/components/ui/Copy';
 import { Icon } from '@/components/ui/Icon';
 import { SubScreen } from '@/components/ui/Screen';
+import { useWording } from '@/store/hooks';
 
 interface PhoneOnlyProps {
   feature: 'reminders' | 'health';
@@ -13,7 +13,7 @@ interface PhoneOnlyProps {
 
 /** In a browser, says that a screen needs the phone app instead of showing it. */
 export function PhoneOnly({ feature, children }: PhoneOnlyProps): ReactElement {
-  const { t } = useTranslation();
+  const { t } = useWording();
   if (Platform.OS !== 'web') return <>{children}</>;
   return (
     <SubScreen title={t(`${feature}.title`)}>

@@ -1,20 +1,19 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { Copy } from '@/components/ui/Copy';
 import { SubScreen } from '@/components/ui/Screen';
 import { Unread } from '@/components/ui/Unread';
 import { hasAlarmSettings, openAlarmSettings, openAppSettings } from '@/device/systemSettings';
-import { useStoreDispatch } from '@/store/hooks';
+import { useStoreDispatch, useWording } from '@/store/hooks';
 import { syncReminders, useRemindersQuery } from '@/store/reminders';
 import { Banner } from './Banner';
 import { ReminderCard } from './ReminderCard';
 import { useWhenInFront } from './useWhenInFront';
 
 export function RemindersScreen(): ReactElement {
-  const { t } = useTranslation();
+  const { t } = useWording();
   const dispatch = useStoreDispatch();
   const query = useRemindersQuery();
   const reminders = query.data?.reminders ?? [];

@@ -1,5 +1,4 @@
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Button } from '@/components/ui/Button';
 import { Copy } from '@/components/ui/Copy';
@@ -8,11 +7,11 @@ import { themedStyles } from '@/components/ui/theme';
 import { useAction } from '@/components/ui/useAction';
 import { corner, space } from '@/constants/tokens';
 import { withPickedFile, type PickedFile } from '@/device/pickFile';
-import { useStoreDispatch } from '@/store/hooks';
+import { useStoreDispatch, useWording } from '@/store/hooks';
 
 export function RestoreButton({ look }: { look: 'secondary' | 'plain' }): ReactElement {
   const styles = useStyles();
-  const { t } = useTranslation();
+  const { t } = useWording();
   const dispatch = useStoreDispatch();
   const { run, problem } = useAction();
   const [percent, setPercent] = useState<number | null>(null);

@@ -1,8 +1,7 @@
 import type { ReactElement } from 'react';
 import { Eyebrow } from '@/components/ui/Copy';
 import { Segmented } from '@/components/ui/Segmented';
-import { useTranslation } from 'react-i18next';
-import { useStoreSelector } from '@/store/hooks';
+import { useStoreSelector, useWording } from '@/store/hooks';
 import { APPEARANCES, LOCALES, WEIGHT_UNITS, type Settings } from '@/types/settings';
 
 const CHOICES = { locale: LOCALES, weightUnit: WEIGHT_UNITS, appearance: APPEARANCES };
@@ -13,7 +12,7 @@ interface SettingChoiceProps {
 }
 
 export function SettingChoice({ name, onChange }: SettingChoiceProps): ReactElement {
-  const { t } = useTranslation();
+  const { t } = useWording();
   const label = t(`settings.choice.${name}`);
   return (
     <>

@@ -1,12 +1,11 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { Icon, type IconName } from '@/components/ui/Icon';
 import { LinkRow } from '@/components/ui/LinkRow';
 import { TabScreen } from '@/components/ui/Screen';
-import { useStoreDispatch } from '@/store/hooks';
+import { useStoreDispatch, useWording } from '@/store/hooks';
 import { saveSettings } from '@/store/settings';
 import { orToast } from '@/store/toasts';
 import type { Settings } from '@/types/settings';
@@ -26,7 +25,7 @@ function link(route: string, icon: IconName, title: string, detail?: string): Re
 }
 
 export function SettingsScreen(): ReactElement {
-  const { t } = useTranslation();
+  const { t } = useWording();
   const dispatch = useStoreDispatch();
   const change = (patch: Partial<Settings>): void => void dispatch(orToast(saveSettings(patch)));
   return (

@@ -3,15 +3,14 @@ import { Inter_600SemiBold } from '@expo-google-fonts/inter/600SemiBold';
 import { useFonts } from 'expo-font';
 import { SplashScreen } from 'expo-router';
 import { useEffect, useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Provider } from 'react-redux';
 import { RootStack } from '@/components/navigation/RootStack';
 import { iconFont } from '@/components/ui/Icon';
 import { GestureRoot } from '@/components/ui/SwipeLeft';
-import '@/locales';
 import { createStore } from '@/store';
-import { useStoreDispatch, useStoreSelector } from '@/store/hooks';
+import { useStoreDispatch, useStoreSelector, useWording } from '@/store/hooks';
 import { openDiary, restartWhenIdle } from '@/store/startup';
+import { WordingProvider } from '@/store/wording';
 import { FailureScreen } from './FailureScreen';
 import { Themed } from './Themed';
 import { useClock } from './useClock';
@@ -26,7 +25,7 @@ function OpenDiary(): ReactElement {
 }
 
 function Startup(): ReactElement {
-  const { t } = useTranslation();
+  const { t } = useWording();
   const dispatch = useStoreDispatch();
   const status = useStoreSelector((state) => state.session.status);
   const failure = useStoreSelector((state) => state.session.failure);
@@ -58,7 +57,9 @@ export function AppShell(): ReactElement {
   return (
     <GestureRoot>
       <Provider store={store}>
-        <Startup />
+        <WordingProvider>
+          <Startup />
+        </WordingProvider>
       </Provider>
     </GestureRoot>
   );

@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { Copy } from '@/components/ui/Copy';
 import { PlainScreen } from '@/components/ui/PlainScreen';
+import { useWording } from '@/store/hooks';
 
 interface FailureScreenProps {
   title: string;
@@ -12,7 +12,7 @@ interface FailureScreenProps {
 }
 
 export function FailureScreen({ title, lines, onRetry }: FailureScreenProps): ReactElement {
-  const { t } = useTranslation();
+  const { t } = useWording();
   return (
     <PlainScreen>
       <Card testID="failure">

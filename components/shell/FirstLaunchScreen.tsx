@@ -1,5 +1,4 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { appMark } from '@/art/appMark';
 import { RestoreButton } from '@/components/settings/RestoreButton';
@@ -12,12 +11,12 @@ import { PlainScreen } from '@/components/ui/PlainScreen';
 import { Problem } from '@/components/ui/Problem';
 import { useAction } from '@/components/ui/useAction';
 import { space } from '@/constants/tokens';
-import { useStoreDispatch, useStoreSelector } from '@/store/hooks';
+import { useStoreDispatch, useStoreSelector, useWording } from '@/store/hooks';
 import { applySettings, saveSettings } from '@/store/settings';
 import type { Settings } from '@/types/settings';
 
 export function FirstLaunchScreen(): ReactElement {
-  const { t } = useTranslation();
+  const { t } = useWording();
   const dispatch = useStoreDispatch();
   const settings = useStoreSelector((state) => state.settings);
   const start = useAction();

@@ -1,12 +1,12 @@
 import { SplashScreen, type ErrorBoundaryProps } from 'expo-router';
 import { useEffect, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
+import { useWording } from '@/store/hooks';
 import { FailureScreen } from './FailureScreen';
 import { Themed } from './Themed';
 
 /** Replaces the whole app after a rendering error, so it leans on neither store nor navigator. */
 export function Recovery({ retry }: ErrorBoundaryProps): ReactElement {
-  const { t } = useTranslation();
+  const { t } = useWording();
   useEffect(() => void SplashScreen.hideAsync(), []);
   return (
     <Themed appearance="system">

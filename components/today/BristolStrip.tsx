@@ -1,5 +1,4 @@
 import { memo, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { bristolPicture } from '@/art/bristol';
 import { openNewEntry } from '@/components/entry/openEntry';
@@ -11,14 +10,14 @@ import { BRISTOL_GROUPS, type BristolType } from '@/constants/scales';
 import { corner } from '@/constants/tokens';
 import { tick } from '@/device/haptics';
 import { logMovementNow } from '@/store/entries';
-import { useStoreDispatch, useToday } from '@/store/hooks';
+import { useStoreDispatch, useToday, useWording } from '@/store/hooks';
 import type { Day } from '@/types/records';
 import { QuickSection } from './QuickSection';
 
 /** One tap logs a movement now. A past day has no "now", so there the tap opens the form. */
 export const BristolStrip = memo(function BristolStrip({ day }: { day: Day }): ReactElement {
   const styles = useStyles();
-  const { t } = useTranslation();
+  const { t } = useWording();
   const scheme = useScheme();
   const dispatch = useStoreDispatch();
   const isToday = day === useToday();

@@ -1,5 +1,4 @@
 import { memo, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { openNewEntry } from '@/components/entry/openEntry';
 import { Card } from '@/components/ui/Card';
@@ -11,7 +10,7 @@ import { useLargeText } from '@/components/ui/useLargeText';
 import { corner, space, typeScale } from '@/constants/tokens';
 import { useAnnouncement } from '@/device/announce';
 import { useTextScale } from '@/device/textSize';
-import { useToday } from '@/store/hooks';
+import { useToday, useWording } from '@/store/hooks';
 import type { EntryKind } from '@/types/entry';
 import type { Day, DiaryRecords, HbiSnapshot } from '@/types/records';
 import { HBI_PARTS, pointsOf, recordedPoints, scoreDay, type HbiPart } from '@/utils/hbi';
@@ -28,7 +27,7 @@ const FORM_OF_PART: Record<HbiPart, EntryKind> = {
 
 function Headline({ snapshot }: { snapshot: HbiSnapshot }): ReactElement {
   const styles = useStyles();
-  const { t } = useTranslation();
+  const { t } = useWording();
   const scale = useTextScale();
   const title = t(snapshot.date === useToday() ? 'hbi.soFar' : 'hbi.short');
   const { total } = snapshot;
@@ -84,7 +83,7 @@ function Headline({ snapshot }: { snapshot: HbiSnapshot }): ReactElement {
 const Part = memo(function Part(props: { part: HbiPart; points: number | null; day: Day }) {
   const { part, points, day } = props;
   const styles = useStyles();
-  const { t } = useTranslation();
+  const { t } = useWording();
   const value = points === null ? t('hbi.notRecorded') : t('hbi.pointCount', { count: points });
   return (
     <Tap

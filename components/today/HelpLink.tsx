@@ -1,11 +1,11 @@
 import { router } from 'expo-router';
 import { memo, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Copy } from '@/components/ui/Copy';
 import { Icon } from '@/components/ui/Icon';
 import { Tap } from '@/components/ui/Tap';
 import { themedStyles } from '@/components/ui/theme';
 import { corner, space } from '@/constants/tokens';
+import { useWording } from '@/store/hooks';
 import type { DiaryRecords } from '@/types/records';
 import { warningSignsOf } from '@/utils/warningSigns';
 import { listOf } from '@/utils/wording';
@@ -14,7 +14,7 @@ import { listOf } from '@/utils/wording';
 export const HelpLink = memo(
   function HelpLink({ records }: { records: DiaryRecords }): ReactElement {
     const styles = useStyles();
-    const { t } = useTranslation();
+    const { t } = useWording();
     const signs = listOf(warningSignsOf(records).map((sign) => t(`hbi.sign.${sign}`)));
     const tone = signs ? 'danger' : 'muted';
     const help = t('info.help.title');

@@ -1,5 +1,4 @@
 import { memo, useState, type ReactElement, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { wellBeingFace } from '@/art/faces';
 import { ReplaceSheet } from '@/components/entry/ReplaceSheet';
 import { Copy } from '@/components/ui/Copy';
@@ -16,7 +15,7 @@ import {
 import { corner, space } from '@/constants/tokens';
 import { tick } from '@/device/haptics';
 import { logDailyValue } from '@/store/entries';
-import { useStoreDispatch } from '@/store/hooks';
+import { useStoreDispatch, useWording } from '@/store/hooks';
 import type { DailyEntry } from '@/types/entry';
 import type { Day } from '@/types/records';
 import { QuickSection } from './QuickSection';
@@ -54,7 +53,7 @@ export const QuickWellBeing = memo(function QuickWellBeing({
   day,
   value,
 }: QuickProps<WellBeingLevel>): ReactElement {
-  const { t } = useTranslation();
+  const { t } = useWording();
   const scheme = useScheme();
   const dispatch = useStoreDispatch();
   const [asked, setAsked] = useState<DailyEntry | null>(null);
@@ -106,7 +105,7 @@ export const QuickMass = memo(function QuickMass({
   value,
 }: QuickProps<MassLevel>): ReactElement {
   const styles = useStyles();
-  const { t } = useTranslation();
+  const { t } = useWording();
   const dispatch = useStoreDispatch();
   const entryOf = (level: MassLevel): DailyEntry => ({ kind: 'mass', date: day, value: level });
   const stored = value === null ? null : entryOf(value);

@@ -1,14 +1,9 @@
-import { LinearGradient } from 'expo-linear-gradient';
-import { memo, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { StyleSheet, View, type ViewProps } from 'react-native';
 import { corner, space } from '@/constants/tokens';
 import { Eyebrow } from './Copy';
+import { Gradient } from './Gradient';
 import { themedStyles, usePalette } from './theme';
-
-const Sheen = memo(function Sheen(): ReactElement {
-  const { cardTop, cardBottom } = usePalette();
-  return <LinearGradient colors={[cardTop, cardBottom]} style={useStyles().gradient} />;
-});
 
 interface CardProps extends ViewProps {
   title?: string;
@@ -16,9 +11,10 @@ interface CardProps extends ViewProps {
 
 export function Card({ title, style, children, ...view }: CardProps): ReactElement {
   const styles = useStyles();
+  const { cardTop, cardBottom } = usePalette();
   return (
     <View style={[styles.card, style]} {...view}>
-      <Sheen />
+      <Gradient top={cardTop} bottom={cardBottom} style={styles.gradient} />
       {title !== undefined && <Eyebrow>{title}</Eyebrow>}
       {children}
     </View>

@@ -1,5 +1,5 @@
 import type { ReactElement, ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
+import { useWording } from '@/store/hooks';
 import { Button } from './Button';
 import { Sheet } from './Sheet';
 
@@ -14,7 +14,7 @@ interface ConfirmSheetProps {
 }
 
 export function ConfirmSheet(props: ConfirmSheetProps): ReactElement {
-  const { t } = useTranslation();
+  const { t } = useWording();
   return (
     <Sheet title={props.title} onClose={props.onCancel}>
       {props.children}

@@ -1,6 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { useWording } from '@/store/hooks';
 import type { Day } from '@/types/records';
 import { dayOf, shiftDay, startOf } from '@/utils/days';
 import { shiftMonth } from '@/utils/months';
@@ -21,7 +21,7 @@ interface DateStepperProps {
 /** The arrows take one step, and the date between them opens a picker for longer jumps. */
 export function DateStepper(props: DateStepperProps): ReactElement {
   const { unit, value, onChange } = props;
-  const { t } = useTranslation();
+  const { t } = useWording();
   const shift = unit === 'day' ? shiftDay : shiftMonth;
   return (
     <View style={styles.stepper}>

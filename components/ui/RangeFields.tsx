@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
+import { useWording } from '@/store/hooks';
 import type { DayRange } from '@/types/records';
 import { DayField } from './PickerField';
 import { Problem } from './Problem';
@@ -13,7 +13,7 @@ interface RangeFieldsProps {
 }
 
 export function RangeFields({ range, onChange, problem }: RangeFieldsProps): ReactElement {
-  const { t } = useTranslation();
+  const { t } = useWording();
   return (
     <>
       <Row>

@@ -1,10 +1,10 @@
 import { router, useIsFocused } from 'expo-router';
 import type { ReactElement, ReactNode, Ref } from 'react';
-import { useTranslation } from 'react-i18next';
 import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { COLUMN_WIDTH, DOCK_HEIGHT, space } from '@/constants/tokens';
 import { useTextScale } from '@/device/textSize';
+import { useWording } from '@/store/hooks';
 import { IconButton } from './Button';
 import { Copy } from './Copy';
 import { Row } from './Row';
@@ -73,7 +73,7 @@ interface SubScreenProps extends ScreenProps {
 /** A screen over the tabs, with a fixed header. */
 export function SubScreen(props: SubScreenProps): ReactElement {
   const styles = useStyles();
-  const { t } = useTranslation();
+  const { t } = useWording();
   const insets = useSafeAreaInsets();
   const { scrollRef, footer } = props;
   return (

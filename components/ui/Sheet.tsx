@@ -1,8 +1,8 @@
 import type { ReactElement, ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { KeyboardAvoidingView, Modal, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { COLUMN_WIDTH, corner, space } from '@/constants/tokens';
+import { useWording } from '@/store/hooks';
 import { IconButton } from './Button';
 import { Copy } from './Copy';
 import { Rise } from './motion';
@@ -17,7 +17,7 @@ interface SheetProps {
 /** A bottom sheet, open for as long as it is rendered. */
 export function Sheet({ title, onClose, children }: SheetProps): ReactElement {
   const styles = useStyles();
-  const { t } = useTranslation();
+  const { t } = useWording();
   const insets = useSafeAreaInsets();
   return (
     <Modal

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { space } from '@/constants/tokens';
+import { useWording } from '@/store/hooks';
 import { Copy } from './Copy';
 import { Icon } from './Icon';
 import { SwipeLeft } from './SwipeLeft';
@@ -10,7 +10,7 @@ import { themedStyles } from './theme';
 
 function DeleteSign(): ReactElement {
   const styles = useStyles();
-  const { t } = useTranslation();
+  const { t } = useWording();
   return (
     <View aria-hidden style={styles.sign}>
       <Icon name="trash-outline" tone="danger" />
@@ -28,7 +28,7 @@ interface SwipeToDeleteProps extends TapProps {
 /** A row that opens on a tap and is deleted by a swipe to the left, or by a screen reader action. */
 export function SwipeToDelete({ onDelete, ...tap }: SwipeToDeleteProps): ReactElement {
   const styles = useStyles();
-  const { t } = useTranslation();
+  const { t } = useWording();
   return (
     <SwipeLeft distance={72} behind={<DeleteSign />} style={styles.behind} onSwiped={onDelete}>
       <View style={styles.ground}>

@@ -1,25 +1,17 @@
-import { useRef, type ReactElement, type ReactNode } from 'react';
-import {
-  Pressable,
-  StyleSheet,
-  type PressableProps,
-  type StyleProp,
-  type ViewStyle,
-} from 'react-native';
+import { useRef, type ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 import { TOUCH_TARGET } from '@/constants/tokens';
+import { Press, type PressProps } from './Press';
 
 const DOUBLE_TAP_MS = 500;
 
-export interface TapProps extends Omit<PressableProps, 'style' | 'children' | 'onPress'> {
+export interface TapProps extends PressProps {
   /** What a screen reader says. */
   label: string;
-  onPress: () => void;
   role?: 'button' | 'link' | 'radio' | 'checkbox' | 'switch' | 'tab';
   checked?: boolean;
   /** Counts a double tap as one, for a control that writes or navigates. */
   once?: boolean;
-  style?: StyleProp<ViewStyle>;
-  children?: ReactNode;
 }
 
 /** Everything that can be tapped: named, at least 44 points, and dimmed while pressed. */
@@ -38,27 +30,13 @@ export function Tap({
     lastPress.current = Date.now();
     onPress();
   };
-  // The web's Pressable answers Space on buttons alone. Phones never call this.
-  const keyboard = checked !== undefined && {
-    onKeyDown(event: KeyboardEvent): void {
-      if (event.key !== ' ' || pressable.disabled) return;
-      event.preventDefault();
-      press();
-    },
-  };
   return (
-    <Pressable
+    <Press
       role={role}
       aria-label={label}
       aria-checked={checked}
       onPress={press}
-      style={({ pressed }) => [
-        styles.target,
-        style,
-        pressed && styles.pressed,
-        pressable.disabled && styles.disabled,
-      ]}
-      {...keyboard}
+      style={[styles.target, style, pressable.disabled && styles.disabled]}
       {...pressable}
     />
   );
@@ -66,6 +44,5 @@ export function Tap({
 
 const styles = StyleSheet.create({
   target: { minWidth: TOUCH_TARGET, minHeight: TOUCH_TARGET, justifyContent: 'center' },
-  pressed: { opacity: 0.6 },
   disabled: { opacity: 0.35 },
 });

@@ -1,11 +1,10 @@
 import { useIsFocused } from 'expo-router';
 import { memo, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { COLUMN_WIDTH, corner, space } from '@/constants/tokens';
 import { useAnnouncement } from '@/device/announce';
 import { toggleOnLogged, undo } from '@/store/entries';
-import { useStoreDispatch, useStoreSelector } from '@/store/hooks';
+import { useStoreDispatch, useStoreSelector, useWording } from '@/store/hooks';
 import type { Toast } from '@/store/toasts';
 import { Copy } from './Copy';
 import { Icon } from './Icon';
@@ -28,7 +27,7 @@ const FlagBox = memo(function FlagBox(props: { flag: 'blood' | 'urgent'; checked
   const { flag, checked } = props;
   const styles = useStyles();
   const dispatch = useStoreDispatch();
-  const label = useTranslation().t(`entry.bowel.${flag}`);
+  const label = useWording().t(`entry.bowel.${flag}`);
   return (
     <Tap
       testID={`toast-${flag}`}
@@ -49,7 +48,7 @@ const FlagBox = memo(function FlagBox(props: { flag: 'blood' | 'urgent'; checked
 
 function ToastBar({ toast }: { toast: Toast }): ReactElement {
   const styles = useStyles();
-  const { t } = useTranslation();
+  const { t } = useWording();
   const dispatch = useStoreDispatch();
   const logged = toast.change?.after;
   return (

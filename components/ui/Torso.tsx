@@ -1,8 +1,8 @@
 import type { ReactElement, ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { TORSO_SIZE } from '@/art/torso';
 import { space } from '@/constants/tokens';
+import { useWording } from '@/store/hooks';
 import { Copy } from './Copy';
 import { Picture } from './Picture';
 
@@ -19,7 +19,7 @@ interface TorsoProps {
 
 /** A torso picture under its "Your right" and "Your left". */
 export function Torso({ svg, faded, children }: TorsoProps): ReactElement {
-  const { t } = useTranslation();
+  const { t } = useWording();
   return (
     <View style={styles.figure}>
       <View style={styles.sides}>

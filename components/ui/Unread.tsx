@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet } from 'react-native';
 import { space } from '@/constants/tokens';
+import { useWording } from '@/store/hooks';
 import { Button } from './Button';
 import { Problem } from './Problem';
 import { usePalette } from './theme';
@@ -12,7 +12,7 @@ export function Unread({
 }: {
   query: { isError: boolean; refetch(): unknown };
 }): ReactElement {
-  const { t } = useTranslation();
+  const { t } = useWording();
   const { accent } = usePalette();
   if (!query.isError) {
     return (

@@ -1,5 +1,5 @@
 import { useRef, useState } from 'react';
-import { useTranslation } from 'react-i18next';
+import { useWording } from '@/store/hooks';
 import { explainFailure, Refusal } from '@/utils/refusal';
 
 export interface Action {
@@ -11,9 +11,12 @@ export interface Action {
   clear(): void;
 }
 
-/** Runs what a button starts, and keeps its failure for a `Problem` to show. */
-export function useAction(): Action {
-  const { t } = useTranslation();
+/**
+ * Runs what a button starts, and keeps its failure for a `Problem` to show.
+ * A `brief` job never shows as busy, which spares its screen a render.
+ */
+export function useAction({ brief = false } = {}): Action {
+  const { t } = useWording();
   const running = useRef(false);
   const [busy, setBusy] = useState(false);
   const [problem, setProblem] = useState<Action['problem']>(null);
@@ -24,7 +27,7 @@ export function useAction(): Action {
     async run(job) {
       if (running.current) return;
       running.current = true;
-      setBusy(true);
+      setBusy(!brief);
       setProblem(null);
       try {
         await job();

@@ -1,9 +1,8 @@
 import { useNavigation } from 'expo-router';
 import { usePreventRemove, type NavigationAction } from 'expo-router/react-navigation';
 import { useEffect, useRef, useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { holdPage } from '@/device/holdPage';
-import { useStoreDispatch } from '@/store/hooks';
+import { useStoreDispatch, useWording } from '@/store/hooks';
 import { formClosed, formOpened } from '@/store/session';
 import { ConfirmSheet } from './ConfirmSheet';
 import { Copy } from './Copy';
@@ -18,7 +17,7 @@ interface LeaveGuard {
 
 /** Makes a screen a form: leaving it with changes asks first, and the app never reloads under it. */
 export function useLeaveGuard(changed: boolean): LeaveGuard {
-  const { t } = useTranslation();
+  const { t } = useWording();
   const navigation = useNavigation();
   const dispatch = useStoreDispatch();
   const [held, setHeld] = useState<NavigationAction | null>(null);
@@ -38,7 +37,9 @@ export function useLeaveGuard(changed: boolean): LeaveGuard {
   return {
     leave() {
       saved.current = true;
-      leaveScreen();
+      // The router would queue this for a later render.
+      if (navigation.canGoBack()) navigation.goBack();
+      else leaveScreen();
     },
     question: held && (
       <ConfirmSheet

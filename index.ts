@@ -1,0 +1,2 @@
+import '@/storage/openEarly';
+import 'expo-router/entry';

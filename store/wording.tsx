@@ -1,0 +1,34 @@
+import type { TFunction } from 'i18next';
+import { createContext, useMemo, type ReactElement, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useSelector } from 'react-redux';
+import { i18n } from '@/locales';
+import type { Wording } from '@/utils/wording';
+import type { State } from '.';
+
+/** The default serves the recovery screen, which stands outside the store. */
+export const WordingContext = createContext<Wording>({
+  t: i18n.t,
+  locale: 'en-GB',
+  weightUnit: 'kg',
+});
+
+/** i18next works each string out afresh, and one screen asks for a hundred fixed ones. */
+function rememberFixed(t: TFunction): TFunction {
+  const translate = t as (key: string, values?: object) => string;
+  const known: Record<string, string> = {};
+  return ((key: string, values?: object) =>
+    values ? translate(key, values) : (known[key] ??= translate(key))) as TFunction;
+}
+
+/** Subscribes once for the whole app, so that a row or a button does not have to. */
+export function WordingProvider({ children }: { children: ReactNode }): ReactElement {
+  const { t } = useTranslation(undefined, { i18n });
+  const locale = useSelector((state: State) => state.settings.locale);
+  const weightUnit = useSelector((state: State) => state.settings.weightUnit);
+  const wording = useMemo(
+    () => ({ t: rememberFixed(t), locale, weightUnit }),
+    [t, locale, weightUnit],
+  );
+  return <WordingContext value={wording}>{children}</WordingContext>;
+}
