@@ -1,6 +1,7 @@
 import { readSnapshots } from '@/storage/snapshots';
 import type { Day, HbiSnapshot } from '@/types/records';
-import { rangeOfMonth } from '@/utils/months';
+import { rangeOfMonth, shiftMonth } from '@/utils/months';
+import type { Thunk } from '.';
 import { diaryApi, fromStorage } from './api';
 
 export interface MonthScores {
@@ -8,7 +9,7 @@ export interface MonthScores {
   snapshots: HbiSnapshot[];
 }
 
-export const { useMonthQuery } = diaryApi.injectEndpoints({
+const calendarApi = diaryApi.injectEndpoints({
   endpoints: (build) => ({
     month: build.query<MonthScores, Day>({
       queryFn: (month) =>
@@ -20,3 +21,16 @@ export const { useMonthQuery } = diaryApi.injectEndpoints({
     }),
   }),
 });
+
+export const { useMonthQuery } = calendarApi;
+
+/** Reads the months on either side, so that a turn is one render with no wait. */
+export function readAroundMonth(month: Day): Thunk<void> {
+  return (dispatch) => {
+    for (const step of [-1, 1]) {
+      void dispatch(
+        calendarApi.endpoints.month.initiate(shiftMonth(month, step), { subscribe: false }),
+      );
+    }
+  };
+}

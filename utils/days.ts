@@ -1,8 +1,6 @@
 import { addDays as addCalendarDays } from 'date-fns/addDays';
 import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import { formatISO } from 'date-fns/formatISO';
-import { isValid } from 'date-fns/isValid';
-import { parseISO } from 'date-fns/parseISO';
 import type { Day, DayRange, Instant } from '@/types/records';
 
 export function dayOf(moment: Date | Instant): Day {
@@ -11,11 +9,14 @@ export function dayOf(moment: Date | Instant): Day {
 
 /** The first moment of a local day. */
 export function startOf(day: Day): Date {
-  return parseISO(day);
+  // Far quicker than parseISO. The constructor would read years under 100 as 19xx.
+  const start = new Date(2000, 0, 1);
+  start.setFullYear(Number(day.slice(0, 4)), Number(day.slice(5, 7)) - 1, Number(day.slice(8)));
+  return start;
 }
 
 export function isDay(text: string): boolean {
-  return /^\d{4}-\d{2}-\d{2}$/.test(text) && isValid(startOf(text));
+  return /^\d{4}-\d{2}-\d{2}$/.test(text) && dayOf(startOf(text)) === text;
 }
 
 export function shiftDay(day: Day, days: number): Day {

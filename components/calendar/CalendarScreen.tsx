@@ -1,5 +1,5 @@
 import { useIsFocused } from 'expo-router';
-import { useCallback, useState, type ReactElement } from 'react';
+import { useCallback, useEffect, useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
@@ -10,8 +10,8 @@ import { Unread } from '@/components/ui/Unread';
 import { useIsNarrow } from '@/components/ui/useIsNarrow';
 import { space, TOUCH_TARGET } from '@/constants/tokens';
 import { useAnnouncement } from '@/device/announce';
-import { useMonthQuery } from '@/store/calendar';
-import { useToday, useWording } from '@/store/hooks';
+import { readAroundMonth, useMonthQuery } from '@/store/calendar';
+import { useStoreDispatch, useToday, useWording } from '@/store/hooks';
 import type { Day } from '@/types/records';
 import { formatDay } from '@/utils/dateFormats';
 import { monthOf } from '@/utils/months';
@@ -19,6 +19,8 @@ import { shortDate } from '@/utils/wording';
 import { BandLegend } from './BandLegend';
 import { MonthGrid } from './MonthGrid';
 import { openComparison, openDay } from './openDay';
+
+const AFTER_PAINT_MS = 120;
 
 function ComparePrompt({ first }: { first: Day | null }): ReactElement {
   const { t, locale } = useWording();
@@ -43,7 +45,15 @@ export function CalendarScreen(): ReactElement {
   const [comparing, setComparing] = useState<{ first: Day | null } | null>(null);
   const month = pastMonth ?? thisMonth;
   const monthName = formatDay(month, 'month', locale);
-  const query = useMonthQuery(month, { skip: !useIsFocused() });
+  const focused = useIsFocused();
+  const query = useMonthQuery(month, { skip: !focused });
+
+  const dispatch = useStoreDispatch();
+  useEffect(() => {
+    if (!focused) return;
+    const timer = setTimeout(() => dispatch(readAroundMonth(month)), AFTER_PAINT_MS);
+    return () => clearTimeout(timer);
+  }, [dispatch, focused, month]);
 
   const choose = useCallback(
     (day: Day): void => {
