@@ -22,9 +22,12 @@ export interface Backup extends DiaryRecords {
 
 const id = z.string().check(z.minLength(1));
 const day = z.iso.date();
-const instant = z.iso.datetime({ offset: true }).check(
+const instant = z.string().check(
+  // ISO 8601 also allows a space before the time, and an offset without its colon.
+  z.overwrite((text) => text.replace(' ', 'T').replace(/([+-]\d\d)(\d\d)$/, '$1:$2')),
+  z.iso.datetime({ offset: true, abort: true }),
   // Instants are compared as text, so all must be spelled alike.
-  z.overwrite((text) => (Number.isNaN(Date.parse(text)) ? text : new Date(text).toISOString())),
+  z.overwrite((text) => new Date(text).toISOString()),
 );
 const orNull = <Schema extends z.ZodMiniType>(schema: Schema) =>
   z._default(z.nullable(schema), null);

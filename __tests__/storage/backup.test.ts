@@ -107,9 +107,10 @@ test('a file as an editor saves it reads the same as a clean one', async () => {
   await add(bowel(at('08:00'), 6), wellBeing(DAY, 2), mass(DAY, 0), note(at('09:00'), 'café'));
   const clean = await backUp();
   const saved = `\uFEFF${JSON.stringify(JSON.parse(clean), null, 2).replaceAll('\n', '\r\n')}\r\n`;
-  const offsets = clean.replaceAll('T08:00:00.000Z', 'T13:30:00+05:30');
   expect(parseBackup(saved)).toEqual(parseBackup(clean));
-  expect(parseBackup(offsets)).toEqual(parseBackup(clean));
+  for (const time of ['T13:30:00+05:30', 'T13:30:00+0530', ' 08:00:00Z']) {
+    expect(parseBackup(clean.replaceAll('T08:00:00.000Z', time))).toEqual(parseBackup(clean));
+  }
 });
 
 const good = bowel(at('08:00'), 7);
@@ -119,6 +120,7 @@ test.each([
   ['type,date\r\nnote,2026-03-03', 'not a Crohn’s Diary backup'],
   ['null', 'not a Crohn’s Diary backup'],
   [JSON.stringify({ entries: [], preferences: {} }), 'not a Crohn’s Diary backup'],
+  [fileOf({ exportedAt: 'yesterday' }), 'at: exportedAt'],
   [fileOf({ version: 2 }), 'newer version'],
   [fileOf({ version: undefined }), 'at: version'],
   [fileOf({ notes: undefined }), 'at: notes'],
