@@ -4,7 +4,7 @@ import { connect, deleteDatabaseFile, type Connection } from './connection';
 /** Only a job given to `read` or `write` holds one, so statements never interleave. */
 export type Db = SqliteRemoteDatabase & { connection: Connection };
 
-let open: Db | null = null;
+let opening: Promise<Db> | null = null;
 let queue: Promise<unknown> = Promise.resolve();
 
 async function openDb(): Promise<Db> {
@@ -16,6 +16,20 @@ async function openDb(): Promise<Db> {
   return Object.assign(orm, { connection });
 }
 
+/** Lets SQLite start before anything needs it. The first job meets any failure. */
+export function startOpening(): void {
+  (opening ??= openDb()).catch(() => {});
+}
+
+async function opened(): Promise<Db> {
+  try {
+    return await (opening ??= openDb());
+  } catch (error) {
+    opening = null;
+    throw error;
+  }
+}
+
 function inTurn<Result>(job: () => Promise<Result>): Promise<Result> {
   const result = queue.then(job);
   queue = result.catch(() => {});
@@ -24,7 +38,7 @@ function inTurn<Result>(job: () => Promise<Result>): Promise<Result> {
 
 /** Runs a job once all earlier ones are done. A job must not wait for another `read` or `write`. */
 export function read<Result>(job: (db: Db) => Promise<Result>): Promise<Result> {
-  return inTurn(async () => job((open ??= await openDb())));
+  return inTurn(async () => job(await opened()));
 }
 
 /** Like `read`, in a transaction: resolves after the commit, or rejects with nothing changed. */
@@ -33,8 +47,8 @@ export function write<Result>(job: (db: Db) => Promise<Result>): Promise<Result>
 }
 
 async function close(): Promise<void> {
-  const closing = open;
-  open = null;
+  const closing = await opening;
+  opening = null;
   await closing?.connection.close();
 }
 

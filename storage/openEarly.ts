@@ -1,4 +1,4 @@
-import { read } from './database';
+import { startOpening } from './database';
 
-// SQLite starts up while the router does. If it fails, start-up tries again and says why.
-read(async () => {}).catch(() => {});
+// Imported ahead of the router, so that the two start side by side.
+startOpening();
