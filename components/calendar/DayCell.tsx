@@ -9,6 +9,8 @@ import { formatDay } from '@/utils/dateFormats';
 import { marksOf } from '@/utils/hbi';
 import { scoreCaveat, type Wording } from '@/utils/wording';
 
+export const DAY_WIDTH = `${100 / 7}%` as const;
+
 interface DayCellProps {
   day: Day;
   today: Day;
@@ -69,7 +71,7 @@ export function DayCell(props: DayCellProps): ReactElement {
 
 const useStyles = themedStyles((palette) => ({
   cell: {
-    flexGrow: 1,
+    width: DAY_WIDTH,
     minHeight: 52,
     padding: 1,
     borderWidth: 1.5,

@@ -7,7 +7,7 @@ import { useToday, useWording } from '@/store/hooks';
 import type { Day } from '@/types/records';
 import { formatDay } from '@/utils/dateFormats';
 import { monthOf, weeksOf } from '@/utils/months';
-import { DayCell } from './DayCell';
+import { DAY_WIDTH, DayCell } from './DayCell';
 
 interface MonthGridProps {
   scores: MonthScores;
@@ -42,20 +42,21 @@ export const MonthGrid = memo(function MonthGrid(props: MonthGridProps): ReactEl
       </View>
       {weeks.map((days, week) => (
         <View key={week} style={styles.week}>
-          {days.map((day, weekday) => (
-            <View key={weekday} style={styles.place}>
-              {monthOf(day) === scores.month && (
-                <DayCell
-                  day={day}
-                  today={today}
-                  snapshot={snapshots.get(day)}
-                  chosen={chosen === undefined ? undefined : chosen === day}
-                  wording={wording}
-                  onChoose={onChoose}
-                />
-              )}
-            </View>
-          ))}
+          {days.map((day, weekday) =>
+            monthOf(day) === scores.month ? (
+              <DayCell
+                key={weekday}
+                day={day}
+                today={today}
+                snapshot={snapshots.get(day)}
+                chosen={chosen === undefined ? undefined : chosen === day}
+                wording={wording}
+                onChoose={onChoose}
+              />
+            ) : (
+              <View key={weekday} style={styles.place} />
+            ),
+          )}
         </View>
       ))}
     </View>
@@ -65,5 +66,5 @@ export const MonthGrid = memo(function MonthGrid(props: MonthGridProps): ReactEl
 const styles = StyleSheet.create({
   week: { flexDirection: 'row' },
   names: { paddingBottom: space.xs },
-  place: { flex: 1 },
+  place: { width: DAY_WIDTH },
 });
