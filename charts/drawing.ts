@@ -15,7 +15,7 @@ export interface Chart {
   height: number;
 }
 
-export const LABEL_SIZE = 11;
+const LABEL_SIZE = 11;
 // react-native-svg takes the first family. The others are for print, which has no Inter.
 const FONT_FAMILY = `${fonts.regular}, Helvetica, Arial, sans-serif`;
 const KEY_LINE = 17;

@@ -1,6 +1,9 @@
 import { expect, test } from './diary';
 
-test('checks 2 and 3: a day scores 10 in 12 taps, and 9 after an edit', async ({ diary, page }) => {
+test('check 2, check 3: a day scores 10 in 12 taps, and 9 after an edit', async ({
+  diary,
+  page,
+}) => {
   await diary.start();
   await diary.tap('quick-well-being-2', 'quick-mass-1');
   await diary.tap('quick-bristol-7', 'quick-bristol-7', 'quick-bristol-7');

@@ -27,7 +27,7 @@ function stepOf(steps: readonly { from: number }[], value: number): number {
   return steps.filter((step) => value >= step.from).length - 1;
 }
 
-export function painPoints(score: number): number {
+function painPoints(score: number): number {
   return stepOf(PAIN_LEVELS, score);
 }
 

@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 import { wellBeingFace } from '@/art/faces';
 import { ChoiceRow } from '@/components/ui/ChoiceRow';
 import { Picture } from '@/components/ui/Picture';
@@ -27,6 +28,7 @@ export function WellBeingForm(props: FormProps<'well-being'>): ReactElement {
               detail={t(`scales.wellBeing.${level}.detail`)}
               picture={<Picture svg={wellBeingFace(level, scheme)} width={60} />}
               onPress={() => choose(level)}
+              style={styles.answer}
             />
           ))}
         </Question>
@@ -34,3 +36,5 @@ export function WellBeingForm(props: FormProps<'well-being'>): ReactElement {
     </DailyForm>
   );
 }
+
+const styles = StyleSheet.create({ answer: { paddingVertical: 6 } });

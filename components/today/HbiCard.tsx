@@ -42,13 +42,14 @@ function Headline({ snapshot }: { snapshot: HbiSnapshot }): ReactElement {
 
   // Room for the longest caveat is always kept, so that nothing below moves after a tap.
   const stacked = useLargeText();
-  const caveatRoom = { minHeight: typeScale.small.line * scale * (stacked ? 3 : 2) };
+  const { small, heading } = typeScale;
+  const room = { minHeight: (3 * small.line + (stacked ? 0 : heading.line)) * scale };
   const caveatText = (
     <Copy
       testID="hbi-caveat"
       variant="small"
       tone="muted"
-      style={[caveatRoom, stacked && styles.fullWidth]}
+      style={stacked && [styles.fullWidth, room]}
     >
       {caveat}
     </Copy>
@@ -63,7 +64,7 @@ function Headline({ snapshot }: { snapshot: HbiSnapshot }): ReactElement {
       style={styles.headline}
     >
       <ScoreRing snapshot={snapshot} testID={total === null ? 'hbi-points' : 'hbi-total'} />
-      <View style={styles.verdict}>
+      <View style={[styles.verdict, !stacked && room]}>
         <Eyebrow>{title}</Eyebrow>
         <Copy
           testID="hbi-band"
@@ -73,7 +74,7 @@ function Headline({ snapshot }: { snapshot: HbiSnapshot }): ReactElement {
         >
           {band}
         </Copy>
-        {!stacked && caveatText}
+        {!stacked && caveat !== '' && caveatText}
       </View>
       {stacked && caveatText}
     </View>
@@ -130,7 +131,7 @@ const useStyles = themedStyles((palette) => ({
     paddingTop: 10,
     paddingBottom: space.xs,
   },
-  verdict: { flex: 1 },
+  verdict: { flex: 1, justifyContent: 'center' },
   fullWidth: { width: '100%' },
   parts: {
     flexDirection: 'row',
