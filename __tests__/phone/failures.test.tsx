@@ -1,6 +1,6 @@
-import { screen } from 'expo-router/testing-library';
+import { fireEvent, screen } from 'expo-router/testing-library';
 import { closeDatabase } from '@/storage/database';
-import { launch, launchAndOnboard, relaunch, tap, type } from '../support/app';
+import { launch, launchAndOnboard, pick, relaunch, tap, type, wait } from '../support/app';
 import { device, setClock } from '../support/device';
 import { disk } from '../support/sqlite';
 import { storedRecords, storedTotals } from '../support/stored';
@@ -32,6 +32,23 @@ test.each(['quick-bristol-7', 'quick-well-being-2', 'quick-mass-1'])(
     expect(await storedTotals()).toEqual({});
   },
 );
+
+test('a daily form that cannot read its day says so, and saves nothing blind', async () => {
+  await launchAndOnboard();
+  await tap('part-mass', 'mass-1');
+  disk.onStatement = () => {
+    throw new Error('disk I/O error');
+  };
+  await pick('entry-date', new Date(2026, 2, 1));
+  expect(screen.getByTestId('problem')).toHaveTextContent(/could not be read/);
+  expect(screen.getByTestId('save')).toBeDisabled();
+
+  disk.onStatement = null;
+  fireEvent.press(screen.getByLabelText('Try again'));
+  await wait();
+  await tap('save');
+  expect(await storedTotals()).toEqual({ '2026-03-01': null });
+});
 
 test('an undo that fails can be tried again', async () => {
   await launchAndOnboard();

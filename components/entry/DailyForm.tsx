@@ -1,5 +1,6 @@
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { Problem } from '@/components/ui/Problem';
+import { Unread } from '@/components/ui/Unread';
 import { useDayQuery } from '@/store/api';
 import type { DailyEntry, EntryOf } from '@/types/entry';
 import { entriesOf, findEntry, isSameVersion } from '@/utils/entries';
@@ -24,7 +25,8 @@ export function DailyForm<Kind extends DailyKind>(props: DailyFormProps<Kind>): 
   const { kind, day, unanswered } = props;
   const original: DailyEntry | null = props.original;
   const when = useDailyWhen(day);
-  const records = useDayQuery(when.day).currentData?.records;
+  const query = useDayQuery(when.day);
+  const records = query.currentData?.records;
   const stored: DailyEntry | null = (records && findEntry(entriesOf(records), kind)) ?? null;
 
   // Until the user chooses, a new entry shows what the chosen day already has.
@@ -52,11 +54,12 @@ export function DailyForm<Kind extends DailyKind>(props: DailyFormProps<Kind>): 
   const mustAsk = replaces && (kind === 'well-being' || chosen?.date !== when.day);
   const save = (): void => {
     if (mustAsk) setAsking(true);
-    else if (records) void form.save();
+    else void form.save();
   };
 
   return (
-    <EntryFrame form={form} draft={draft} onSave={save}>
+    <EntryFrame form={form} draft={draft} onSave={save} waiting={!records}>
+      {query.isError && <Unread query={query} />}
       <Problem message={draft ? undefined : form.valueProblem} />
       {props.children(value, (answer) =>
         setChosen({ ...entryWith(answer), date: chosen?.date ?? when.day }),

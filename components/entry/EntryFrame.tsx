@@ -18,6 +18,8 @@ interface EntryFrameProps {
   /** For a form that counts toward the HBI: the entry so far, or null before a choice. */
   draft?: Entry | null;
   onSave?: () => void;
+  /** Holds Save until the form knows what it would replace. */
+  waiting?: boolean;
   /** A second way to save, beside Save. */
   also?: { label: string; onPress: () => void };
   children: ReactNode;
@@ -70,6 +72,7 @@ export function EntryFrame(props: EntryFrameProps): ReactElement {
             <Button
               testID="save"
               label={t('common.save')}
+              disabled={props.waiting}
               onPress={props.onSave ?? (() => form.save())}
               style={styles.save}
             />
