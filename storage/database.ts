@@ -1,11 +1,12 @@
 import { drizzle, type SqliteRemoteDatabase } from 'drizzle-orm/sqlite-proxy';
+import { takingTurns } from '@/utils/turns';
 import { connect, deleteDatabaseFile, type Connection } from './connection';
 
-/** Only a job given to `read` or `write` holds one, so statements never interleave. */
+/** Only a job given to `read` or `write` holds one, so two jobs never interleave. */
 export type Db = SqliteRemoteDatabase & { connection: Connection };
 
 let opening: Promise<Db> | null = null;
-let queue: Promise<unknown> = Promise.resolve();
+const inTurn = takingTurns();
 
 async function openDb(): Promise<Db> {
   const connection = await connect();
@@ -28,12 +29,6 @@ async function opened(): Promise<Db> {
     opening = null;
     throw error;
   }
-}
-
-function inTurn<Result>(job: () => Promise<Result>): Promise<Result> {
-  const result = queue.then(job);
-  queue = result.catch(() => {});
-  return result;
 }
 
 /** Runs a job once all earlier ones are done. A job must not wait for another `read` or `write`. */

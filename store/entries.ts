@@ -5,6 +5,7 @@ import type { Change, DailyEntry, Entry, EntryOf } from '@/types/entry';
 import type { DiaryDay } from '@/types/records';
 import { dayOf } from '@/utils/days';
 import { stampRecord } from '@/utils/stamps';
+import { takingTurns } from '@/utils/turns';
 import type { Thunk } from '.';
 import { diaryApi } from './api';
 import { clockRead } from './session';
@@ -60,11 +61,11 @@ export function logMovementNow(bristolType: BristolType): Thunk {
   return logMovement({ kind: 'bowel', ...stamps, bristolType, urgent: false, blood: false });
 }
 
-let lastToastAction: Promise<void> = Promise.resolve();
+const toastTurn = takingTurns();
 
 /** A toast's actions take turns, so that Urgent builds on a Blood that is still being written. */
 function inTurn(action: Thunk): Thunk {
-  return (dispatch) => (lastToastAction = lastToastAction.then(() => dispatch(orToast(action))));
+  return (dispatch) => toastTurn(() => dispatch(orToast(action)));
 }
 
 /** Switches Blood or Urgent on a movement just logged. Undo still removes the whole movement. */

@@ -10,6 +10,7 @@ import { putReminders, readReminders, removeReminder } from '@/storage/reminders
 import type { Reminder } from '@/types/records';
 import { Refusal } from '@/utils/refusal';
 import { keepWithin, NOTIFICATION_LIMIT, slotId, slotsOf } from '@/utils/reminders';
+import { takingTurns } from '@/utils/turns';
 import type { Thunk } from '.';
 import { diaryApi, fromStorage } from './api';
 import { orToast } from './toasts';
@@ -49,7 +50,7 @@ async function reschedule(): Promise<void> {
   });
 }
 
-let lastSync: Promise<void> = Promise.resolve();
+const inTurn = takingTurns();
 
 /**
  * Makes the phone's notifications match what is stored. Calls take turns. It never prompts and
@@ -57,10 +58,10 @@ let lastSync: Promise<void> = Promise.resolve();
  */
 export function syncReminders(): Thunk {
   return (dispatch) =>
-    (lastSync = lastSync.then(async () => {
+    inTurn(async () => {
       await dispatch(orToast(reschedule));
       dispatch(diaryApi.util.invalidateTags(['Reminders']));
-    }));
+    });
 }
 
 /** Asks for permission if need be. Without it, the reminder is saved as disabled. */
