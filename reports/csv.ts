@@ -2,9 +2,8 @@ import type { TFunction } from 'i18next';
 import { parse, unparse } from 'papaparse';
 import type { DiaryRecords } from '@/types/records';
 import { entriesOf } from '@/utils/entries';
-import { scoreDay } from '@/utils/hbi';
 import { infoSections } from '@/utils/infoPages';
-import { groupByDay } from '@/utils/records';
+import { scoreDays } from '@/utils/summary';
 import { CSV_COLUMN_NAMES, CSV_COLUMNS, type Cell } from './csvColumns';
 
 /** Without it, Excel does not read the file as UTF-8. */
@@ -23,10 +22,9 @@ function csvOf(header: string[], rows: Cell[][]): string {
 /** One row for each entry, in the order of the diary. */
 export function diaryCsv(records: DiaryRecords): string {
   const columns = Object.values(CSV_COLUMNS);
-  const rows = [...groupByDay(records)].flatMap(([day, ofDay]) => {
-    const snapshot = scoreDay(day, ofDay);
-    return entriesOf(ofDay).map((entry) => columns.map(({ cell }) => cell(entry, snapshot)));
-  });
+  const rows = scoreDays(records).flatMap((day) =>
+    entriesOf(day.records).map((entry) => columns.map(({ cell }) => cell(entry, day.snapshot))),
+  );
   return csvOf(CSV_COLUMN_NAMES, rows);
 }
 

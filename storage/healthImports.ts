@@ -1,14 +1,12 @@
 import type { HealthSample } from '@/types/health';
 import type { WeightEntry } from '@/types/records';
 import { dayOf } from '@/utils/days';
-import { scoreDay } from '@/utils/hbi';
 import { newId } from '@/utils/ids';
-import { groupByDay } from '@/utils/records';
 import { isWeightInRange } from '@/utils/weight';
 import type { Db } from './database';
-import { readRecords } from './records';
 import { putRows } from './rows';
-import { hbiSnapshots, importedSamples, weightEntries } from './schema';
+import { importedSamples, weightEntries } from './schema';
+import { rescoreRange } from './snapshots';
 
 export interface ImportResult {
   found: number;
@@ -37,9 +35,7 @@ export async function importSamples(db: Db, samples: HealthSample[]): Promise<Im
     await putRows(db, importedSamples, fresh);
     // One read for the whole span: a first import can touch thousands of days.
     const dates = entries.map(({ date }) => date).sort();
-    const span = await readRecords(db, { start: dates[0], end: dates[dates.length - 1] });
-    const snapshots = [...groupByDay(span)].map(([day, records]) => scoreDay(day, records));
-    await putRows(db, hbiSnapshots, snapshots);
+    await rescoreRange(db, { start: dates[0], end: dates[dates.length - 1] });
   }
   return { found: samples.length, added: fresh.length, outOfRange: unseen.size - fresh.length };
 }

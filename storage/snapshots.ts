@@ -1,7 +1,8 @@
 import { between, eq } from 'drizzle-orm';
 import type { Day, DayRange, DiaryRecords, HbiSnapshot } from '@/types/records';
 import { scoreDay } from '@/utils/hbi';
-import { groupByDay, isEmpty } from '@/utils/records';
+import { isEmpty } from '@/utils/records';
+import { scoreDays } from '@/utils/summary';
 import { write, type Db, read } from './database';
 import { readDay, readRecords } from './records';
 import { putRows } from './rows';
@@ -23,14 +24,15 @@ export async function rescoreDay(db: Db, day: Day): Promise<DiaryRecords> {
   return records;
 }
 
+/** Scores each day that has entries, in a range or in the whole diary, with one read. */
+export async function rescoreRange(db: Db, range?: DayRange): Promise<void> {
+  const snapshots = scoreDays(await readRecords(db, range)).map(({ snapshot }) => snapshot);
+  await putRows(db, hbiSnapshots, snapshots);
+}
+
 export async function rescoreAll(db: Db): Promise<void> {
-  const days = groupByDay(await readRecords(db));
   await db.delete(hbiSnapshots);
-  await putRows(
-    db,
-    hbiSnapshots,
-    [...days].map(([day, records]) => scoreDay(day, records)),
-  );
+  await rescoreRange(db);
 }
 
 /** Regroups the diary into the days of `zone`, unless it already is. */
