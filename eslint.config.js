@@ -41,7 +41,7 @@ module.exports = defineConfig([
   ),
   forbid(['device/**'], [...SCREENS, '@/store/*', '@/storage/*'], 'A device service stands alone.'),
   forbid(
-    ['art/**', 'charts/**', 'constants/**', 'reports/**', 'types/**', 'utils/**'],
+    ['art/**', 'charts/**', 'constants/**', 'reports/**', 'types/**', 'utils/**', 'wording/**'],
     [...REACT, ...SCREENS, 'expo', 'expo-*', '@/store/*', '@/storage/*', '@/device/*'],
     'This folder is pure.',
   ),

@@ -1,6 +1,6 @@
 import { element, fill, solid, stroke } from '@/art/svg';
 import { fonts, palettes, type Scheme } from '@/constants/tokens';
-import type { Wording } from '@/utils/wording';
+import type { Wording } from '@/wording/phrases';
 
 export interface ChartOptions {
   width: number;

@@ -2,9 +2,9 @@ import { fill, stroke } from '@/art/svg';
 import { HBI_BANDS } from '@/constants/scales';
 import { bandColours, palettes, type Scheme } from '@/constants/tokens';
 import type { RangeSummary, ScoredDay } from '@/types/summary';
-import { nameBandRange } from '@/utils/describeSummary';
+import { nameBandRange } from '@/wording/describeSummary';
 import type { HbiMark } from '@/utils/hbi';
-import { capitalise } from '@/utils/wording';
+import { capitalise } from '@/wording/phrases';
 import {
   blockSwatch,
   boxPath,

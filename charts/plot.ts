@@ -3,7 +3,7 @@ import { line } from 'd3-shape';
 import { fill, picture, stroke } from '@/art/svg';
 import { palettes } from '@/constants/tokens';
 import type { DayRange } from '@/types/records';
-import { formatFigure } from '@/utils/describeSummary';
+import { formatFigure } from '@/wording/describeSummary';
 import {
   blockSwatch,
   boxPath,

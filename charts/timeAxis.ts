@@ -2,7 +2,7 @@ import { scaleUtc } from 'd3-scale';
 import type { Day, DayRange } from '@/types/records';
 import type { Locale } from '@/types/settings';
 import type { DayValue } from '@/types/summary';
-import { formatDay } from '@/utils/dateFormats';
+import { formatDay } from '@/wording/dateFormats';
 import { meanOf } from '@/utils/summary';
 
 // Days are laid out in UTC, where all have the same length.

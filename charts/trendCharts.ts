@@ -2,7 +2,7 @@ import { scaleLinear } from 'd3-scale';
 import { WELL_BEING_LEVELS } from '@/constants/scales';
 import { palettes } from '@/constants/tokens';
 import type { RangeSummary, Trend } from '@/types/summary';
-import { fineUnitOf, formatFigure } from '@/utils/describeSummary';
+import { fineUnitOf, formatFigure } from '@/wording/describeSummary';
 import { formatWeight } from '@/utils/weight';
 import { dotted, type Chart, type ChartOptions, type KeyItem } from './drawing';
 import {

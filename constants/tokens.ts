@@ -2,7 +2,7 @@ import type { HbiBand } from './scales';
 
 export type Scheme = 'light' | 'dark';
 
-export const space = { xs: 4, sm: 8, md: 16, lg: 24, xl: 32 } as const;
+export const space = { xs: 4, sm: 8, snug: 12, md: 16, lg: 24, xl: 32 } as const;
 export const corner = { sm: 8, md: 12, lg: 16, pill: 999 } as const;
 
 /** The smallest side of anything that can be tapped. */
@@ -11,6 +11,9 @@ export const TOUCH_TARGET = 44;
 export const COLUMN_WIDTH = 560;
 /** The floating tab bar and its "+". */
 export const DOCK_HEIGHT = 56;
+
+/** Past this text size, what stood side by side goes one under another. */
+export const LARGE_TEXT_SCALE = 1.3;
 
 export const MOTION_MS = 140;
 export const SWELL_SCALE = 1.1;
@@ -51,7 +54,7 @@ const light = {
   onToast: '#F2F2F7',
   toastAction: '#6FE0D2',
   scrim: '#00000073',
-  shadow: '#1A1A2E1A',
+  shadow: '0 3px 10px #1A1A2E1A',
 };
 export type Palette = typeof light;
 
@@ -77,7 +80,7 @@ const dark: Palette = {
   onToast: '#F2F2F7',
   toastAction: '#6FE0D2',
   scrim: '#000000A6',
-  shadow: '#00000059',
+  shadow: '0 3px 10px #00000059',
 };
 
 export const palettes: Record<Scheme, Palette> = { light, dark };

@@ -2,7 +2,7 @@ import type { Day } from '@/types/records';
 import type { RangeSummary, Topic } from '@/types/summary';
 import type { ScoredRecords } from '@/utils/summary';
 import { warningSignsOf, type WarningSign } from '@/utils/warningSigns';
-import type { Wording } from '@/utils/wording';
+import type { Wording } from '@/wording/phrases';
 import type { ReportRequest } from './request';
 
 /** All that the parts of a report are made from. */

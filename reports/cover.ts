@@ -1,11 +1,10 @@
 import { HBI_BANDS, type WellBeingLevel } from '@/constants/scales';
 import type { RangeSummary } from '@/types/summary';
-import { formatDay } from '@/utils/dateFormats';
-import { formatFigure, formatWeightChange, nameBandRange } from '@/utils/describeSummary';
+import { formatDay, formatRange } from '@/wording/dateFormats';
+import { formatFigure, formatWeightChange, nameBandRange } from '@/wording/describeSummary';
 import { bandOf } from '@/utils/hbi';
-import { formatRange } from '@/utils/ranges';
 import { formatWeight } from '@/utils/weight';
-import { listOf } from '@/utils/wording';
+import { listOf } from '@/wording/phrases';
 import { signsShown, type Report } from './context';
 import { tag, type Content, type Html } from './html';
 import { hbiFigure } from './sections';

@@ -2,7 +2,7 @@ import type { TFunction } from 'i18next';
 import { parse, unparse } from 'papaparse';
 import type { DiaryRecords } from '@/types/records';
 import { entriesOf } from '@/utils/entries';
-import { infoSections } from '@/utils/infoPages';
+import { infoSections } from '@/wording/infoPages';
 import { scoreDays } from '@/utils/summary';
 import { CSV_COLUMN_NAMES, CSV_COLUMNS, type Cell } from './csvColumns';
 

@@ -11,7 +11,7 @@ import {
 } from '@/constants/scales';
 import { ENTRY_KINDS, type Entry, type EntryKind, type EntryOf } from '@/types/entry';
 import type { HbiSnapshot } from '@/types/records';
-import { nameBandRange } from '@/utils/describeSummary';
+import { nameBandRange } from '@/wording/describeSummary';
 import { painLevelOf } from '@/utils/hbi';
 
 /** Null is a blank cell. Text is quoted, and numbers and flags are not. */

@@ -1,10 +1,10 @@
 import type { Day, HbiSnapshot } from '@/types/records';
 import type { Topic } from '@/types/summary';
-import { formatDay } from '@/utils/dateFormats';
+import { formatDay } from '@/wording/dateFormats';
 import { shiftDay } from '@/utils/days';
 import { pointsOf, recordedPoints } from '@/utils/hbi';
 import type { ScoredRecords } from '@/utils/summary';
-import { listOf, scoreCaveat } from '@/utils/wording';
+import { listOf, scoreCaveat } from '@/wording/phrases';
 import { signsShown, type Report } from './context';
 import { tag, type Content, type Html } from './html';
 

@@ -1,9 +1,9 @@
 import { PAPERS } from '@/constants/paper';
 import type { Day, DiaryRecords } from '@/types/records';
 import { TOPICS } from '@/types/summary';
-import { formatRange } from '@/utils/ranges';
+import { formatRange } from '@/wording/dateFormats';
 import { scoreDays, summariseDays } from '@/utils/summary';
-import type { Wording } from '@/utils/wording';
+import type { Wording } from '@/wording/phrases';
 import type { Report } from './context';
 import { cover } from './cover';
 import { dayTable } from './dayTable';

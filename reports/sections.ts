@@ -6,9 +6,9 @@ import { hbiChart } from '@/charts/hbiChart';
 import { painChart, weightChart, wellBeingChart } from '@/charts/trendCharts';
 import { BRISTOL_TYPES, PAIN_REGIONS } from '@/constants/scales';
 import type { RangeSummary, Topic } from '@/types/summary';
-import { formatDay, formatTime } from '@/utils/dateFormats';
-import { describeTopic } from '@/utils/describeSummary';
-import { infoSections } from '@/utils/infoPages';
+import { formatDay, formatTime } from '@/wording/dateFormats';
+import { describeTopic } from '@/wording/describeSummary';
+import { infoSections } from '@/wording/infoPages';
 import type { Report } from './context';
 import { drawing, figureTable, tag, type Content, type Html } from './html';
 
@@ -78,12 +78,15 @@ function complications({ t, summary }: Report): Content {
   );
 }
 
-function notes({ days, locale }: Report): Content {
+function notes({ days, locale, uses24HourClock }: Report): Content {
   return days.flatMap(({ day, records }) =>
     records.notes.map(({ occurredAt, text }) =>
       tag(
         'div.note',
-        tag('div.muted', `${formatDay(day, 'medium', locale)}, ${formatTime(occurredAt, locale)}`),
+        tag(
+          'div.muted',
+          `${formatDay(day, 'medium', locale)}, ${formatTime(occurredAt, { uses24HourClock })}`,
+        ),
         tag('div.typed', text),
       ),
     ),

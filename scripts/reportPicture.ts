@@ -25,7 +25,7 @@ async function drawCover() {
     },
     sampleDiary({ seed: 1, days: DAYS, lastDay: LAST_DAY }),
     '2026-03-04',
-    { t: i18n.t, locale: 'en-GB', weightUnit: 'kg' },
+    { t: i18n.t, locale: 'en-GB', weightUnit: 'kg', uses24HourClock: true, firstWeekday: 1 },
   );
   const browser = await chromium.launch({ executablePath: chromiumPath() });
   try {

@@ -1,5 +1,5 @@
 import { BACKUP_FORMAT, BACKUP_VERSION } from '@/constants/backup';
-import type { Backup } from '@/types/backup';
+import type { Backup } from './backupSchema';
 import type { DiaryRecords } from '@/types/records';
 import type { Settings } from '@/types/settings';
 import { mergeDiaries } from '@/utils/mergeDiaries';

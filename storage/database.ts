@@ -1,12 +1,12 @@
 import { drizzle, type SqliteRemoteDatabase } from 'drizzle-orm/sqlite-proxy';
-import { takingTurns } from '@/utils/turns';
+import { createJobQueue } from '@/utils/jobQueue';
 import { connect, deleteDatabaseFile, type Connection } from './connection';
 
 /** Only a job given to `read` or `write` holds one, so two jobs never interleave. */
 export type Db = SqliteRemoteDatabase & { connection: Connection };
 
 let opening: Promise<Db> | null = null;
-const inTurn = takingTurns();
+const inTurn = createJobQueue();
 
 async function openDb(): Promise<Db> {
   const connection = await connect();

@@ -1,5 +1,5 @@
 import { BACKUP_FORMAT, BACKUP_VERSION } from '@/constants/backup';
-import { backupSchema, type Backup } from '@/types/backup';
+import { backupSchema, type Backup } from './backupSchema';
 import { Refusal } from '@/utils/refusal';
 
 function parseJson(text: string): { format?: unknown; version?: unknown } | null {

@@ -5,7 +5,7 @@ import type { Change, DailyEntry, Entry, EntryOf } from '@/types/entry';
 import type { DiaryDay } from '@/types/records';
 import { dayOf } from '@/utils/days';
 import { stampRecord } from '@/utils/stamps';
-import { takingTurns } from '@/utils/turns';
+import { createJobQueue } from '@/utils/jobQueue';
 import type { Thunk } from '.';
 import { diaryApi } from './api';
 import { clockRead } from './session';
@@ -61,7 +61,7 @@ export function logMovementNow(bristolType: BristolType): Thunk {
   return logMovement({ kind: 'bowel', ...stamps, bristolType, urgent: false, blood: false });
 }
 
-const toastTurn = takingTurns();
+const toastTurn = createJobQueue();
 
 /** A toast's actions take turns, so that Urgent builds on a Blood that is still being written. */
 function inTurn(action: Thunk): Thunk {

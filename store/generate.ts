@@ -15,7 +15,7 @@ import { newId } from '@/utils/ids';
 import { checkRange } from '@/utils/ranges';
 import { isEmpty } from '@/utils/records';
 import { Refusal } from '@/utils/refusal';
-import type { Wording } from '@/utils/wording';
+import type { Wording } from '@/wording/phrases';
 import type { Thunk } from '.';
 import { changeHistory } from './history';
 

@@ -1,7 +1,7 @@
 import { use } from 'react';
 import { useDispatch, useSelector } from 'react-redux';
 import type { Day } from '@/types/records';
-import type { Wording } from '@/utils/wording';
+import type { Wording } from '@/wording/phrases';
 import type { State, Store } from '.';
 import { WordingContext } from './wording';
 

@@ -10,7 +10,7 @@ import { putReminders, readReminders, removeReminder } from '@/storage/reminders
 import type { Reminder } from '@/types/records';
 import { Refusal } from '@/utils/refusal';
 import { keepWithin, NOTIFICATION_LIMIT, slotId, slotsOf } from '@/utils/reminders';
-import { takingTurns } from '@/utils/turns';
+import { createJobQueue } from '@/utils/jobQueue';
 import type { Thunk } from '.';
 import { diaryApi, fromStorage } from './api';
 import { orToast } from './toasts';
@@ -50,7 +50,7 @@ async function reschedule(): Promise<void> {
   });
 }
 
-const inTurn = takingTurns();
+const inTurn = createJobQueue();
 
 /**
  * Makes the phone's notifications match what is stored. Calls take turns. It never prompts and

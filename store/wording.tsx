@@ -2,8 +2,9 @@ import type { TFunction } from 'i18next';
 import { createContext, useMemo, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
+import { timeHabits } from '@/device/region';
 import { i18n } from '@/locales';
-import type { Wording } from '@/utils/wording';
+import type { Wording } from '@/wording/phrases';
 import type { State } from '.';
 
 /** The default serves the recovery screen, which stands outside the store. */
@@ -11,6 +12,8 @@ export const WordingContext = createContext<Wording>({
   t: i18n.t,
   locale: 'en-GB',
   weightUnit: 'kg',
+  uses24HourClock: true,
+  firstWeekday: 1,
 });
 
 /** i18next works each string out afresh, and one screen asks for a hundred fixed ones. */
@@ -27,7 +30,7 @@ export function WordingProvider({ children }: { children: ReactNode }): ReactEle
   const locale = useSelector((state: State) => state.settings.locale);
   const weightUnit = useSelector((state: State) => state.settings.weightUnit);
   const wording = useMemo(
-    () => ({ t: rememberFixed(t), locale, weightUnit }),
+    () => ({ t: rememberFixed(t), locale, weightUnit, ...timeHabits(locale) }),
     [t, locale, weightUnit],
   );
   return <WordingContext value={wording}>{children}</WordingContext>;

@@ -19,3 +19,10 @@ export interface Settings {
   onboarded: boolean;
   lastBackupAt: Instant | null;
 }
+
+/** How the user tells the time, which follows the phone and not the wording. */
+export interface TimeHabits {
+  uses24HourClock: boolean;
+  /** As `Date.getDay` counts: 0 is Sunday. */
+  firstWeekday: 0 | 1 | 2 | 3 | 4 | 5 | 6;
+}

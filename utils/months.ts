@@ -1,8 +1,6 @@
 import { addMonths } from 'date-fns/addMonths';
 import { endOfMonth } from 'date-fns/endOfMonth';
 import type { Day, DayRange } from '@/types/records';
-import type { Locale } from '@/types/settings';
-import { FIRST_WEEKDAY } from './dateFormats';
 import { countDays, dayOf, shiftDay, startOf } from './days';
 
 const WEEK = 7;
@@ -21,8 +19,8 @@ export function rangeOfMonth(month: Day): DayRange {
 }
 
 /** The whole weeks that cover a month, with the days of its neighbours that fill them. */
-export function weeksOf(month: Day, locale: Locale): Day[][] {
-  const lead = (startOf(month).getDay() - FIRST_WEEKDAY[locale] + WEEK) % WEEK;
+export function weeksOf(month: Day, firstWeekday: number): Day[][] {
+  const lead = (startOf(month).getDay() - firstWeekday + WEEK) % WEEK;
   const weeks = Math.ceil((lead + countDays(rangeOfMonth(month))) / WEEK);
   return Array.from({ length: weeks }, (_, week) =>
     Array.from({ length: WEEK }, (_, weekday) => shiftDay(month, week * WEEK + weekday - lead)),

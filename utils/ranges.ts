@@ -1,6 +1,4 @@
 import type { Day, DayRange } from '@/types/records';
-import type { Locale } from '@/types/settings';
-import { formatDay } from './dateFormats';
 import { shiftDay } from './days';
 import { Refusal } from './refusal';
 
@@ -19,11 +17,4 @@ export function refusalOfRange({ start, end }: DayRange, today: Day): Refusal | 
 export function checkRange(range: DayRange, today: Day): void {
   const refusal = refusalOfRange(range, today);
   if (refusal) throw refusal;
-}
-
-export function formatRange({ start, end }: DayRange, locale: Locale): string {
-  const last = formatDay(end, 'medium', locale);
-  if (start === end) return last;
-  const sameYear = start.slice(0, 4) === end.slice(0, 4);
-  return `${formatDay(start, sameYear ? 'short' : 'medium', locale)} – ${last}`;
 }

@@ -1,9 +1,6 @@
 import { format } from 'date-fns/format';
 import type { Day, Reminder } from '@/types/records';
-import type { Locale } from '@/types/settings';
-import { FIRST_WEEKDAY } from './dateFormats';
 import { dayOf, shiftDay } from './days';
-import type { Wording } from './wording';
 
 /** ISO: 1 is Monday. */
 export const WEEKDAYS = [1, 2, 3, 4, 5, 6, 7];
@@ -55,19 +52,7 @@ export function lastDayOf({ weekday, time }: Slot, now: Date): Day {
   return shiftDay(dayOf(now), daysAgo === 0 && time > format(now, 'HH:mm') ? -7 : -daysAgo);
 }
 
-export function weekdaysInOrder(locale: Locale): number[] {
-  return FIRST_WEEKDAY[locale] === 1 ? WEEKDAYS : [7, ...WEEKDAYS.slice(0, 6)];
-}
-
-export function nameWeekday(weekday: number, length: 'short' | 'long'): string {
-  // 1 January 2024 was a Monday.
-  return format(new Date(2024, 0, weekday), length === 'short' ? 'EEE' : 'EEEE');
-}
-
-export function describeWeekdays(weekdays: number[], { t, locale }: Wording): string {
-  if (weekdays.length === WEEKDAYS.length) return t('reminders.everyDay');
-  return weekdaysInOrder(locale)
-    .filter((weekday) => weekdays.includes(weekday))
-    .map((weekday) => nameWeekday(weekday, 'short'))
-    .join(', ');
+/** `firstWeekday` counts as `Date.getDay` does. */
+export function weekdaysInOrder(firstWeekday: number): number[] {
+  return WEEKDAYS.map((place) => ((firstWeekday + place + 5) % 7) + 1);
 }

@@ -1,10 +1,10 @@
 import { COMPLICATIONS } from '@/constants/scales';
 import { i18n } from '@/locales';
-import { describeEffect } from '@/utils/describeEffect';
+import { describeEffect } from '@/wording/describeEffect';
 import { bandOf, marksOf, painLevelOf, pointsOf, scoreDay } from '@/utils/hbi';
 import { noRecords } from '@/utils/records';
 import { warningSignsOf } from '@/utils/warningSigns';
-import { scoreCaveat } from '@/utils/wording';
+import { scoreCaveat } from '@/wording/phrases';
 import { bowel, mass, pain, wellBeing } from '../support/entries';
 
 const DAY = '2026-03-03';

@@ -27,6 +27,7 @@ const html = (records, asked = {}, locale = 'en-GB') =>
     t: i18n.getFixedT(locale),
     locale,
     weightUnit: 'kg',
+    uses24HourClock: locale === 'en-GB',
   });
 const textOf = (markup) =>
   markup.replace(/<(style|svg)[^]*?<\/\1>|<[^>]*>/g, ' ').replace(/\s+/g, ' ');

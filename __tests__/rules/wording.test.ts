@@ -1,5 +1,6 @@
+import { timeHabits } from '@/device/region';
 import { i18n } from '@/locales';
-import { FIRST_WEEKDAY, formatDay, formatTime } from '@/utils/dateFormats';
+import { formatDay, formatTime } from '@/wording/dateFormats';
 
 test('UK and US differ in words, date order, clock and first day of the week', () => {
   const sample = (locale) => {
@@ -9,8 +10,8 @@ test('UK and US differ in words, date order, clock and first day of the week', (
       t('scales.complication.aphthous_ulcers.name'),
       t('entry.mass.question'),
       formatDay('2026-03-04', 'medium', locale),
-      formatTime('2026-03-04T15:10:00.000Z', locale),
-      FIRST_WEEKDAY[locale],
+      formatTime('2026-03-04T15:10:00.000Z', timeHabits(locale)),
+      timeHabits(locale).firstWeekday,
     ];
   };
   expect(sample('en-GB')).toEqual([

@@ -12,7 +12,7 @@ import {
 import { rescoreAll } from '@/storage/snapshots';
 import { readSummary } from '@/storage/summary';
 import { TOPICS } from '@/types/summary';
-import { describePainRegions, describeTopic } from '@/utils/describeSummary';
+import { describePainRegions, describeTopic } from '@/wording/describeSummary';
 import { hasEnough, summariseRange } from '@/utils/summary';
 import { setClock } from '../support/device';
 import { add, bowel, mass, pain, wellBeing } from '../support/entries';

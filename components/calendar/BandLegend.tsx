@@ -1,12 +1,12 @@
 import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Card } from '@/components/ui/Card';
-import { Copy } from '@/components/ui/Copy';
+import { AppText } from '@/components/ui/AppText';
 import { Row } from '@/components/ui/Row';
 import { HBI_BANDS } from '@/constants/scales';
 import { bandColours, space } from '@/constants/tokens';
 import { useWording } from '@/store/hooks';
-import { nameBandRange } from '@/utils/describeSummary';
+import { nameBandRange } from '@/wording/describeSummary';
 
 const BANDS = [...HBI_BANDS.map(({ name }) => name), 'incomplete' as const];
 
@@ -18,15 +18,15 @@ export const BandLegend = memo(function BandLegend(): ReactElement {
         {BANDS.map((band) => (
           <View key={band} style={styles.band}>
             <View style={[styles.swatch, { backgroundColor: bandColours[band].fill }]} />
-            <Copy variant="small">
+            <AppText variant="small">
               {band === 'incomplete' ? t('hbi.band.incomplete') : nameBandRange(band, t)}
-            </Copy>
+            </AppText>
           </View>
         ))}
       </Row>
-      <Copy variant="small" tone="muted">
+      <AppText variant="small" tone="muted">
         {`${t('calendar.blank')}\n${t('calendar.marked')}`}
-      </Copy>
+      </AppText>
     </Card>
   );
 });

@@ -3,19 +3,19 @@ import { useCallback, useEffect, useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
-import { Copy } from '@/components/ui/Copy';
+import { AppText } from '@/components/ui/AppText';
 import { DateStepper } from '@/components/ui/DateStepper';
 import { TabScreen } from '@/components/ui/Screen';
-import { Unread } from '@/components/ui/Unread';
+import { LoadingOrRetry } from '@/components/ui/LoadingOrRetry';
 import { useIsNarrow } from '@/components/ui/useIsNarrow';
 import { space, TOUCH_TARGET } from '@/constants/tokens';
 import { useAnnouncement } from '@/device/announce';
 import { readAroundMonth, useMonthQuery } from '@/store/calendar';
 import { useStoreDispatch, useToday, useWording } from '@/store/hooks';
 import type { Day } from '@/types/records';
-import { formatDay } from '@/utils/dateFormats';
+import { formatDay } from '@/wording/dateFormats';
 import { monthOf } from '@/utils/months';
-import { shortDate } from '@/utils/wording';
+import { shortDate } from '@/wording/phrases';
 import { BandLegend } from './BandLegend';
 import { MonthGrid } from './MonthGrid';
 import { openComparison, openDay } from './openDay';
@@ -30,9 +30,9 @@ function ComparePrompt({ first }: { first: Day | null }): ReactElement {
     : t('calendar.pickFirst');
   useAnnouncement(prompt);
   return (
-    <Copy testID="compare-prompt" role="status" variant="small" tone="accent" strong centred>
+    <AppText testID="compare-prompt" role="status" variant="small" tone="accent" strong centred>
       {prompt}
-    </Copy>
+    </AppText>
   );
 }
 
@@ -89,14 +89,20 @@ export function CalendarScreen(): ReactElement {
           spoken={monthName}
           onChange={(day) => setPastMonth(day < thisMonth ? monthOf(day) : null)}
         >
-          <Copy testID="month-name" aria-live="polite" variant="subheading" centred maxScale={1.4}>
+          <AppText
+            testID="month-name"
+            aria-live="polite"
+            variant="subheading"
+            centred
+            maxScale={1.4}
+          >
             {monthName}
-          </Copy>
+          </AppText>
         </DateStepper>
         {query.data && !query.isError ? (
           <MonthGrid scores={query.data} chosen={comparing?.first} onChoose={choose} />
         ) : (
-          <Unread query={query} />
+          <LoadingOrRetry query={query} />
         )}
       </Card>
       <BandLegend />

@@ -3,15 +3,15 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { HelpLink } from '@/components/today/HelpLink';
 import { Card } from '@/components/ui/Card';
-import { Eyebrow } from '@/components/ui/Copy';
+import { Eyebrow } from '@/components/ui/AppText';
 import { SubScreen } from '@/components/ui/Screen';
-import { Unread } from '@/components/ui/Unread';
+import { LoadingOrRetry } from '@/components/ui/LoadingOrRetry';
 import { space } from '@/constants/tokens';
 import { useDayQuery } from '@/store/api';
 import { useToday, useWording } from '@/store/hooks';
 import type { Day, DiaryDay } from '@/types/records';
 import { warningSignsOf } from '@/utils/warningSigns';
-import { shortDate } from '@/utils/wording';
+import { shortDate } from '@/wording/phrases';
 import { CompareTable } from './CompareTable';
 import { Disclaimer } from './Disclaimer';
 import { isDiaryDay } from './openDay';
@@ -33,7 +33,7 @@ function WarningSigns({ day, records }: DiaryDay): ReactElement | null {
 function Comparison({ first, second }: { first: Day; second: Day }): ReactElement {
   const queries = [useDayQuery(first), useDayQuery(second)];
   const unread = queries.find((query) => !query.data || query.isError);
-  if (unread) return <Unread query={unread} />;
+  if (unread) return <LoadingOrRetry query={unread} />;
   const days = queries.flatMap(({ data }) => data ?? []);
   return (
     <>
@@ -62,5 +62,5 @@ export function CompareScreen(): ReactElement {
 
 const styles = StyleSheet.create({
   signs: { padding: 0, gap: 0 },
-  date: { paddingHorizontal: 12, paddingVertical: space.sm },
+  date: { paddingHorizontal: space.snug, paddingVertical: space.sm },
 });

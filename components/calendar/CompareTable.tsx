@@ -1,16 +1,16 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { Card } from '@/components/ui/Card';
-import { Copy, Eyebrow } from '@/components/ui/Copy';
-import { ScoreRing } from '@/components/ui/ScoreRing';
+import { AppText, Eyebrow } from '@/components/ui/AppText';
+import { ScoreRing } from '@/components/today/ScoreRing';
 import { themedStyles } from '@/components/ui/theme';
 import { space } from '@/constants/tokens';
 import { useToday, useWording } from '@/store/hooks';
 import type { DiaryDay } from '@/types/records';
-import { describePart } from '@/utils/describePart';
+import { describePart } from '@/wording/describePart';
 import { HBI_PARTS, recordedPoints, scoreDay, type HbiPart } from '@/utils/hbi';
 import type { ScoredRecords } from '@/utils/summary';
-import { capitalise, scoreCaveat, shortDate } from '@/utils/wording';
+import { capitalise, scoreCaveat, shortDate } from '@/wording/phrases';
 
 /** Half a small screen holds "Incomplete" up to this size of text. */
 const HALF_WIDTH_SCALE = 1.5;
@@ -23,20 +23,20 @@ function Total({ day, snapshot }: ScoredRecords): ReactElement {
   const caveat = scoreCaveat(snapshot, t);
   return (
     <View accessible testID={`total-${day}`} style={[styles.side, styles.total]}>
-      <Copy strong centred maxScale={HALF_WIDTH_SCALE}>
+      <AppText strong centred maxScale={HALF_WIDTH_SCALE}>
         {shortDate(day, today, locale)}
-      </Copy>
-      <Copy variant="small" tone="muted" centred maxScale={HALF_WIDTH_SCALE}>
+      </AppText>
+      <AppText variant="small" tone="muted" centred maxScale={HALF_WIDTH_SCALE}>
         {t(day === today ? 'hbi.soFar' : 'hbi.short')}
-      </Copy>
+      </AppText>
       <ScoreRing snapshot={snapshot} testID="compare-total" />
-      <Copy strong tone={tone} maxScale={HALF_WIDTH_SCALE}>
+      <AppText strong tone={tone} maxScale={HALF_WIDTH_SCALE}>
         {t(`hbi.band.${snapshot.band}`)}
-      </Copy>
+      </AppText>
       {caveat !== '' && (
-        <Copy variant="small" tone="muted" centred maxScale={HALF_WIDTH_SCALE}>
+        <AppText variant="small" tone="muted" centred maxScale={HALF_WIDTH_SCALE}>
           {caveat}
-        </Copy>
+        </AppText>
       )}
     </View>
   );
@@ -57,18 +57,18 @@ function Points({ part, day, snapshot, records }: ScoredRecords & { part: HbiPar
       aria-label={[date, value, detail].filter(Boolean).join(', ')}
       style={styles.side}
     >
-      <Copy
+      <AppText
         strong={points !== null}
         tone={points === null ? 'muted' : 'text'}
         centred
         maxScale={HALF_WIDTH_SCALE}
       >
         {capitalise(value)}
-      </Copy>
+      </AppText>
       {detail !== '' && (
-        <Copy variant="small" tone="muted" centred maxScale={HALF_WIDTH_SCALE}>
+        <AppText variant="small" tone="muted" centred maxScale={HALF_WIDTH_SCALE}>
           {detail}
-        </Copy>
+        </AppText>
       )}
     </View>
   );

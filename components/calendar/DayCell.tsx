@@ -1,13 +1,13 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { Copy } from '@/components/ui/Copy';
+import { AppText } from '@/components/ui/AppText';
 import { Tap } from '@/components/ui/Tap';
 import { themedStyles } from '@/components/ui/theme';
 import { bandColours, corner } from '@/constants/tokens';
 import type { Day, HbiSnapshot } from '@/types/records';
-import { formatDay } from '@/utils/dateFormats';
+import { formatDay } from '@/wording/dateFormats';
 import { marksOf } from '@/utils/hbi';
-import { scoreCaveat, type Wording } from '@/utils/wording';
+import { scoreCaveat, type Wording } from '@/wording/phrases';
 
 export const DAY_WIDTH = `${100 / 7}%` as const;
 
@@ -56,13 +56,13 @@ export function DayCell(props: DayCellProps): ReactElement {
       style={[styles.cell, day === today && styles.today, chosen && styles.chosen]}
     >
       <View style={[styles.tile, colours && { backgroundColor: colours.fill }]}>
-        <Copy variant="caption" strong={day === today} maxScale={1.5} style={ink}>
+        <AppText variant="caption" strong={day === today} maxScale={1.5} style={ink}>
           {Number(day.slice(8))}
-        </Copy>
+        </AppText>
         {snapshot && (
-          <Copy strong maxScale={1.3} style={ink}>
+          <AppText strong maxScale={1.3} style={ink}>
             {scoreText(snapshot)}
-          </Copy>
+          </AppText>
         )}
       </View>
     </Tap>

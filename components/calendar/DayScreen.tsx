@@ -8,7 +8,7 @@ import { SubScreen } from '@/components/ui/Screen';
 import { useIsNarrow } from '@/components/ui/useIsNarrow';
 import { space } from '@/constants/tokens';
 import { useToday, useWording } from '@/store/hooks';
-import { formatDay } from '@/utils/dateFormats';
+import { formatDay } from '@/wording/dateFormats';
 import { Disclaimer } from './Disclaimer';
 import { isDiaryDay } from './openDay';
 

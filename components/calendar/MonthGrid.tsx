@@ -1,11 +1,11 @@
 import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Copy } from '@/components/ui/Copy';
+import { AppText } from '@/components/ui/AppText';
 import { space } from '@/constants/tokens';
 import type { MonthScores } from '@/store/calendar';
 import { useToday, useWording } from '@/store/hooks';
 import type { Day } from '@/types/records';
-import { formatDay } from '@/utils/dateFormats';
+import { formatDay } from '@/wording/dateFormats';
 import { monthOf, weeksOf } from '@/utils/months';
 import { DAY_WIDTH, DayCell } from './DayCell';
 
@@ -20,14 +20,14 @@ export const MonthGrid = memo(function MonthGrid(props: MonthGridProps): ReactEl
   const { scores, chosen, onChoose } = props;
   const wording = useWording();
   const today = useToday();
-  const weeks = weeksOf(scores.month, wording.locale);
+  const weeks = weeksOf(scores.month, wording.firstWeekday);
   const snapshots = new Map(scores.snapshots.map((snapshot) => [snapshot.date, snapshot]));
   // Keyed by place, so that turning a month redraws the cells and does not rebuild them.
   return (
     <View>
       <View aria-hidden style={[styles.week, styles.names]}>
         {weeks[0].map((day, weekday) => (
-          <Copy
+          <AppText
             key={weekday}
             variant="caption"
             tone="muted"
@@ -37,7 +37,7 @@ export const MonthGrid = memo(function MonthGrid(props: MonthGridProps): ReactEl
             style={styles.place}
           >
             {formatDay(day, 'weekday', wording.locale)}
-          </Copy>
+          </AppText>
         ))}
       </View>
       {weeks.map((days, week) => (

@@ -4,7 +4,7 @@ import { Sheet } from '@/components/ui/Sheet';
 import { useToday, useWording } from '@/store/hooks';
 import { ENTRY_KINDS } from '@/types/entry';
 import type { Day } from '@/types/records';
-import { shortDate } from '@/utils/wording';
+import { shortDate } from '@/wording/phrases';
 import { EntryPicture } from './EntryPicture';
 import { openNewEntry } from './openEntry';
 

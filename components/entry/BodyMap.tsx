@@ -3,11 +3,11 @@ import { View } from 'react-native';
 import { REGION_BOXES, torsoPicture } from '@/art/torso';
 import { Tap } from '@/components/ui/Tap';
 import { useScheme } from '@/components/ui/theme';
-import { Torso, TORSO_SCALE } from '@/components/ui/Torso';
+import { Torso, TORSO_SCALE } from './Torso';
 import { PAIN_REGIONS, type PainRegion } from '@/constants/scales';
 import { tick } from '@/device/haptics';
 import { useWording } from '@/store/hooks';
-import { nameRegions } from '@/utils/describeEntry';
+import { nameRegions } from '@/wording/describeEntry';
 import { toggleIn } from '@/utils/toggle';
 
 interface BodyMapProps {

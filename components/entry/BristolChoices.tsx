@@ -2,13 +2,13 @@ import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { bristolPicture } from '@/art/bristol';
 import { ChoiceRow } from '@/components/ui/ChoiceRow';
-import { Copy } from '@/components/ui/Copy';
+import { AppText } from '@/components/ui/AppText';
 import { Picture } from '@/components/ui/Picture';
 import { useScheme } from '@/components/ui/theme';
 import { BRISTOL_GROUPS, type BristolGroup, type BristolType } from '@/constants/scales';
 import { space } from '@/constants/tokens';
 import { useWording } from '@/store/hooks';
-import { nameBristol } from '@/utils/describeEntry';
+import { nameBristol } from '@/wording/describeEntry';
 
 interface BristolChoicesProps {
   value: BristolType | null;
@@ -24,12 +24,12 @@ export const BristolChoices = memo(function BristolChoices(
     <View role="radiogroup" aria-label={t('entry.bowel.types')} style={styles.groups}>
       {(Object.keys(BRISTOL_GROUPS) as BristolGroup[]).map((group) => (
         <View key={group} style={styles.group}>
-          <Copy variant="small" tone="muted">
-            <Copy variant="small" tone="muted" strong style={styles.groupName}>
+          <AppText variant="small" tone="muted">
+            <AppText variant="small" tone="muted" strong style={styles.groupName}>
               {t(`scales.bristolGroup.${group}`)}
-            </Copy>
+            </AppText>
             {group === 'loose' && `  ${t('entry.bowel.looseCounts')}`}
-          </Copy>
+          </AppText>
           {BRISTOL_GROUPS[group].map((type) => (
             <ChoiceRow
               key={type}

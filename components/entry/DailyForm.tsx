@@ -1,6 +1,6 @@
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { Problem } from '@/components/ui/Problem';
-import { Unread } from '@/components/ui/Unread';
+import { LoadingOrRetry } from '@/components/ui/LoadingOrRetry';
 import { useDayQuery } from '@/store/api';
 import type { DailyEntry, EntryOf } from '@/types/entry';
 import { entriesOf, findEntry, isSameVersion } from '@/utils/entries';
@@ -59,7 +59,7 @@ export function DailyForm<Kind extends DailyKind>(props: DailyFormProps<Kind>): 
 
   return (
     <EntryFrame form={form} draft={draft} onSave={save} waiting={!records}>
-      {query.isError && <Unread query={query} />}
+      {query.isError && <LoadingOrRetry query={query} />}
       <Problem message={draft ? undefined : form.valueProblem} />
       {props.children(value, (answer) =>
         setChosen({ ...entryWith(answer), date: chosen?.date ?? when.day }),

@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
-import { Copy } from '@/components/ui/Copy';
+import { AppText } from '@/components/ui/AppText';
 import { useDayQuery } from '@/store/api';
 import { useWording } from '@/store/hooks';
 import type { Change } from '@/types/entry';
 import type { Day } from '@/types/records';
-import { describeEffect } from '@/utils/describeEffect';
+import { describeEffect } from '@/wording/describeEffect';
 
 /** What the form would do to its day's HBI. `change.after` is null until something is chosen. */
 export function EffectLine({ day, change }: { day: Day; change: Change }): ReactElement {
@@ -12,7 +12,7 @@ export function EffectLine({ day, change }: { day: Day; change: Change }): React
   const records = useDayQuery(day).currentData?.records;
   const known = records && change.after;
   return (
-    <Copy
+    <AppText
       testID="hbi-effect"
       variant="small"
       centred
@@ -20,6 +20,6 @@ export function EffectLine({ day, change }: { day: Day; change: Change }): React
       maxScale={1.3}
     >
       {known ? describeEffect(day, records, change, t) : t('entry.effect.unchosen')}
-    </Copy>
+    </AppText>
   );
 }

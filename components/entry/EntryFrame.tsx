@@ -7,8 +7,8 @@ import { useLargeText } from '@/components/ui/useLargeText';
 import { space } from '@/constants/tokens';
 import { useToday, useWording } from '@/store/hooks';
 import type { Entry } from '@/types/entry';
-import { formatTime } from '@/utils/dateFormats';
-import { nameDay } from '@/utils/wording';
+import { formatTime } from '@/wording/dateFormats';
+import { nameDay } from '@/wording/phrases';
 import { EffectLine } from './EffectLine';
 import type { EntryForm } from './useEntryForm';
 import { WhenCard } from './WhenCard';
@@ -30,7 +30,7 @@ export function EntryFrame(props: EntryFrameProps): ReactElement {
   const { form, draft, also } = props;
   const { when, problem, original } = form;
   const wording = useWording();
-  const { t, locale } = wording;
+  const { t } = wording;
   const day = nameDay(when.day, useToday(), wording);
   // With large text a second button would leave the form no room, so it scrolls with the form.
   const roomy = !useLargeText();
@@ -42,7 +42,7 @@ export function EntryFrame(props: EntryFrameProps): ReactElement {
   }, [problem]);
 
   const time =
-    'moment' in when && (when.moment ? formatTime(when.moment, locale) : t('entry.when.now'));
+    'moment' in when && (when.moment ? formatTime(when.moment, wording) : t('entry.when.now'));
   const second = also && <Button testID="save-another" look="secondary" {...also} />;
   return (
     <SubScreen

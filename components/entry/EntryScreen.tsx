@@ -1,8 +1,8 @@
 import { Redirect, useLocalSearchParams } from 'expo-router';
 import { useState, type ComponentType, type ReactElement } from 'react';
-import { Copy } from '@/components/ui/Copy';
+import { AppText } from '@/components/ui/AppText';
 import { SubScreen } from '@/components/ui/Screen';
-import { Unread } from '@/components/ui/Unread';
+import { LoadingOrRetry } from '@/components/ui/LoadingOrRetry';
 import { BRISTOL_TYPES, type BristolType } from '@/constants/scales';
 import { useDayQuery } from '@/store/api';
 import { useToday, useWording } from '@/store/hooks';
@@ -50,7 +50,11 @@ export function EntryScreen(): ReactElement {
   if (edit && !original) {
     return (
       <SubScreen title={t(`entry.kind.${kind}`)}>
-        {query.currentData ? <Copy tone="muted">{t('entry.gone')}</Copy> : <Unread query={query} />}
+        {query.currentData ? (
+          <AppText tone="muted">{t('entry.gone')}</AppText>
+        ) : (
+          <LoadingOrRetry query={query} />
+        )}
       </SubScreen>
     );
   }

@@ -1,6 +1,6 @@
 import { useState, type ReactElement } from 'react';
 import { Card } from '@/components/ui/Card';
-import { Copy } from '@/components/ui/Copy';
+import { AppText } from '@/components/ui/AppText';
 import { Problem } from '@/components/ui/Problem';
 import { TextField } from '@/components/ui/TextField';
 import { useWording } from '@/store/hooks';
@@ -41,9 +41,9 @@ export function NoteForm({ day, original }: FormProps<'note'>): ReactElement {
           }}
         />
         <Problem message={form.valueProblem} />
-        <Copy variant="small" tone={length > NOTE_LIMIT ? 'danger' : 'muted'}>
+        <AppText variant="small" tone={length > NOTE_LIMIT ? 'danger' : 'muted'}>
           {t('entry.note.counter', { length })}
-        </Copy>
+        </AppText>
       </Card>
     </EntryFrame>
   );

@@ -1,13 +1,13 @@
 import { useCallback, useState, type ReactElement } from 'react';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
-import { Copy } from '@/components/ui/Copy';
+import { AppText } from '@/components/ui/AppText';
 import { Problem } from '@/components/ui/Problem';
 import type { PainScore } from '@/constants/scales';
 import { useLastRegionsQuery } from '@/store/api';
 import { useWording } from '@/store/hooks';
 import type { EntryOf } from '@/types/entry';
-import { nameRegions } from '@/utils/describeEntry';
+import { nameRegions } from '@/wording/describeEntry';
 import { Refusal } from '@/utils/refusal';
 import { stampRecord } from '@/utils/stamps';
 import { BodyMap } from './BodyMap';
@@ -54,13 +54,13 @@ export function PainForm({ day, original }: FormProps<'pain'>): ReactElement {
       <Card title={t('entry.pain.where')}>
         <BodyMap chosen={regions} onChange={setRegions} disabled={score === 0} />
         {regions.length > 0 ? (
-          <Copy testID="chosen-regions" strong centred tone="accent">
+          <AppText testID="chosen-regions" strong centred tone="accent">
             {nameRegions(regions, t)}
-          </Copy>
+          </AppText>
         ) : (
-          <Copy variant="small" centred tone="muted">
+          <AppText variant="small" centred tone="muted">
             {hint}
-          </Copy>
+          </AppText>
         )}
         {lastRegions.length > 0 && score !== 0 && (
           <Button

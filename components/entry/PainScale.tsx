@@ -2,7 +2,7 @@ import { memo, useRef, useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { painFace } from '@/art/faces';
 import { Card } from '@/components/ui/Card';
-import { Copy } from '@/components/ui/Copy';
+import { AppText } from '@/components/ui/AppText';
 import { Picture } from '@/components/ui/Picture';
 import { Tap } from '@/components/ui/Tap';
 import { themedStyles, useScheme } from '@/components/ui/theme';
@@ -41,14 +41,14 @@ const NumberButtons = memo(function NumberButtons({ value, onChange }: PainScale
           style={styles.number}
         >
           <View style={[styles.key, score === value && styles.chosenKey]}>
-            <Copy
+            <AppText
               variant="subheading"
               centred
               maxScale={1.5}
               tone={score === value ? 'onAccent' : 'text'}
             >
               {score}
-            </Copy>
+            </AppText>
           </View>
         </Tap>
       ))}
@@ -72,17 +72,17 @@ export function PainScale({ value, onChange }: PainScaleProps): ReactElement {
       <View style={[styles.reading, stacked && styles.stacked]}>
         <Picture svg={painFace(score, scheme)} width={112} />
         <View style={stacked ? styles.wordsBelow : styles.words}>
-          <Copy testID="pain-level" variant="heading" maxScale={1.6}>
+          <AppText testID="pain-level" variant="heading" maxScale={1.6}>
             {level || t('entry.pain.question')}
-          </Copy>
+          </AppText>
           {score !== null && (
-            <Copy strong tone="accent">
+            <AppText strong tone="accent">
               {t('entry.pain.score', { score })}
-            </Copy>
+            </AppText>
           )}
-          <Copy variant="small" tone="muted">
+          <AppText variant="small" tone="muted">
             {score === null ? t('entry.pain.prompt') : t(`scales.pain.${score}`)}
-          </Copy>
+          </AppText>
         </View>
       </View>
       <View style={styles.slider}>
@@ -109,8 +109,13 @@ export function PainScale({ value, onChange }: PainScaleProps): ReactElement {
 }
 
 const useStyles = themedStyles((palette) => ({
-  card: { paddingHorizontal: space.sm, paddingVertical: 12, gap: space.xs },
-  reading: { flexDirection: 'row', alignItems: 'center', gap: 12, paddingHorizontal: space.xs },
+  card: { paddingHorizontal: space.sm, paddingVertical: space.snug, gap: space.xs },
+  reading: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.snug,
+    paddingHorizontal: space.xs,
+  },
   stacked: { flexDirection: 'column' },
   words: { flex: 1 },
   // Tall enough for the longest wording, so that the slider stays under the thumb.

@@ -1,6 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Copy } from '@/components/ui/Copy';
+import { AppText } from '@/components/ui/AppText';
 import { space } from '@/constants/tokens';
 
 interface QuestionProps {
@@ -15,13 +15,13 @@ export function Question({ text, hint, role, children }: QuestionProps): ReactEl
   return (
     <>
       <View>
-        <Copy role="heading" aria-level={2} variant="subheading">
+        <AppText role="heading" aria-level={2} variant="subheading">
           {text}
-        </Copy>
+        </AppText>
         {hint !== undefined && (
-          <Copy variant="small" tone="muted">
+          <AppText variant="small" tone="muted">
             {hint}
-          </Copy>
+          </AppText>
         )}
       </View>
       <View role={role} aria-label={text} style={styles.answers}>

@@ -1,13 +1,13 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { ConfirmSheet } from '@/components/ui/ConfirmSheet';
-import { Copy, Eyebrow } from '@/components/ui/Copy';
+import { AppText, Eyebrow } from '@/components/ui/AppText';
 import { Icon } from '@/components/ui/Icon';
 import { themedStyles } from '@/components/ui/theme';
 import { corner, space } from '@/constants/tokens';
 import { useWording } from '@/store/hooks';
 import type { Entry } from '@/types/entry';
-import { describeEntry } from '@/utils/describeEntry';
+import { describeEntry } from '@/wording/describeEntry';
 import { EntryPicture } from './EntryPicture';
 
 interface ReplaceSheetProps {
@@ -26,9 +26,9 @@ export function ReplaceSheet({ stored, next, ...answers }: ReplaceSheetProps): R
     <View style={[styles.side, entry === next && styles.next]}>
       <Eyebrow>{label}</Eyebrow>
       <EntryPicture of={entry} />
-      <Copy strong centred maxScale={1.4}>
+      <AppText strong centred maxScale={1.4}>
         {describeEntry(entry, wording).title}
-      </Copy>
+      </AppText>
     </View>
   );
   return (
@@ -54,7 +54,7 @@ const useStyles = themedStyles((palette) => ({
     alignSelf: 'stretch',
     alignItems: 'center',
     gap: space.sm,
-    paddingVertical: 12,
+    paddingVertical: space.snug,
     paddingHorizontal: space.xs,
     borderRadius: corner.md,
     backgroundColor: palette.well,

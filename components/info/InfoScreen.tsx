@@ -1,12 +1,12 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { Card } from '@/components/ui/Card';
-import { Copy } from '@/components/ui/Copy';
+import { AppText } from '@/components/ui/AppText';
 import { SubScreen } from '@/components/ui/Screen';
 import { themedStyles } from '@/components/ui/theme';
 import { space } from '@/constants/tokens';
 import { useWording } from '@/store/hooks';
-import { infoSections, type InfoPage } from '@/utils/infoPages';
+import { infoSections, type InfoPage } from '@/wording/infoPages';
 
 /** One of the fixed pages: when to get help, the scales, or privacy. */
 export function InfoScreen({ page }: { page: InfoPage }): ReactElement {
@@ -16,18 +16,18 @@ export function InfoScreen({ page }: { page: InfoPage }): ReactElement {
     <SubScreen title={t(`info.${page}.title`)}>
       {infoSections(page, t).map(({ name, heading, lines }) => (
         <Card key={name} style={name === 'emergency' && styles.urgent}>
-          <Copy
+          <AppText
             role="heading"
             aria-level={2}
             variant="subheading"
             tone={name === 'emergency' ? 'danger' : 'text'}
           >
             {heading}
-          </Copy>
+          </AppText>
           {lines.map(({ text, bullet }) => (
             <View key={text} style={styles.line}>
-              {bullet && <Copy aria-hidden>•</Copy>}
-              <Copy style={styles.text}>{text}</Copy>
+              {bullet && <AppText aria-hidden>•</AppText>}
+              <AppText style={styles.text}>{text}</AppText>
             </View>
           ))}
         </Card>

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import type { Chart, ChartOptions } from '@/charts/drawing';
-import { Copy } from '@/components/ui/Copy';
+import { AppText } from '@/components/ui/AppText';
 import { Picture } from '@/components/ui/Picture';
 import { useScheme } from '@/components/ui/theme';
 import { useIsNarrow } from '@/components/ui/useIsNarrow';
@@ -41,9 +41,9 @@ export function ChartView({ draw, summary, heading, spoken }: ChartViewProps): R
         : { 'aria-hidden': true })}
     >
       {heading && (
-        <Copy variant="small" strong style={styles.heading}>
+        <AppText variant="small" strong style={styles.heading}>
           {heading}
-        </Copy>
+        </AppText>
       )}
       <Picture svg={chart.svg} width={width} height={chart.height * zoom} />
     </View>

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { Copy } from '@/components/ui/Copy';
+import { AppText } from '@/components/ui/AppText';
 import { Row } from '@/components/ui/Row';
 import { themedStyles } from '@/components/ui/theme';
 import { space } from '@/constants/tokens';
@@ -21,10 +21,10 @@ export function Figures({
     <Row style={styles.figures}>
       {(Object.keys(values) as Figure[]).map((figure) => (
         <View key={figure} accessible style={styles.figure}>
-          <Copy variant="small" tone="muted">
+          <AppText variant="small" tone="muted">
             {t(`insights.figure.${figure}`)}
-          </Copy>
-          <Copy strong>{values[figure]}</Copy>
+          </AppText>
+          <AppText strong>{values[figure]}</AppText>
         </View>
       ))}
     </Row>

@@ -1,9 +1,9 @@
 import { memo, type ComponentType, type ReactElement } from 'react';
 import { Card } from '@/components/ui/Card';
-import { Copy } from '@/components/ui/Copy';
+import { AppText } from '@/components/ui/AppText';
 import { useWording } from '@/store/hooks';
 import { TOPICS, type RangeSummary, type Topic } from '@/types/summary';
-import { describeTopic } from '@/utils/describeSummary';
+import { describeTopic } from '@/wording/describeSummary';
 import { hasEnough } from '@/utils/summary';
 import { PainMap } from './PainMap';
 import { RecentNotes } from './RecentNotes';
@@ -34,15 +34,15 @@ function InsightCard({ topic, summary }: { topic: Topic; summary: RangeSummary }
   const Body = BODIES[topic];
   return (
     <Card testID="insight-card" title={t(`insights.topic.${topic}`)}>
-      <Copy testID={`summary-${topic}`}>
+      <AppText testID={`summary-${topic}`}>
         {enough ? describeTopic(summary, topic, wording) : t('insights.notEnough')}
-      </Copy>
+      </AppText>
       {enough ? (
         <Body summary={summary} />
       ) : (
-        <Copy variant="small" tone="muted">
+        <AppText variant="small" tone="muted">
           {t(`insights.needs.${topic}`)}
-        </Copy>
+        </AppText>
       )}
       {/* The heat map draws from the first reading. */}
       {topic === 'pain' && summary.pain && <PainMap pain={summary.pain} />}

@@ -1,15 +1,16 @@
 import { useIsFocused } from 'expo-router';
 import { useState, type ReactElement } from 'react';
-import { Copy } from '@/components/ui/Copy';
+import { AppText } from '@/components/ui/AppText';
 import { RangeFields } from '@/components/ui/RangeFields';
 import { TabScreen } from '@/components/ui/Screen';
 import { Segmented } from '@/components/ui/Segmented';
-import { Unread } from '@/components/ui/Unread';
+import { LoadingOrRetry } from '@/components/ui/LoadingOrRetry';
 import { useToday, useWording } from '@/store/hooks';
 import { useSummaryQuery } from '@/store/insights';
 import type { DayRange } from '@/types/records';
 import { countDays } from '@/utils/days';
-import { formatRange, lastDays, refusalOfRange } from '@/utils/ranges';
+import { lastDays, refusalOfRange } from '@/utils/ranges';
+import { formatRange } from '@/wording/dateFormats';
 import { explainFailure } from '@/utils/refusal';
 import { InsightCards } from './InsightCards';
 
@@ -23,12 +24,12 @@ function Summary({ range }: { range: DayRange }): ReactElement {
   // The last cards stay while a preset loads, so that the screen does not blink. Years take longer.
   const stale = summary?.range.start !== range.start || summary.range.end !== range.end;
   const slow = stale && countDays(range) > Math.max(...USUAL_SPANS);
-  if (!summary || slow || query.isError) return <Unread query={query} />;
+  if (!summary || slow || query.isError) return <LoadingOrRetry query={query} />;
   return (
     <>
-      <Copy testID="shown-range" role="status" variant="small" tone="muted" centred>
+      <AppText testID="shown-range" role="status" variant="small" tone="muted" centred>
         {formatRange(summary.range, locale)}
-      </Copy>
+      </AppText>
       <InsightCards summary={summary} />
     </>
   );

@@ -1,13 +1,13 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { torsoPicture } from '@/art/torso';
-import { Copy } from '@/components/ui/Copy';
+import { AppText } from '@/components/ui/AppText';
 import { useScheme } from '@/components/ui/theme';
-import { Torso } from '@/components/ui/Torso';
+import { Torso } from '@/components/entry/Torso';
 import { space } from '@/constants/tokens';
 import { useWording } from '@/store/hooks';
 import type { PainSummary } from '@/types/summary';
-import { describePainRegions } from '@/utils/describeSummary';
+import { describePainRegions } from '@/wording/describeSummary';
 
 export function PainMap({ pain }: { pain: PainSummary }): ReactElement {
   const { t } = useWording();
@@ -15,13 +15,13 @@ export function PainMap({ pain }: { pain: PainSummary }): ReactElement {
   const regions = describePainRegions(pain, t);
   return (
     <View testID="pain-map" style={styles.map}>
-      <Copy variant="small" strong>
+      <AppText variant="small" strong>
         {t('insights.heading.regions')}
-      </Copy>
+      </AppText>
       {regions !== '' && <Torso svg={torsoPicture({ scheme, counts: pain.byRegion })} />}
-      <Copy testID="pain-regions" variant="small" tone="muted">
+      <AppText testID="pain-regions" variant="small" tone="muted">
         {regions || t('insights.noRegions')}
-      </Copy>
+      </AppText>
     </View>
   );
 }

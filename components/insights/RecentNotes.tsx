@@ -1,14 +1,14 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { openDay } from '@/components/calendar/openDay';
-import { Copy } from '@/components/ui/Copy';
+import { AppText } from '@/components/ui/AppText';
 import { Tap } from '@/components/ui/Tap';
 import { themedStyles } from '@/components/ui/theme';
 import { space } from '@/constants/tokens';
 import { useToday, useWording } from '@/store/hooks';
-import { formatTime } from '@/utils/dateFormats';
+import { formatTime } from '@/wording/dateFormats';
 import { dayOf } from '@/utils/days';
-import { nameDay } from '@/utils/wording';
+import { nameDay } from '@/wording/phrases';
 import type { BodyProps } from './TopicBodies';
 
 export function RecentNotes({ summary }: BodyProps): ReactElement {
@@ -19,7 +19,7 @@ export function RecentNotes({ summary }: BodyProps): ReactElement {
     <View>
       {summary.notes?.recent.map(({ id, occurredAt, text }) => {
         const day = dayOf(occurredAt);
-        const when = `${nameDay(day, today, wording)}, ${formatTime(occurredAt, wording.locale)}`;
+        const when = `${nameDay(day, today, wording)}, ${formatTime(occurredAt, wording)}`;
         return (
           <Tap
             key={id}
@@ -30,10 +30,10 @@ export function RecentNotes({ summary }: BodyProps): ReactElement {
             onPress={() => openDay(day)}
             style={styles.note}
           >
-            <Copy variant="small" tone="muted">
+            <AppText variant="small" tone="muted">
               {when}
-            </Copy>
-            <Copy numberOfLines={3}>{text}</Copy>
+            </AppText>
+            <AppText numberOfLines={3}>{text}</AppText>
           </Tap>
         );
       })}

@@ -5,7 +5,7 @@ import { painChart, weightChart, wellBeingChart } from '@/charts/trendCharts';
 import { BRISTOL_TYPES } from '@/constants/scales';
 import { useToday, useWording } from '@/store/hooks';
 import type { RangeSummary } from '@/types/summary';
-import { formatChange, formatFigure, formatWeightChange } from '@/utils/describeSummary';
+import { formatChange, formatFigure, formatWeightChange } from '@/wording/describeSummary';
 import { formatWeight } from '@/utils/weight';
 import { ChartView } from './ChartView';
 import { Figures } from './Figures';

@@ -3,7 +3,7 @@ import type { BottomTabBarProps } from 'expo-router/js-tabs';
 import { useCallback, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { AddMenu } from '@/components/entry/AddMenu';
-import { Copy } from '@/components/ui/Copy';
+import { AppText } from '@/components/ui/AppText';
 import { Gradient } from '@/components/ui/Gradient';
 import { Icon } from '@/components/ui/Icon';
 import { Tap } from '@/components/ui/Tap';
@@ -82,9 +82,9 @@ export function Dock({ state, navigation, insets }: BottomTabBarProps): ReactEle
               style={styles.tab}
             >
               <Icon name={selected ? icon : `${icon}-outline`} size={21} tone={tone} />
-              <Copy variant="tab" tone={tone} maxScale={1}>
+              <AppText variant="tab" tone={tone} maxScale={1}>
                 {t(`common.tab.${name}`)}
-              </Copy>
+              </AppText>
             </Tap>
           );
         })}
@@ -114,7 +114,7 @@ const useStyles = themedStyles((palette) => ({
     alignSelf: 'center',
     flexDirection: 'row',
     gap: space.sm,
-    paddingHorizontal: 12,
+    paddingHorizontal: space.snug,
   },
   fade: { position: 'absolute', top: -12, left: 0, right: 0, pointerEvents: 'none' },
   narrow: { gap: space.xs, paddingHorizontal: space.xs },
@@ -127,7 +127,7 @@ const useStyles = themedStyles((palette) => ({
     borderRadius: corner.pill,
     borderWidth: 1,
     borderColor: palette.line,
-    boxShadow: `0 3px 10px ${palette.shadow}`,
+    boxShadow: palette.shadow,
   },
   tab: { flex: 1, alignItems: 'center', gap: 1 },
   add: {
@@ -136,6 +136,6 @@ const useStyles = themedStyles((palette) => ({
     alignItems: 'center',
     borderRadius: corner.pill,
     backgroundColor: palette.accent,
-    boxShadow: `0 3px 10px ${palette.shadow}`,
+    boxShadow: palette.shadow,
   },
 }));

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { Card } from '@/components/ui/Card';
-import { Copy } from '@/components/ui/Copy';
+import { AppText } from '@/components/ui/AppText';
 import { generateCsv } from '@/store/generate';
 import { useWording } from '@/store/hooks';
 import { GenerateFrame } from './GenerateFrame';
@@ -11,7 +11,7 @@ export function CsvForm(): ReactElement {
   return (
     <GenerateFrame kind="csv" generate={(range, onStage) => generateCsv(range, wording, onStage)}>
       <Card title={t('reports.csv.contents')}>
-        <Copy>{t('reports.csv.contentsBody')}</Copy>
+        <AppText>{t('reports.csv.contentsBody')}</AppText>
       </Card>
     </GenerateFrame>
   );

@@ -1,8 +1,8 @@
 import { useMemo, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { Card } from '@/components/ui/Card';
-import { Copy } from '@/components/ui/Copy';
-import { Unread } from '@/components/ui/Unread';
+import { AppText } from '@/components/ui/AppText';
+import { LoadingOrRetry } from '@/components/ui/LoadingOrRetry';
 import { firstRows } from '@/reports/csv';
 import { useFileTextQuery } from '@/store/history';
 import { useWording } from '@/store/hooks';
@@ -16,7 +16,7 @@ export function CsvPreview({ file }: { file: GeneratedFile }): ReactElement {
   const { t } = useWording();
   const query = useFileTextQuery(file.path);
   const start = useMemo(() => firstRows(query.data ?? '', ROWS_SHOWN), [query.data]);
-  if (query.data === undefined) return <Unread query={query} />;
+  if (query.data === undefined) return <LoadingOrRetry query={query} />;
 
   const [header, ...rows] = start.rows;
   const isKey = file.kind === 'csv_key';
@@ -26,15 +26,15 @@ export function CsvPreview({ file }: { file: GeneratedFile }): ReactElement {
   const line = (cells: string[]): string => cells.filter(Boolean).join(' · ');
   return (
     <Card testID="csv-preview">
-      <Copy variant="small" tone="muted">
+      <AppText variant="small" tone="muted">
         {t(start.more ? 'reports.file.firstRows' : 'reports.file.rows', { count: rows.length })}
-      </Copy>
+      </AppText>
       {rows.map((row, index) => (
         <View key={index}>
-          <Copy variant="small" strong>
+          <AppText variant="small" strong>
             {line(row.slice(0, titleCells))}
-          </Copy>
-          <Copy variant="small">{line(row.map(named).slice(titleCells))}</Copy>
+          </AppText>
+          <AppText variant="small">{line(row.map(named).slice(titleCells))}</AppText>
         </View>
       ))}
     </Card>

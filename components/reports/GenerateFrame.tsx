@@ -1,7 +1,7 @@
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
-import { Copy } from '@/components/ui/Copy';
+import { AppText } from '@/components/ui/AppText';
 import { Problem } from '@/components/ui/Problem';
 import { RangeFields } from '@/components/ui/RangeFields';
 import { SubScreen } from '@/components/ui/Screen';
@@ -44,9 +44,9 @@ export function GenerateFrame(props: GenerateFrameProps): ReactElement {
         <>
           <Problem message={problem?.message} />
           {busy && (
-            <Copy testID="progress" aria-live="polite" variant="small" tone="muted" centred>
+            <AppText testID="progress" aria-live="polite" variant="small" tone="muted" centred>
               {t(`reports.stage.${stage}`, step)}
-            </Copy>
+            </AppText>
           )}
           <Button
             testID="generate"

@@ -2,8 +2,8 @@ import { useIsFocused } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { Card } from '@/components/ui/Card';
 import { ConfirmSheet } from '@/components/ui/ConfirmSheet';
-import { Copy } from '@/components/ui/Copy';
-import { Unread } from '@/components/ui/Unread';
+import { AppText } from '@/components/ui/AppText';
+import { LoadingOrRetry } from '@/components/ui/LoadingOrRetry';
 import { deleteFile, useHistoryQuery } from '@/store/history';
 import { useStoreDispatch, useWording } from '@/store/hooks';
 import { orToast } from '@/store/toasts';
@@ -23,8 +23,8 @@ export function History(): ReactElement {
   const [doomed, setDoomed] = useState<GeneratedFile | null>(null);
   return (
     <Card title={t('reports.history.title')}>
-      {(!query.data || query.isError) && <Unread query={query} />}
-      {query.data?.length === 0 && <Copy tone="muted">{t('reports.history.empty')}</Copy>}
+      {(!query.data || query.isError) && <LoadingOrRetry query={query} />}
+      {query.data?.length === 0 && <AppText tone="muted">{t('reports.history.empty')}</AppText>}
       {query.data?.map((item) => (
         <HistoryRow key={item.id} item={item} onDelete={() => setDoomed(item)} />
       ))}
@@ -39,7 +39,9 @@ export function History(): ReactElement {
             void dispatch(orToast(deleteFile(doomed)));
           }}
         >
-          <Copy tone="muted">{t('reports.history.deleteBody', describeFile(doomed, wording))}</Copy>
+          <AppText tone="muted">
+            {t('reports.history.deleteBody', describeFile(doomed, wording))}
+          </AppText>
         </ConfirmSheet>
       )}
     </Card>

@@ -2,7 +2,7 @@ import { useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 import { Problem } from '@/components/ui/Problem';
 import { SubScreen } from '@/components/ui/Screen';
-import { Unread } from '@/components/ui/Unread';
+import { LoadingOrRetry } from '@/components/ui/LoadingOrRetry';
 import { useHistoryQuery } from '@/store/history';
 import { useWording } from '@/store/hooks';
 import { FileScreen } from './FileScreen';
@@ -15,7 +15,11 @@ export function HistoryFileScreen(): ReactElement {
   if (item && !item.missing) return <FileScreen files={[item]} />;
   return (
     <SubScreen title={t('reports.history.title')}>
-      {query.data ? <Problem message={t('reports.history.missing')} /> : <Unread query={query} />}
+      {query.data ? (
+        <Problem message={t('reports.history.missing')} />
+      ) : (
+        <LoadingOrRetry query={query} />
+      )}
     </SubScreen>
   );
 }

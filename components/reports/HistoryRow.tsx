@@ -2,7 +2,7 @@ import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { IconButton } from '@/components/ui/Button';
-import { Copy } from '@/components/ui/Copy';
+import { AppText } from '@/components/ui/AppText';
 import { Tap } from '@/components/ui/Tap';
 import { themedStyles } from '@/components/ui/theme';
 import { space } from '@/constants/tokens';
@@ -35,15 +35,15 @@ export function HistoryRow({ item, onDelete }: HistoryRowProps): ReactElement {
         onPress={() => router.push(`/report/${item.id}`)}
         style={stacked ? styles.wordsAbove : styles.words}
       >
-        <Copy strong>{kind}</Copy>
-        <Copy variant="small">{range}</Copy>
-        <Copy variant="small" tone="muted">
+        <AppText strong>{kind}</AppText>
+        <AppText variant="small">{range}</AppText>
+        <AppText variant="small" tone="muted">
           {created}
-        </Copy>
+        </AppText>
         {item.missing && (
-          <Copy variant="small" tone="danger" strong>
+          <AppText variant="small" tone="danger" strong>
             {missing}
-          </Copy>
+          </AppText>
         )}
       </Tap>
       {!item.missing && (

@@ -1,7 +1,7 @@
 import { useState, type ReactElement } from 'react';
 import { Card } from '@/components/ui/Card';
 import { ChoiceRow } from '@/components/ui/ChoiceRow';
-import { Copy } from '@/components/ui/Copy';
+import { AppText } from '@/components/ui/AppText';
 import { TextField } from '@/components/ui/TextField';
 import { generateReport } from '@/store/generate';
 import { useWording } from '@/store/hooks';
@@ -34,9 +34,9 @@ export function PdfForm(): ReactElement {
             onPress={() => setSections(toggleIn(TOPICS, sections, section))}
           />
         ))}
-        <Copy variant="small" tone="muted">
+        <AppText variant="small" tone="muted">
           {t('reports.pdf.sectionsHint')}
-        </Copy>
+        </AppText>
       </Card>
       <Card title={t('reports.pdf.cover')}>
         <TextField

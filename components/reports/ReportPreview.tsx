@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { Card } from '@/components/ui/Card';
-import { Copy } from '@/components/ui/Copy';
+import { AppText } from '@/components/ui/AppText';
 import { useWording } from '@/store/hooks';
 import type { GeneratedFile } from '@/types/records';
 import { describeFile } from './describeFile';
@@ -13,11 +13,11 @@ export function ReportPreview({ file }: { file: GeneratedFile }): ReactElement {
   return (
     <Card testID="report-preview">
       <FileBadge kind="pdf" />
-      <Copy variant="subheading">{t('reports.file.ready')}</Copy>
-      <Copy>{t('reports.file.readyBody')}</Copy>
-      <Copy variant="small" tone="muted">
+      <AppText variant="subheading">{t('reports.file.ready')}</AppText>
+      <AppText>{t('reports.file.readyBody')}</AppText>
+      <AppText variant="small" tone="muted">
         {describeFile(file, wording).created}
-      </Copy>
+      </AppText>
     </Card>
   );
 }

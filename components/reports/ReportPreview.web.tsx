@@ -1,7 +1,7 @@
 import { useState, type ReactElement } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 import { themedStyles } from '@/components/ui/theme';
-import { Unread } from '@/components/ui/Unread';
+import { LoadingOrRetry } from '@/components/ui/LoadingOrRetry';
 import { corner } from '@/constants/tokens';
 import { useFileTextQuery } from '@/store/history';
 import { useWording } from '@/store/hooks';
@@ -19,7 +19,7 @@ export function ReportPreview({ file }: { file: GeneratedFile }): ReactElement {
   const height = useWindowDimensions().height - SURROUND;
   const [width, setWidth] = useState(0);
   const scale = (width || PAGE_WIDTH) / PAGE_WIDTH;
-  if (query.data === undefined) return <Unread query={query} />;
+  if (query.data === undefined) return <LoadingOrRetry query={query} />;
   return (
     <View
       style={[styles.window, { height }]}

@@ -1,19 +1,18 @@
 import type { GeneratedFile } from '@/types/records';
-import { formatDay, formatTime } from '@/utils/dateFormats';
+import { formatDay, formatRange, formatTime } from '@/wording/dateFormats';
 import { dayOf } from '@/utils/days';
-import { formatRange } from '@/utils/ranges';
-import type { Wording } from '@/utils/wording';
+import type { Wording } from '@/wording/phrases';
 
 export function describeFile(
   file: GeneratedFile,
-  { t, locale }: Wording,
+  { t, locale, uses24HourClock }: Wording,
 ): Record<'kind' | 'range' | 'created', string> {
   return {
     kind: t(`reports.kind.${file.kind}`),
     range: formatRange({ start: file.rangeStart, end: file.rangeEnd }, locale),
     created: t('reports.history.created', {
       day: formatDay(dayOf(file.createdAt), 'medium', locale),
-      time: formatTime(file.createdAt, locale),
+      time: formatTime(file.createdAt, { uses24HourClock }),
     }),
   };
 }

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
-import { Copy } from '@/components/ui/Copy';
+import { AppText } from '@/components/ui/AppText';
 import { usePalette } from '@/components/ui/theme';
 import { useAnnouncement } from '@/device/announce';
 
@@ -17,7 +17,7 @@ export function Banner({ message, remedy }: BannerProps): ReactElement {
   useAnnouncement(message);
   return (
     <Card testID="banner" style={{ borderColor: danger }}>
-      <Copy role="alert">{message}</Copy>
+      <AppText role="alert">{message}</AppText>
       {remedy && <Button testID="remedy" look="secondary" icon="open-outline" {...remedy} />}
     </Card>
   );

@@ -1,7 +1,7 @@
 import { useState, type ReactElement } from 'react';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
-import { Copy } from '@/components/ui/Copy';
+import { AppText } from '@/components/ui/AppText';
 import { Problem } from '@/components/ui/Problem';
 import { SubScreen } from '@/components/ui/Screen';
 import { TextField } from '@/components/ui/TextField';
@@ -34,8 +34,8 @@ export function DeleteAllScreen(): ReactElement {
       }
     >
       <Card>
-        <Copy strong>{t('settings.wipe.warning')}</Copy>
-        <Copy tone="muted">{t('settings.wipe.untouched')}</Copy>
+        <AppText strong>{t('settings.wipe.warning')}</AppText>
+        <AppText tone="muted">{t('settings.wipe.untouched')}</AppText>
         <TextField
           testID="delete-word"
           label={t('settings.wipe.field', { word })}

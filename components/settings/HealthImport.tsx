@@ -1,7 +1,7 @@
 import { useState, type ReactElement } from 'react';
 import { Keyboard, View } from 'react-native';
 import { Button } from '@/components/ui/Button';
-import { Copy } from '@/components/ui/Copy';
+import { AppText } from '@/components/ui/AppText';
 import { Problem } from '@/components/ui/Problem';
 import { useAction } from '@/components/ui/useAction';
 import { useAnnouncement } from '@/device/announce';
@@ -44,7 +44,7 @@ export function HealthImport(): ReactElement {
       <Problem message={problem?.message} />
       {outcome !== '' && (
         <View testID="import-outcome" aria-live="polite">
-          <Copy variant="small">{outcome}</Copy>
+          <AppText variant="small">{outcome}</AppText>
         </View>
       )}
     </>

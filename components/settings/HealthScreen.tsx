@@ -2,7 +2,7 @@ import { router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
-import { Copy } from '@/components/ui/Copy';
+import { AppText } from '@/components/ui/AppText';
 import { LinkRow } from '@/components/ui/LinkRow';
 import { Problem } from '@/components/ui/Problem';
 import { SubScreen } from '@/components/ui/Screen';
@@ -49,10 +49,10 @@ export function HealthScreen(): ReactElement {
       checked={on}
       onPress={() => run(() => dispatch(switchHealthUse(use, !on)).finally(refresh))}
     >
-      <Copy strong>{t(`health.${use}.title`)}</Copy>
-      <Copy variant="small" tone="muted">
+      <AppText strong>{t(`health.${use}.title`)}</AppText>
+      <AppText variant="small" tone="muted">
         {t(`health.${use}.detail`)}
-      </Copy>
+      </AppText>
     </SwitchRow>
   );
 
@@ -65,12 +65,12 @@ export function HealthScreen(): ReactElement {
             {switchFor('write', healthWrite)}
           </>
         ) : (
-          <Copy>{t('health.intro')}</Copy>
+          <AppText>{t('health.intro')}</AppText>
         )}
         <Problem message={(problem ?? check.problem)?.message} />
-        <Copy variant="small" tone="muted">
+        <AppText variant="small" tone="muted">
           {t('health.limits', { app })}
-        </Copy>
+        </AppText>
         {healthLinked && (
           <Button
             testID="health-disconnect"

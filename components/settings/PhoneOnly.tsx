@@ -1,7 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { Platform } from 'react-native';
 import { Card } from '@/components/ui/Card';
-import { Copy } from '@/components/ui/Copy';
+import { AppText } from '@/components/ui/AppText';
 import { Icon } from '@/components/ui/Icon';
 import { SubScreen } from '@/components/ui/Screen';
 import { useWording } from '@/store/hooks';
@@ -19,10 +19,10 @@ export function PhoneOnly({ feature, children }: PhoneOnlyProps): ReactElement {
     <SubScreen title={t(`${feature}.title`)}>
       <Card testID="phone-only">
         <Icon name="phone-portrait-outline" size={28} tone="accent" />
-        <Copy role="heading" aria-level={2} variant="subheading">
+        <AppText role="heading" aria-level={2} variant="subheading">
           {t(`${feature}.phoneOnly.title`)}
-        </Copy>
-        <Copy tone="muted">{t(`${feature}.phoneOnly.body`)}</Copy>
+        </AppText>
+        <AppText tone="muted">{t(`${feature}.phoneOnly.body`)}</AppText>
       </Card>
     </SubScreen>
   );

@@ -2,7 +2,7 @@ import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Card } from '@/components/ui/Card';
-import { Copy } from '@/components/ui/Copy';
+import { AppText } from '@/components/ui/AppText';
 import { Problem } from '@/components/ui/Problem';
 import { SwitchRow } from '@/components/ui/SwitchRow';
 import { Tap } from '@/components/ui/Tap';
@@ -11,16 +11,17 @@ import { space } from '@/constants/tokens';
 import { useStoreDispatch, useWording } from '@/store/hooks';
 import { saveReminder } from '@/store/reminders';
 import type { Reminder } from '@/types/records';
-import { formatTime } from '@/utils/dateFormats';
-import { clockAt, describeWeekdays } from '@/utils/reminders';
+import { formatTime } from '@/wording/dateFormats';
+import { clockAt } from '@/utils/reminders';
+import { describeWeekdays } from '@/wording/describeWeekdays';
 
 export function ReminderCard({ reminder }: { reminder: Reminder }): ReactElement {
   const wording = useWording();
-  const { t, locale } = wording;
+  const { t } = wording;
   const dispatch = useStoreDispatch();
   const { run, problem } = useAction();
   const { id, enabled } = reminder;
-  const time = formatTime(clockAt(reminder.time), locale);
+  const time = formatTime(clockAt(reminder.time), wording);
   const days = describeWeekdays(reminder.weekdays, wording);
   return (
     <Card>
@@ -32,12 +33,12 @@ export function ReminderCard({ reminder }: { reminder: Reminder }): ReactElement
           onPress={() => router.push({ pathname: '/reminder', params: { id } })}
           style={styles.words}
         >
-          <Copy variant="heading" tone={enabled ? 'text' : 'muted'}>
+          <AppText variant="heading" tone={enabled ? 'text' : 'muted'}>
             {time}
-          </Copy>
-          <Copy variant="small" tone="muted">
+          </AppText>
+          <AppText variant="small" tone="muted">
             {days}
-          </Copy>
+          </AppText>
         </Tap>
         <SwitchRow
           testID="reminder-switch"

@@ -13,7 +13,8 @@ import { useStoreDispatch, useWording } from '@/store/hooks';
 import { deleteReminder, saveReminder, useRemindersQuery } from '@/store/reminders';
 import type { Reminder } from '@/types/records';
 import { newId } from '@/utils/ids';
-import { clockAt, nameWeekday, WEEKDAYS, weekdaysInOrder } from '@/utils/reminders';
+import { clockAt, WEEKDAYS, weekdaysInOrder } from '@/utils/reminders';
+import { nameWeekday } from '@/wording/describeWeekdays';
 import { toggleIn } from '@/utils/toggle';
 
 /** The evening, when most of the day can be reported. */
@@ -23,7 +24,7 @@ function newReminder(): Reminder {
 
 /** Edits the reminder that the route names, from the list behind it, or adds one. */
 export function ReminderForm(): ReactElement {
-  const { t, locale } = useWording();
+  const { t, firstWeekday } = useWording();
   const dispatch = useStoreDispatch();
   const { id } = useLocalSearchParams<{ id?: string }>();
   const stored = useRemindersQuery().data?.reminders.find((reminder) => reminder.id === id);
@@ -74,7 +75,7 @@ export function ReminderForm(): ReactElement {
         />
       </Card>
       <Card title={t('reminders.days')}>
-        {weekdaysInOrder(locale).map((weekday) => (
+        {weekdaysInOrder(firstWeekday).map((weekday) => (
           <ChoiceRow
             key={weekday}
             testID={`weekday-${weekday}`}

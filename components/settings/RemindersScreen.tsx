@@ -2,9 +2,9 @@ import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
-import { Copy } from '@/components/ui/Copy';
+import { AppText } from '@/components/ui/AppText';
 import { SubScreen } from '@/components/ui/Screen';
-import { Unread } from '@/components/ui/Unread';
+import { LoadingOrRetry } from '@/components/ui/LoadingOrRetry';
 import { hasAlarmSettings, openAlarmSettings, openAppSettings } from '@/device/systemSettings';
 import { useStoreDispatch, useWording } from '@/store/hooks';
 import { syncReminders, useRemindersQuery } from '@/store/reminders';
@@ -32,7 +32,7 @@ export function RemindersScreen(): ReactElement {
         />
       }
     >
-      {!query.data && <Unread query={query} />}
+      {!query.data && <LoadingOrRetry query={query} />}
       {/* Android reports "denied" before it has ever asked, so an empty list has no banner. */}
       {query.data?.access === 'denied' && reminders.length > 0 && (
         <Banner
@@ -42,10 +42,10 @@ export function RemindersScreen(): ReactElement {
       )}
       {query.data && reminders.length === 0 && (
         <Card>
-          <Copy role="heading" aria-level={2} variant="subheading">
+          <AppText role="heading" aria-level={2} variant="subheading">
             {t('reminders.none')}
-          </Copy>
-          <Copy tone="muted">{t('reminders.intro')}</Copy>
+          </AppText>
+          <AppText tone="muted">{t('reminders.intro')}</AppText>
         </Card>
       )}
       {reminders.map((reminder) => (
@@ -53,9 +53,9 @@ export function RemindersScreen(): ReactElement {
       ))}
       {hasAlarmSettings() && reminders.some(({ enabled }) => enabled) && (
         <Card title={t('reminders.exact.title')}>
-          <Copy variant="small" tone="muted">
+          <AppText variant="small" tone="muted">
             {t('reminders.exact.body')}
-          </Copy>
+          </AppText>
           <Button
             testID="alarm-settings"
             look="secondary"

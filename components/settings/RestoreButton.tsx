@@ -1,7 +1,7 @@
 import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { Button } from '@/components/ui/Button';
-import { Copy } from '@/components/ui/Copy';
+import { AppText } from '@/components/ui/AppText';
 import { Problem } from '@/components/ui/Problem';
 import { themedStyles } from '@/components/ui/theme';
 import { useAction } from '@/components/ui/useAction';
@@ -38,9 +38,9 @@ export function RestoreButton({ look }: { look: 'secondary' | 'plain' }): ReactE
         aria-valuenow={percent}
         style={styles.progress}
       >
-        <Copy strong centred tone="accent">
+        <AppText strong centred tone="accent">
           {label}
-        </Copy>
+        </AppText>
         <View style={styles.track}>
           <View style={[styles.done, { width: `${percent}%` }]} />
         </View>

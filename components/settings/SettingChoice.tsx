@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { Eyebrow } from '@/components/ui/Copy';
+import { Eyebrow } from '@/components/ui/AppText';
 import { Segmented } from '@/components/ui/Segmented';
 import { useStoreSelector, useWording } from '@/store/hooks';
 import { APPEARANCES, LOCALES, WEIGHT_UNITS, type Settings } from '@/types/settings';

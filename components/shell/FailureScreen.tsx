@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
-import { Copy } from '@/components/ui/Copy';
+import { AppText } from '@/components/ui/AppText';
 import { PlainScreen } from '@/components/ui/PlainScreen';
 import { useWording } from '@/store/hooks';
 
@@ -16,13 +16,13 @@ export function FailureScreen({ title, lines, onRetry }: FailureScreenProps): Re
   return (
     <PlainScreen>
       <Card testID="failure">
-        <Copy role="heading" aria-level={1} variant="heading">
+        <AppText role="heading" aria-level={1} variant="heading">
           {title}
-        </Copy>
+        </AppText>
         {lines.map((line) => (
-          <Copy key={line} tone="muted">
+          <AppText key={line} tone="muted">
             {line}
-          </Copy>
+          </AppText>
         ))}
       </Card>
       <Button testID="retry" label={t('common.retry')} onPress={onRetry} />

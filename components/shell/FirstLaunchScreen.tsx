@@ -5,7 +5,7 @@ import { RestoreButton } from '@/components/settings/RestoreButton';
 import { SettingChoice } from '@/components/settings/SettingChoice';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
-import { Copy } from '@/components/ui/Copy';
+import { AppText } from '@/components/ui/AppText';
 import { Picture } from '@/components/ui/Picture';
 import { PlainScreen } from '@/components/ui/PlainScreen';
 import { Problem } from '@/components/ui/Problem';
@@ -26,15 +26,15 @@ export function FirstLaunchScreen(): ReactElement {
     <PlainScreen>
       <View style={styles.masthead}>
         <Picture svg={appMark('splash')} width={56} />
-        <Copy role="heading" aria-level={1} variant="title" centred maxScale={1.5}>
+        <AppText role="heading" aria-level={1} variant="title" centred maxScale={1.5}>
           {t('common.appName')}
-        </Copy>
-        <Copy tone="muted" centred>
+        </AppText>
+        <AppText tone="muted" centred>
           {t('startup.tagline')}
-        </Copy>
+        </AppText>
       </View>
       <Card title={t('startup.privacyTitle')}>
-        <Copy variant="small">{t('startup.privacy')}</Copy>
+        <AppText variant="small">{t('startup.privacy')}</AppText>
       </Card>
       <Card>
         <SettingChoice name="locale" onChange={preview} />

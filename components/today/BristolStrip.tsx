@@ -2,7 +2,7 @@ import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { bristolPicture } from '@/art/bristol';
 import { openNewEntry } from '@/components/entry/openEntry';
-import { Copy } from '@/components/ui/Copy';
+import { AppText } from '@/components/ui/AppText';
 import { Picture } from '@/components/ui/Picture';
 import { Tap } from '@/components/ui/Tap';
 import { themedStyles, useScheme } from '@/components/ui/theme';
@@ -50,9 +50,9 @@ export const BristolStrip = memo(function BristolStrip({ day }: { day: Day }): R
               style={styles.type}
             >
               <Picture svg={bristolPicture(type, scheme)} width={42} />
-              <Copy variant="small" strong maxScale={1.6}>
+              <AppText variant="small" strong maxScale={1.6}>
                 {type}
-              </Copy>
+              </AppText>
             </Tap>
           ))}
         </View>

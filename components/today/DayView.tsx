@@ -1,7 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Card } from '@/components/ui/Card';
-import { Unread } from '@/components/ui/Unread';
+import { LoadingOrRetry } from '@/components/ui/LoadingOrRetry';
 import { space } from '@/constants/tokens';
 import { useDayQuery } from '@/store/api';
 import type { Day } from '@/types/records';
@@ -20,7 +20,7 @@ interface DayViewProps {
 export function DayView({ day: wanted, note }: DayViewProps): ReactElement {
   // While another day loads, the last one stays so that the screen does not blink, but takes no taps.
   const query = useDayQuery(wanted);
-  if (!query.data || query.isError) return <Unread query={query} />;
+  if (!query.data || query.isError) return <LoadingOrRetry query={query} />;
   const { day, records } = query.data;
   const assessment = records.dailyAssessments.at(0);
   return (

@@ -2,7 +2,7 @@ import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { EntryPicture } from '@/components/entry/EntryPicture';
 import { openStoredEntry } from '@/components/entry/openEntry';
-import { Copy, Eyebrow } from '@/components/ui/Copy';
+import { AppText, Eyebrow } from '@/components/ui/AppText';
 import { Row } from '@/components/ui/Row';
 import { SwipeToDelete } from '@/components/ui/SwipeToDelete';
 import { themedStyles } from '@/components/ui/theme';
@@ -13,8 +13,8 @@ import { useStoreDispatch, useWording } from '@/store/hooks';
 import { orToast } from '@/store/toasts';
 import type { Entry } from '@/types/entry';
 import type { DiaryRecords } from '@/types/records';
-import { formatTime } from '@/utils/dateFormats';
-import { describeEntry } from '@/utils/describeEntry';
+import { formatTime } from '@/wording/dateFormats';
+import { describeEntry } from '@/wording/describeEntry';
 import { entriesOf, isSameVersion, keyOf } from '@/utils/entries';
 
 const EntryRow = memo(
@@ -24,11 +24,11 @@ const EntryRow = memo(
     const dispatch = useStoreDispatch();
     const stacked = useLargeText();
     const { title, detail } = describeEntry(entry, wording);
-    const time = 'occurredAt' in entry ? formatTime(entry.occurredAt, wording.locale) : '';
+    const time = 'occurredAt' in entry ? formatTime(entry.occurredAt, wording) : '';
     const clock = time !== '' && (
-      <Copy variant="small" tone="muted">
+      <AppText variant="small" tone="muted">
         {time}
-      </Copy>
+      </AppText>
     );
     return (
       <SwipeToDelete
@@ -41,15 +41,15 @@ const EntryRow = memo(
       >
         <EntryPicture of={entry} />
         <View style={styles.words}>
-          <Copy strong>{title}</Copy>
+          <AppText strong>{title}</AppText>
           {detail !== '' && (
-            <Copy
+            <AppText
               variant="small"
               tone={entry.kind === 'bowel' && entry.blood ? 'danger' : 'muted'}
               numberOfLines={3}
             >
               {detail}
-            </Copy>
+            </AppText>
           )}
           {stacked && clock}
         </View>
@@ -71,15 +71,15 @@ export function EntryList({ records }: { records: DiaryRecords }): ReactElement 
       <Row style={styles.labels}>
         <Eyebrow>{t('today.entries')}</Eyebrow>
         {movements > 0 && (
-          <Copy variant="small" tone="muted">
+          <AppText variant="small" tone="muted">
             {t('today.movementCount', { count: movements })}
-          </Copy>
+          </AppText>
         )}
       </Row>
       {entries.length === 0 ? (
-        <Copy tone="muted" style={styles.empty}>
+        <AppText tone="muted" style={styles.empty}>
           {t('today.empty')}
-        </Copy>
+        </AppText>
       ) : (
         <View style={styles.list}>
           {entries.map((entry) => (
@@ -105,8 +105,8 @@ const useStyles = themedStyles((palette) => ({
   row: {
     flexDirection: 'row',
     alignItems: 'center',
-    gap: 12,
-    paddingHorizontal: 12,
+    gap: space.snug,
+    paddingHorizontal: space.snug,
     paddingVertical: space.sm,
   },
   words: { flex: 1 },

@@ -2,8 +2,8 @@ import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { openNewEntry } from '@/components/entry/openEntry';
 import { Card } from '@/components/ui/Card';
-import { Copy, Eyebrow } from '@/components/ui/Copy';
-import { ScoreRing } from '@/components/ui/ScoreRing';
+import { AppText, Eyebrow } from '@/components/ui/AppText';
+import { ScoreRing } from './ScoreRing';
 import { Tap } from '@/components/ui/Tap';
 import { themedStyles } from '@/components/ui/theme';
 import { useLargeText } from '@/components/ui/useLargeText';
@@ -14,7 +14,7 @@ import { useToday, useWording } from '@/store/hooks';
 import type { EntryKind } from '@/types/entry';
 import type { Day, DiaryRecords, HbiSnapshot } from '@/types/records';
 import { HBI_PARTS, pointsOf, recordedPoints, scoreDay, type HbiPart } from '@/utils/hbi';
-import { scoreCaveat } from '@/utils/wording';
+import { scoreCaveat } from '@/wording/phrases';
 import { HelpLink } from './HelpLink';
 
 const FORM_OF_PART: Record<HbiPart, EntryKind> = {
@@ -45,14 +45,14 @@ function Headline({ snapshot }: { snapshot: HbiSnapshot }): ReactElement {
   const { small, heading } = typeScale;
   const room = { minHeight: (3 * small.line + (stacked ? 0 : heading.line)) * scale };
   const caveatText = (
-    <Copy
+    <AppText
       testID="hbi-caveat"
       variant="small"
       tone="muted"
       style={stacked && [styles.fullWidth, room]}
     >
       {caveat}
-    </Copy>
+    </AppText>
   );
   return (
     <View
@@ -66,14 +66,14 @@ function Headline({ snapshot }: { snapshot: HbiSnapshot }): ReactElement {
       <ScoreRing snapshot={snapshot} testID={total === null ? 'hbi-points' : 'hbi-total'} />
       <View style={[styles.verdict, !stacked && room]}>
         <Eyebrow>{title}</Eyebrow>
-        <Copy
+        <AppText
           testID="hbi-band"
           variant="heading"
           tone={total === null ? 'muted' : 'text'}
           maxScale={1.5}
         >
           {band}
-        </Copy>
+        </AppText>
         {!stacked && caveat !== '' && caveatText}
       </View>
       {stacked && caveatText}
@@ -94,12 +94,12 @@ const Part = memo(function Part(props: { part: HbiPart; points: number | null; d
       onPress={() => openNewEntry(FORM_OF_PART[part], day)}
       style={styles.part}
     >
-      <Copy variant="subheading" tone={points === null ? 'muted' : 'accent'}>
+      <AppText variant="subheading" tone={points === null ? 'muted' : 'accent'}>
         {points ?? '–'}
-      </Copy>
-      <Copy variant="caption" tone="muted">
+      </AppText>
+      <AppText variant="caption" tone="muted">
         {t(`hbi.partShort.${part}`)}
-      </Copy>
+      </AppText>
     </Tap>
   );
 });
@@ -126,8 +126,8 @@ const useStyles = themedStyles((palette) => ({
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',
-    columnGap: 12,
-    paddingHorizontal: 12,
+    columnGap: space.snug,
+    paddingHorizontal: space.snug,
     paddingTop: 10,
     paddingBottom: space.xs,
   },

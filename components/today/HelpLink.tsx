@@ -1,6 +1,6 @@
 import { router } from 'expo-router';
 import { memo, type ReactElement } from 'react';
-import { Copy } from '@/components/ui/Copy';
+import { AppText } from '@/components/ui/AppText';
 import { Icon } from '@/components/ui/Icon';
 import { Tap } from '@/components/ui/Tap';
 import { themedStyles } from '@/components/ui/theme';
@@ -8,7 +8,7 @@ import { corner, space } from '@/constants/tokens';
 import { useWording } from '@/store/hooks';
 import type { DiaryRecords } from '@/types/records';
 import { warningSignsOf } from '@/utils/warningSigns';
-import { listOf } from '@/utils/wording';
+import { listOf } from '@/wording/phrases';
 
 /** Names what the HBI can miss, and leads to "When to get help". Quiet when there is nothing. */
 export const HelpLink = memo(
@@ -28,14 +28,14 @@ export const HelpLink = memo(
         style={[styles.help, signs !== '' && styles.warning]}
       >
         <Icon name={signs ? 'alert-circle' : 'help-buoy-outline'} size={18} tone={tone} />
-        <Copy variant="small" tone={tone} style={styles.helpText}>
+        <AppText variant="small" tone={tone} style={styles.helpText}>
           {signs !== '' && (
-            <Copy testID="warning-signs" variant="small" tone={tone} strong>
+            <AppText testID="warning-signs" variant="small" tone={tone} strong>
               {`${signs}. `}
-            </Copy>
+            </AppText>
           )}
           {help}
-        </Copy>
+        </AppText>
         <Icon name="chevron-forward" size={16} tone={tone} />
       </Tap>
     );
@@ -48,7 +48,7 @@ const useStyles = themedStyles((palette) => ({
     flexDirection: 'row',
     alignItems: 'center',
     gap: space.sm,
-    paddingHorizontal: 12,
+    paddingHorizontal: space.snug,
     paddingVertical: space.xs,
     borderBottomLeftRadius: corner.lg - 1,
     borderBottomRightRadius: corner.lg - 1,

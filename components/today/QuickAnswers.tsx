@@ -1,7 +1,7 @@
 import { memo, useState, type ReactElement, type ReactNode } from 'react';
 import { wellBeingFace } from '@/art/faces';
 import { ReplaceSheet } from '@/components/entry/ReplaceSheet';
-import { Copy } from '@/components/ui/Copy';
+import { AppText } from '@/components/ui/AppText';
 import { Swell } from '@/components/ui/motion';
 import { Picture } from '@/components/ui/Picture';
 import { Tap } from '@/components/ui/Tap';
@@ -119,14 +119,14 @@ export const QuickMass = memo(function QuickMass({
           checked={level === value}
           onChoose={() => dispatch(logDailyValue(entryOf(level), stored))}
         >
-          <Copy
+          <AppText
             variant="small"
             strong
             tone={level === value ? 'accent' : 'text'}
             style={styles.word}
           >
             {t(`scales.mass.${level}.name`)}
-          </Copy>
+          </AppText>
         </Answer>
       ))}
     </QuickSection>

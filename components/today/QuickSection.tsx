@@ -1,6 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Copy, Eyebrow } from '@/components/ui/Copy';
+import { AppText, Eyebrow } from '@/components/ui/AppText';
 import { useIsNarrow } from '@/components/ui/useIsNarrow';
 import { useLargeText } from '@/components/ui/useLargeText';
 import { space } from '@/constants/tokens';
@@ -24,9 +24,9 @@ export function QuickSection(props: QuickSectionProps): ReactElement {
       <View style={[styles.labels, !stacked && styles.beside]}>
         <Eyebrow>{props.title}</Eyebrow>
         {props.note !== undefined && (
-          <Copy variant="small" tone="muted" aria-hidden>
+          <AppText variant="small" tone="muted" aria-hidden>
             {props.note}
-          </Copy>
+          </AppText>
         )}
       </View>
       <View
@@ -42,7 +42,7 @@ export function QuickSection(props: QuickSectionProps): ReactElement {
 
 const styles = StyleSheet.create({
   section: { gap: space.xs },
-  labels: { paddingHorizontal: 12 },
+  labels: { paddingHorizontal: space.snug },
   beside: { flexDirection: 'row', justifyContent: 'space-between' },
   controls: { flexDirection: 'row', flexWrap: 'wrap', gap: space.xs, paddingHorizontal: space.sm },
   tight: { flexWrap: 'nowrap', paddingHorizontal: 6, gap: 3 },

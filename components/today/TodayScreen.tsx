@@ -1,13 +1,13 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { Card } from '@/components/ui/Card';
-import { Copy } from '@/components/ui/Copy';
+import { AppText } from '@/components/ui/AppText';
 import { DateStepper } from '@/components/ui/DateStepper';
 import { TabScreen } from '@/components/ui/Screen';
 import { useStoreDispatch, useStoreSelector, useToday, useWording } from '@/store/hooks';
 import { dayShown } from '@/store/session';
-import { formatDay } from '@/utils/dateFormats';
-import { shortDate } from '@/utils/wording';
+import { formatDay } from '@/wording/dateFormats';
+import { shortDate } from '@/wording/phrases';
 import { DayView } from './DayView';
 
 export function TodayScreen(): ReactElement {
@@ -28,9 +28,9 @@ export function TodayScreen(): ReactElement {
             spoken={formatDay(day, 'long', locale)}
             onChange={(next) => dispatch(dayShown(next))}
           >
-            <Copy variant="small" strong centred>
+            <AppText variant="small" strong centred>
               {shortDate(day, today, locale)}
-            </Copy>
+            </AppText>
           </DateStepper>
         </Card>
       }

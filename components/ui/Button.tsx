@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { ActivityIndicator } from 'react-native';
 import { corner, space } from '@/constants/tokens';
-import { Copy, type Tone } from './Copy';
+import { AppText, type Tone } from './AppText';
 import { Icon, type IconName } from './Icon';
 import { Tap, type TapProps } from './Tap';
 import { themedStyles, usePalette } from './theme';
@@ -41,9 +41,9 @@ export function Button({
     >
       {busy && <ActivityIndicator aria-hidden color={palette[tone]} />}
       {!busy && icon && <Icon name={icon} size={20} tone={tone} />}
-      <Copy strong centred tone={tone} style={styles.label}>
+      <AppText strong centred tone={tone} style={styles.label}>
         {tap.label}
-      </Copy>
+      </AppText>
     </Tap>
   );
 }

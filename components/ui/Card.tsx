@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View, type ViewProps } from 'react-native';
 import { corner, space } from '@/constants/tokens';
-import { Eyebrow } from './Copy';
+import { Eyebrow } from './AppText';
 import { Gradient } from './Gradient';
 import { themedStyles, usePalette } from './theme';
 
@@ -29,7 +29,7 @@ const useStyles = themedStyles((palette) => ({
     borderWidth: 1,
     borderColor: palette.line,
     backgroundColor: palette.surface,
-    boxShadow: `0 3px 10px ${palette.shadow}`,
+    boxShadow: palette.shadow,
   },
   gradient: { ...StyleSheet.absoluteFill, borderRadius: corner.lg - 1, pointerEvents: 'none' },
 }));

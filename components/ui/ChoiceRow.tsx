@@ -2,7 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 import { corner, space } from '@/constants/tokens';
 import { tick } from '@/device/haptics';
-import { Copy } from './Copy';
+import { AppText } from './AppText';
 import { Icon } from './Icon';
 import { Swell } from './motion';
 import { Tap, type TapProps } from './Tap';
@@ -30,11 +30,11 @@ export function ChoiceRow(props: ChoiceRowProps): ReactElement {
   const stacked = useLargeText() && detail !== undefined;
   const words = (
     <View style={stacked ? styles.wordsBelow : styles.words}>
-      <Copy strong>{title}</Copy>
+      <AppText strong>{title}</AppText>
       {detail !== undefined && (
-        <Copy variant="small" tone="muted">
+        <AppText variant="small" tone="muted">
           {detail}
-        </Copy>
+        </AppText>
       )}
     </View>
   );
@@ -70,8 +70,8 @@ const useStyles = themedStyles((palette) => ({
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'space-between',
-    columnGap: 12,
-    paddingHorizontal: 12,
+    columnGap: space.snug,
+    paddingHorizontal: space.snug,
     paddingVertical: space.sm,
     borderRadius: corner.md,
     borderWidth: 1.5,

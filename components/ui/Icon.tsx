@@ -1,6 +1,6 @@
 import Ionicons from '@expo/vector-icons/Ionicons';
 import { memo, type ReactElement } from 'react';
-import type { Tone } from './Copy';
+import type { Tone } from './AppText';
 import { usePalette } from './theme';
 
 export type IconName = keyof typeof Ionicons.glyphMap;

@@ -1,7 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { space } from '@/constants/tokens';
-import { Copy } from './Copy';
+import { AppText } from './AppText';
 import { Icon } from './Icon';
 import { Tap, type TapProps } from './Tap';
 import { useLargeText } from './useLargeText';
@@ -19,11 +19,11 @@ export function LinkRow({ title, detail, leading, ...tap }: LinkRowProps): React
     <Tap once label={detail ? `${title}. ${detail}` : title} style={styles.row} {...tap}>
       {leading}
       <View style={styles.words}>
-        <Copy strong>{title}</Copy>
+        <AppText strong>{title}</AppText>
         {detail !== undefined && (
-          <Copy variant="small" tone="muted">
+          <AppText variant="small" tone="muted">
             {detail}
-          </Copy>
+          </AppText>
         )}
       </View>
       {roomy && <Icon name="chevron-forward" size={18} tone="muted" />}
@@ -32,6 +32,6 @@ export function LinkRow({ title, detail, leading, ...tap }: LinkRowProps): React
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center', gap: 12, paddingVertical: space.xs },
+  row: { flexDirection: 'row', alignItems: 'center', gap: space.snug, paddingVertical: space.xs },
   words: { flex: 1 },
 });

@@ -3,9 +3,9 @@ import { View } from 'react-native';
 import { corner, space } from '@/constants/tokens';
 import { useWording } from '@/store/hooks';
 import type { Day } from '@/types/records';
-import { formatDay, formatTime } from '@/utils/dateFormats';
+import { formatDay, formatTime } from '@/wording/dateFormats';
 import { dayOf, startOf } from '@/utils/days';
-import { Copy } from './Copy';
+import { AppText } from './AppText';
 import { Icon } from './Icon';
 import { PickerTrigger, type PickerTriggerProps } from './PickerTrigger';
 import { themedStyles } from './theme';
@@ -21,11 +21,11 @@ function PickerField(props: Omit<PickerTriggerProps, 'children' | 'style'>): Rea
   const styles = useStyles();
   return (
     <View style={styles.field}>
-      <Copy variant="small" tone="muted" strong aria-hidden>
+      <AppText variant="small" tone="muted" strong aria-hidden>
         {props.label}
-      </Copy>
+      </AppText>
       <PickerTrigger style={styles.box} {...props}>
-        <Copy style={styles.value}>{props.spoken}</Copy>
+        <AppText style={styles.value}>{props.spoken}</AppText>
         <Icon
           name={props.mode === 'date' ? 'calendar-outline' : 'time-outline'}
           size={18}
@@ -51,11 +51,11 @@ export function DayField({ value, onChange, ...field }: FieldProps<Day>): ReactE
 
 /** Only the hour and minute of its values have meaning. */
 export function TimeField({ onChange, ...field }: FieldProps<Date>): ReactElement {
-  const { locale } = useWording();
+  const wording = useWording();
   return (
     <PickerField
       mode="time"
-      spoken={formatTime(field.value, locale)}
+      spoken={formatTime(field.value, wording)}
       onPick={onChange}
       {...field}
     />
@@ -70,7 +70,7 @@ const useStyles = themedStyles((palette) => ({
     alignItems: 'center',
     justifyContent: 'space-between',
     gap: space.sm,
-    paddingHorizontal: 12,
+    paddingHorizontal: space.snug,
     borderRadius: corner.md,
     borderWidth: 1,
     borderColor: palette.outline,

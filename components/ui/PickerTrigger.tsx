@@ -3,7 +3,6 @@ import { endOfToday } from 'date-fns/endOfToday';
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { Platform, StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
 import { useWording } from '@/store/hooks';
-import { FIRST_WEEKDAY } from '@/utils/dateFormats';
 import { Button } from './Button';
 import { Sheet } from './Sheet';
 import { Tap } from './Tap';
@@ -25,7 +24,7 @@ export interface PickerTriggerProps {
 /** Opens the system's date or time picker when its children are tapped. */
 export function PickerTrigger(props: PickerTriggerProps): ReactElement {
   const { mode, label, spoken, value, onPick, ...tap } = props;
-  const { t, locale } = useWording();
+  const { t, locale, uses24HourClock, firstWeekday } = useWording();
   const scheme = useScheme();
   const palette = usePalette();
   const [draft, setDraft] = useState<Date | null>(null);
@@ -37,8 +36,8 @@ export function PickerTrigger(props: PickerTriggerProps): ReactElement {
       mode,
       value,
       maximumDate: latest(),
-      is24Hour: locale === 'en-GB',
-      firstDayOfWeek: FIRST_WEEKDAY[locale],
+      is24Hour: uses24HourClock,
+      firstDayOfWeek: firstWeekday,
       onValueChange: (_, picked) => onPick(picked),
     });
   };

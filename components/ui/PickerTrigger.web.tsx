@@ -1,7 +1,7 @@
 import { useEffect, useRef, useState, type CSSProperties, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { TOUCH_TARGET } from '@/constants/tokens';
-import { formatTime } from '@/utils/dateFormats';
+import { formatTime } from '@/wording/dateFormats';
 import { dayOf } from '@/utils/days';
 import type { PickerTriggerProps } from './PickerTrigger';
 import { themedStyles, useScheme } from './theme';
@@ -21,7 +21,7 @@ export function PickerTrigger(props: PickerTriggerProps): ReactElement {
   const { mode, label, value, onPick, testID, style, children } = props;
   const styles = useStyles();
   const [focused, setFocused] = useState(false);
-  const text = mode === 'date' ? dayOf(value) : formatTime(value, 'en-GB');
+  const text = mode === 'date' ? dayOf(value) : formatTime(value, { uses24HourClock: true });
 
   // Uncontrolled, because a half-typed date has no value and React would wipe it.
   const input = useRef<HTMLInputElement>(null);

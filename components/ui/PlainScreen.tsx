@@ -24,6 +24,6 @@ const useStyles = themedStyles((palette) => ({
     alignSelf: 'center',
     justifyContent: 'center',
     padding: space.md,
-    gap: 12,
+    gap: space.snug,
   },
 }));

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { corner, space } from '@/constants/tokens';
 import { useAnnouncement } from '@/device/announce';
-import { Copy } from './Copy';
+import { AppText } from './AppText';
 import { Icon } from './Icon';
 import { themedStyles } from './theme';
 
@@ -14,9 +14,9 @@ export function Problem({ message }: { message?: string | null }): ReactElement 
   return (
     <View testID="problem" role="alert" aria-live="assertive" style={styles.problem}>
       <Icon name="alert-circle" size={18} tone="danger" />
-      <Copy variant="small" tone="danger" strong style={styles.message}>
+      <AppText variant="small" tone="danger" strong style={styles.message}>
         {message}
-      </Copy>
+      </AppText>
     </View>
   );
 }

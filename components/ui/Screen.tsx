@@ -6,7 +6,7 @@ import { COLUMN_WIDTH, DOCK_HEIGHT, space } from '@/constants/tokens';
 import { useTextScale } from '@/device/textSize';
 import { useWording } from '@/store/hooks';
 import { IconButton } from './Button';
-import { Copy } from './Copy';
+import { AppText } from './AppText';
 import { Row } from './Row';
 import { themedStyles } from './theme';
 import { TOAST_SPACE, Toasts, useToasts } from './Toasts';
@@ -44,9 +44,9 @@ export function TabScreen({ title, action, children }: ScreenProps): ReactElemen
         ]}
       >
         <Row style={[styles.titleRow, narrow && styles.narrow]}>
-          <Copy role="heading" aria-level={1} variant="title" maxScale={1.5}>
+          <AppText role="heading" aria-level={1} variant="title" maxScale={1.5}>
             {title}
-          </Copy>
+          </AppText>
           {action}
         </Row>
         {children}
@@ -94,13 +94,13 @@ export function SubScreen(props: SubScreenProps): ReactElement {
             onPress={leaveScreen}
           />
           <View style={styles.titles}>
-            <Copy role="heading" aria-level={1} variant="subheading" maxScale={1.4}>
+            <AppText role="heading" aria-level={1} variant="subheading" maxScale={1.4}>
               {props.title}
-            </Copy>
+            </AppText>
             {props.subtitle !== undefined && (
-              <Copy testID="subtitle" variant="small" tone="muted" maxScale={1.4}>
+              <AppText testID="subtitle" variant="small" tone="muted" maxScale={1.4}>
                 {props.subtitle}
-              </Copy>
+              </AppText>
             )}
           </View>
           {props.action}
@@ -142,7 +142,7 @@ const useStyles = themedStyles((palette) => ({
   header: { borderBottomWidth: 1 },
   headerRow: { minHeight: 56, flexDirection: 'row', alignItems: 'center', padding: space.xs },
   titles: { flex: 1 },
-  sub: { paddingHorizontal: space.md, paddingTop: 12, gap: 12 },
+  sub: { paddingHorizontal: space.md, paddingTop: space.snug, gap: space.snug },
   footer: { borderTopWidth: 1 },
   footerContent: { paddingHorizontal: space.md, paddingVertical: space.sm, gap: space.sm },
 }));

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { corner, space } from '@/constants/tokens';
-import { Copy } from './Copy';
+import { AppText } from './AppText';
 import { Tap } from './Tap';
 import { themedStyles } from './theme';
 
@@ -29,9 +29,9 @@ export function Segmented<Value>(props: SegmentedProps<Value>): ReactElement {
             onPress={() => props.onChange(value)}
             style={[styles.segment, chosen && styles.chosen]}
           >
-            <Copy variant="small" strong centred tone={chosen ? 'accent' : 'muted'}>
+            <AppText variant="small" strong centred tone={chosen ? 'accent' : 'muted'}>
               {label}
-            </Copy>
+            </AppText>
           </Tap>
         );
       })}

@@ -4,7 +4,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { COLUMN_WIDTH, corner, space } from '@/constants/tokens';
 import { useWording } from '@/store/hooks';
 import { IconButton } from './Button';
-import { Copy } from './Copy';
+import { AppText } from './AppText';
 import { Rise } from './motion';
 import { themedStyles } from './theme';
 
@@ -39,9 +39,9 @@ export function Sheet({ title, onClose, children }: SheetProps): ReactElement {
         />
         <Rise style={[styles.sheet, { paddingBottom: insets.bottom }]}>
           <View style={styles.header}>
-            <Copy role="heading" aria-level={2} variant="subheading" style={styles.title}>
+            <AppText role="heading" aria-level={2} variant="subheading" style={styles.title}>
               {title}
-            </Copy>
+            </AppText>
             <IconButton icon="close" tone="muted" label={t('common.close')} onPress={onClose} />
           </View>
           <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>

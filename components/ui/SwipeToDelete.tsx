@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { space } from '@/constants/tokens';
 import { useWording } from '@/store/hooks';
-import { Copy } from './Copy';
+import { AppText } from './AppText';
 import { Icon } from './Icon';
 import { SwipeLeft } from './SwipeLeft';
 import { Tap, type TapProps } from './Tap';
@@ -14,9 +14,9 @@ function DeleteSign(): ReactElement {
   return (
     <View aria-hidden style={styles.sign}>
       <Icon name="trash-outline" tone="danger" />
-      <Copy variant="small" strong tone="danger" maxScale={1.3}>
+      <AppText variant="small" strong tone="danger" maxScale={1.3}>
         {t('common.delete')}
-      </Copy>
+      </AppText>
     </View>
   );
 }

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { TextInput, View, type TextInputProps } from 'react-native';
 import { corner, space } from '@/constants/tokens';
-import { Copy, typeStyle } from './Copy';
+import { AppText, typeStyle } from './AppText';
 import { themedStyles, usePalette, useScheme } from './theme';
 
 interface TextFieldProps extends TextInputProps {
@@ -15,9 +15,9 @@ export function TextField({ label, invalid, style, ...input }: TextFieldProps): 
   const palette = usePalette();
   return (
     <View style={styles.field}>
-      <Copy variant="small" tone="muted" strong aria-hidden>
+      <AppText variant="small" tone="muted" strong aria-hidden>
         {label}
-      </Copy>
+      </AppText>
       <TextInput
         aria-label={label}
         aria-invalid={invalid}
@@ -41,7 +41,7 @@ const useStyles = themedStyles((palette) => ({
   input: {
     ...typeStyle('body'),
     minHeight: 48,
-    paddingHorizontal: 12,
+    paddingHorizontal: space.snug,
     paddingVertical: space.sm,
     borderRadius: corner.md,
     borderWidth: 1,

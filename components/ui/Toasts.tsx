@@ -6,7 +6,7 @@ import { useAnnouncement } from '@/device/announce';
 import { toggleOnLogged, undo } from '@/store/entries';
 import { useStoreDispatch, useStoreSelector, useWording } from '@/store/hooks';
 import type { Toast } from '@/store/toasts';
-import { Copy } from './Copy';
+import { AppText } from './AppText';
 import { Icon } from './Icon';
 import { Rise } from './motion';
 import { Tap } from './Tap';
@@ -39,9 +39,9 @@ const FlagBox = memo(function FlagBox(props: { flag: 'blood' | 'urgent'; checked
       style={styles.action}
     >
       <Icon name={checked ? 'checkbox' : 'square-outline'} size={18} tone="onToast" />
-      <Copy variant="small" tone="onToast" strong>
+      <AppText variant="small" tone="onToast" strong>
         {label}
-      </Copy>
+      </AppText>
     </Tap>
   );
 });
@@ -54,9 +54,9 @@ function ToastBar({ toast }: { toast: Toast }): ReactElement {
   return (
     <Rise testID="toast" style={[styles.toast, !toast.change && styles.passive]}>
       {toast.kind === 'failure' && <Icon name="alert-circle" size={18} tone="onToast" />}
-      <Copy variant="small" tone="onToast" style={styles.message}>
+      <AppText variant="small" tone="onToast" style={styles.message}>
         {toast.message}
-      </Copy>
+      </AppText>
       {logged?.kind === 'bowel' &&
         (['blood', 'urgent'] as const).map((flag) => (
           <FlagBox key={flag} flag={flag} checked={logged[flag]} />
@@ -68,9 +68,9 @@ function ToastBar({ toast }: { toast: Toast }): ReactElement {
           onPress={() => dispatch(undo(toast.id))}
           style={styles.action}
         >
-          <Copy variant="small" tone="toastAction" strong>
+          <AppText variant="small" tone="toastAction" strong>
             {t('common.undo')}
-          </Copy>
+          </AppText>
         </Tap>
       )}
     </Rise>
@@ -110,12 +110,12 @@ const useStyles = themedStyles((palette) => ({
     flexWrap: 'wrap',
     alignItems: 'center',
     justifyContent: 'flex-end',
-    paddingLeft: 12,
+    paddingLeft: space.snug,
     paddingRight: space.xs,
     columnGap: 2,
     borderRadius: corner.md,
     backgroundColor: palette.toast,
-    boxShadow: `0 3px 10px ${palette.shadow}`,
+    boxShadow: palette.shadow,
   },
   passive: {
     minHeight: 36,
@@ -123,7 +123,7 @@ const useStyles = themedStyles((palette) => ({
     alignSelf: 'center',
     flexWrap: 'nowrap',
     columnGap: space.sm,
-    paddingRight: 12,
+    paddingRight: space.snug,
     pointerEvents: 'none',
   },
   message: { flexGrow: 1, flexShrink: 1, paddingVertical: space.xs },

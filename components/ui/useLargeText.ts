@@ -1,6 +1,6 @@
+import { LARGE_TEXT_SCALE } from '@/constants/tokens';
 import { useTextScale } from '@/device/textSize';
 
-/** Past this text size, what stood side by side goes one under another. */
 export function useLargeText(): boolean {
-  return useTextScale() > 1.3;
+  return useTextScale() > LARGE_TEXT_SCALE;
 }

@@ -1,11 +1,11 @@
 import { useNavigation } from 'expo-router';
 import { usePreventRemove, type NavigationAction } from 'expo-router/react-navigation';
 import { useEffect, useRef, useState, type ReactElement } from 'react';
-import { holdPage } from '@/device/holdPage';
+import { guardBrowserExit } from '@/device/browserExit';
 import { useStoreDispatch, useWording } from '@/store/hooks';
 import { formClosed, formOpened } from '@/store/session';
 import { ConfirmSheet } from './ConfirmSheet';
-import { Copy } from './Copy';
+import { AppText } from './AppText';
 import { leaveScreen } from './Screen';
 
 interface LeaveGuard {
@@ -32,7 +32,7 @@ export function useLeaveGuard(changed: boolean): LeaveGuard {
     if (saved.current) navigation.dispatch(data.action);
     else setHeld(data.action);
   });
-  useEffect(() => (changed ? holdPage(leaveScreen) : undefined), [changed]);
+  useEffect(() => (changed ? guardBrowserExit(leaveScreen) : undefined), [changed]);
 
   return {
     leave() {
@@ -53,7 +53,7 @@ export function useLeaveGuard(changed: boolean): LeaveGuard {
           navigation.dispatch(held);
         }}
       >
-        <Copy tone="muted">{t('common.discard.body')}</Copy>
+        <AppText tone="muted">{t('common.discard.body')}</AppText>
       </ConfirmSheet>
     ),
   };

@@ -1,4 +1,4 @@
 /** Phones have no page to leave: every way back goes through the navigator. */
-export function holdPage(_onBack: () => void): () => void {
+export function guardBrowserExit(_onBack: () => void): () => void {
   return () => {};
 }

@@ -1,8 +1,8 @@
 import type { TFunction } from 'i18next';
 import type { Change } from '@/types/entry';
 import type { Day, DiaryRecords } from '@/types/records';
-import { previewChange } from './entries';
-import { pointsOf, scoreDay } from './hbi';
+import { previewChange } from '@/utils/entries';
+import { pointsOf, scoreDay } from '@/utils/hbi';
 
 /** One line on what saving a change would do to a day's HBI. */
 export function describeEffect(

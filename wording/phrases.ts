@@ -1,12 +1,12 @@
 import type { TFunction } from 'i18next';
 import type { Day, HbiSnapshot } from '@/types/records';
-import type { Locale, WeightUnit } from '@/types/settings';
+import type { Locale, TimeHabits, WeightUnit } from '@/types/settings';
 import { formatDay } from './dateFormats';
-import { shiftDay } from './days';
-import { marksOf, missingParts } from './hbi';
+import { shiftDay } from '@/utils/days';
+import { marksOf, missingParts } from '@/utils/hbi';
 
 /** All that it takes to put the diary into the user's words. */
-export interface Wording {
+export interface Wording extends TimeHabits {
   t: TFunction;
   locale: Locale;
   weightUnit: WeightUnit;

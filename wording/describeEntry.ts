@@ -1,9 +1,9 @@
 import type { TFunction } from 'i18next';
 import type { BristolType, PainRegion } from '@/constants/scales';
 import type { Entry } from '@/types/entry';
-import { painLevelOf } from './hbi';
-import { formatWeight } from './weight';
-import { listOf, type Wording } from './wording';
+import { painLevelOf } from '@/utils/hbi';
+import { formatWeight } from '@/utils/weight';
+import { listOf, type Wording } from './phrases';
 
 export function nameRegions(regions: readonly PainRegion[], t: TFunction): string {
   return listOf(regions.map((region) => t(`scales.region.${region}.name`)));

@@ -9,8 +9,8 @@ import {
 } from '@/constants/scales';
 import { NOTE_LIMIT, noteLength, tidyNote } from '@/utils/validation';
 import { isWeightInRange } from '@/utils/weight';
-import type { DiaryRecords, Instant, Reminder } from './records';
-import { APPEARANCES, LOCALES, WEIGHT_UNITS, type Settings } from './settings';
+import type { DiaryRecords, Instant, Reminder } from '@/types/records';
+import { APPEARANCES, LOCALES, WEIGHT_UNITS, type Settings } from '@/types/settings';
 
 /** A backup file's content. Health links and notification ids belong to one phone, and stay there. */
 export interface Backup extends DiaryRecords {

@@ -3,8 +3,8 @@ import { StyleSheet, View } from 'react-native';
 import { TORSO_SIZE } from '@/art/torso';
 import { space } from '@/constants/tokens';
 import { useWording } from '@/store/hooks';
-import { Copy } from './Copy';
-import { Picture } from './Picture';
+import { AppText } from '@/components/ui/AppText';
+import { Picture } from '@/components/ui/Picture';
 
 /** Fits a card on a 320-point screen. */
 const WIDTH = 254;
@@ -24,9 +24,9 @@ export function Torso({ svg, faded, children }: TorsoProps): ReactElement {
     <View style={styles.figure}>
       <View style={styles.sides}>
         {(['yourRight', 'yourLeft'] as const).map((side) => (
-          <Copy key={side} testID={side} variant="small" tone="muted" strong maxScale={1.6}>
+          <AppText key={side} testID={side} variant="small" tone="muted" strong maxScale={1.6}>
             {t(`scales.${side}`)}
-          </Copy>
+          </AppText>
         ))}
       </View>
       <View style={faded && styles.faded}>

@@ -7,7 +7,7 @@ import { Problem } from './Problem';
 import { usePalette } from './theme';
 
 /** Stands in for a query's result while it loads, or offers a retry when it has failed. */
-export function Unread({
+export function LoadingOrRetry({
   query,
 }: {
   query: { isError: boolean; refetch(): unknown };

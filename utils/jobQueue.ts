@@ -1,5 +1,5 @@
 /** Makes a queue in which each job starts once the one before it has finished or failed. */
-export function takingTurns(): <Result>(job: () => Promise<Result>) => Promise<Result> {
+export function createJobQueue(): <Result>(job: () => Promise<Result>) => Promise<Result> {
   let last: Promise<unknown> = Promise.resolve();
   return (job) => {
     const result = last.then(job);

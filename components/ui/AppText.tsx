@@ -6,7 +6,7 @@ import { themedStyles } from './theme';
 
 export type Tone = 'text' | 'muted' | 'accent' | 'onAccent' | 'danger' | 'onToast' | 'toastAction';
 
-interface CopyProps extends TextProps {
+interface AppTextProps extends TextProps {
   variant?: TypeVariant;
   tone?: Tone;
   strong?: boolean;
@@ -25,7 +25,7 @@ export function typeStyle(variant: TypeVariant, maxScale?: number): TextStyle {
 }
 
 /** All of the app's text. */
-export function Copy({
+export function AppText({
   variant = 'body',
   tone = 'text',
   strong,
@@ -33,7 +33,7 @@ export function Copy({
   maxScale,
   style,
   ...text
-}: CopyProps): ReactElement {
+}: AppTextProps): ReactElement {
   const tones = useTones();
   return (
     <Text
@@ -53,9 +53,16 @@ export function Copy({
 /** The small capital label over a card or a group. */
 export function Eyebrow({ children }: { children: string }): ReactElement {
   return (
-    <Copy role="heading" aria-level={2} variant="small" tone="muted" strong style={styles.eyebrow}>
+    <AppText
+      role="heading"
+      aria-level={2}
+      variant="small"
+      tone="muted"
+      strong
+      style={styles.eyebrow}
+    >
       {children}
-    </Copy>
+    </AppText>
   );
 }
 

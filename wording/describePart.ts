@@ -1,7 +1,7 @@
 import type { TFunction } from 'i18next';
 import type { DiaryRecords, HbiSnapshot } from '@/types/records';
-import type { HbiPart } from './hbi';
-import { listOf } from './wording';
+import type { HbiPart } from '@/utils/hbi';
+import { listOf } from './phrases';
 
 /** What was logged that gave a part of the HBI its points. Empty if nothing was. */
 export function describePart(

@@ -2,9 +2,9 @@ import type { TFunction } from 'i18next';
 import { HBI_BANDS, PAIN_REGIONS, type ScoredBand, type WellBeingLevel } from '@/constants/scales';
 import type { WeightUnit } from '@/types/settings';
 import type { PainSummary, RangeSummary, Topic, Trend } from '@/types/summary';
-import type { HbiMark } from './hbi';
-import { formatWeight, KG_PER_LB } from './weight';
-import { listOf, type Wording } from './wording';
+import type { HbiMark } from '@/utils/hbi';
+import { formatWeight, KG_PER_LB } from '@/utils/weight';
+import { listOf, type Wording } from './phrases';
 
 /** At most one decimal: 4, or 4.3. */
 export function formatFigure(value: number): string {

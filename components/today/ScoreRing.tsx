@@ -3,8 +3,8 @@ import { StyleSheet, View } from 'react-native';
 import { scoreRing } from '@/charts/ring';
 import type { HbiSnapshot } from '@/types/records';
 import { pointsOf } from '@/utils/hbi';
-import { Copy } from './Copy';
-import { Picture } from './Picture';
+import { AppText } from '@/components/ui/AppText';
+import { Picture } from '@/components/ui/Picture';
 
 /** A day's total in its band's colour, or in grey the points of an incomplete day. */
 export function ScoreRing(props: { snapshot: HbiSnapshot; testID: string }): ReactElement {
@@ -14,14 +14,14 @@ export function ScoreRing(props: { snapshot: HbiSnapshot; testID: string }): Rea
     <View>
       <Picture svg={scoreRing(points, snapshot.band)} width={76} />
       <View style={styles.inside}>
-        <Copy
+        <AppText
           testID={testID}
           variant="title"
           tone={snapshot.total === null ? 'muted' : 'text'}
           maxScale={1.3}
         >
           {points}
-        </Copy>
+        </AppText>
       </View>
     </View>
   );

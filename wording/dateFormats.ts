@@ -1,7 +1,7 @@
 import { format } from 'date-fns/format';
-import type { Day, Instant } from '@/types/records';
-import type { Locale } from '@/types/settings';
-import { startOf } from './days';
+import type { Day, DayRange, Instant } from '@/types/records';
+import type { Locale, TimeHabits } from '@/types/settings';
+import { startOf } from '@/utils/days';
 
 const PATTERNS = {
   dayMonth: { 'en-GB': 'd MMMM', 'en-US': 'MMMM d' },
@@ -16,15 +16,20 @@ const PATTERNS = {
 } satisfies Record<string, Record<Locale, string>>;
 export type DayStyle = keyof typeof PATTERNS;
 
-const CLOCKS: Record<Locale, string> = { 'en-GB': 'HH:mm', 'en-US': 'h:mm a' };
-
-/** As `Date.getDay` counts: 0 is Sunday. */
-export const FIRST_WEEKDAY: Record<Locale, 0 | 1> = { 'en-GB': 1, 'en-US': 0 };
-
 export function formatDay(day: Day, style: DayStyle, locale: Locale): string {
   return format(startOf(day), PATTERNS[style][locale]);
 }
 
-export function formatTime(moment: Date | Instant, locale: Locale): string {
-  return format(new Date(moment), CLOCKS[locale]);
+export function formatTime(
+  moment: Date | Instant,
+  { uses24HourClock }: Pick<TimeHabits, 'uses24HourClock'>,
+): string {
+  return format(new Date(moment), uses24HourClock ? 'HH:mm' : 'h:mm a');
+}
+
+export function formatRange({ start, end }: DayRange, locale: Locale): string {
+  const last = formatDay(end, 'medium', locale);
+  if (start === end) return last;
+  const sameYear = start.slice(0, 4) === end.slice(0, 4);
+  return `${formatDay(start, sameYear ? 'short' : 'medium', locale)} – ${last}`;
 }

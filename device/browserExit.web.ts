@@ -1,5 +1,5 @@
 /** Holds the browser's Back and Reload, which bypass the navigator. Returns the release. */
-export function holdPage(onBack: () => void): () => void {
+export function guardBrowserExit(onBack: () => void): () => void {
   const holding = new AbortController();
   const { signal } = holding;
   addEventListener('beforeunload', (event) => event.preventDefault(), { signal });
