@@ -1,9 +1,8 @@
 import { fill, stroke } from '@/art/svg';
-import { HBI_BANDS } from '@/constants/scales';
+import { HBI_BANDS, type HbiMark } from '@/constants/scales';
 import { bandColours, palettes, type Scheme } from '@/constants/tokens';
 import type { RangeSummary, ScoredDay } from '@/types/summary';
 import { nameBandRange } from '@/wording/describeSummary';
-import type { HbiMark } from '@/utils/hbi';
 import { capitalise } from '@/wording/phrases';
 import {
   blockSwatch,
@@ -23,6 +22,8 @@ const LOWEST_TOP = 12;
 const BAND_OPACITY: Record<Scheme, number> = { light: 0.24, dark: 0.28 };
 
 const MARKS: Record<HbiMark, (points: [number, number][], scheme: Scheme) => string> = {
+  pointsMoved: (points, scheme) =>
+    ring(points.map(([x, y]) => dotPath(x, y, 4.6)).join(''), scheme),
   noPain: (points, scheme) => ring(points.map(([x, y]) => dotPath(x, y, 3.2)).join(''), scheme),
   noMovements: (points, scheme) =>
     stroke(points.map(([x, y]) => crossPath(x, y, 3.2)).join(''), palettes[scheme].text, 1.5),

@@ -61,3 +61,30 @@ export const HBI_BANDS = [
 ] as const;
 export type ScoredBand = (typeof HBI_BANDS)[number]['name'];
 export type HbiBand = ScoredBand | 'incomplete';
+
+/** The ways in which a day's total can be too low because of what the diary lacks. */
+export const HBI_MARKS = ['noPain', 'noMovements', 'pointsMoved'] as const;
+export type HbiMark = (typeof HBI_MARKS)[number];
+
+/** What is named beside the score, because a low HBI can hide it. */
+export const WARNING_SIGNS = [
+  'blood',
+  'severePain',
+  'tenderMass',
+  'uveitis',
+  'newFistula',
+  'abscess',
+] as const;
+export type WarningSign = (typeof WARNING_SIGNS)[number];
+
+/** The subjects of a summary: a card each in Insights, and a section each in a report. */
+export const TOPICS = [
+  'hbi',
+  'bowel',
+  'pain',
+  'wellBeing',
+  'complications',
+  'weight',
+  'notes',
+] as const;
+export type Topic = (typeof TOPICS)[number];

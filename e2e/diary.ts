@@ -51,7 +51,7 @@ export class Diary {
   async restore(records: object, now?: string) {
     await this.open(now);
     await this.chooseBackup(
-      JSON.stringify({ format: 'crohns-diary-backup', version: 1, ...records }),
+      JSON.stringify({ format: 'crohns-diary-backup', version: 2, ...records }),
     );
     await expect(this.get('hbi-card')).toBeVisible({ timeout: 60_000 });
   }

@@ -37,7 +37,11 @@ export const hbi = area({
     wellBeing: 'Needs well-being',
     mass: 'Needs a check for a lump (abdominal mass)',
   },
-  mark: { noPain: 'pain not recorded', noMovements: 'no bowel movements recorded' },
+  mark: {
+    noPain: 'pain not recorded',
+    noMovements: 'no bowel movements recorded',
+    pointsMoved: 'entries moved by a time zone change',
+  },
   sign: {
     blood: 'blood',
     severePain: 'severe pain',

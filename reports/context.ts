@@ -1,14 +1,13 @@
-import type { Day } from '@/types/records';
-import type { RangeSummary, Topic } from '@/types/summary';
-import type { ScoredRecords } from '@/utils/summary';
-import { warningSignsOf, type WarningSign } from '@/utils/warningSigns';
+import type { Day, DiaryDay } from '@/types/records';
+import type { Topic, WarningSign } from '@/constants/scales';
+import type { RangeSummary } from '@/types/summary';
 import type { Wording } from '@/wording/phrases';
 import type { ReportRequest } from './request';
 
 /** All that the parts of a report are made from. */
 export interface Report extends ReportRequest, Wording {
   /** The days that have an entry. */
-  days: ScoredRecords[];
+  days: DiaryDay[];
   summary: RangeSummary;
   today: Day;
 }
@@ -23,6 +22,6 @@ const SIGN_SECTIONS: Record<WarningSign, Topic> = {
 };
 
 /** A day's warning signs, without those that would give away a section that is not ticked. */
-export function signsShown({ records }: ScoredRecords, { sections }: Report): WarningSign[] {
-  return warningSignsOf(records).filter((sign) => sections.includes(SIGN_SECTIONS[sign]));
+export function signsShown({ snapshot }: DiaryDay, { sections }: Report): WarningSign[] {
+  return snapshot.warningSigns.filter((sign) => sections.includes(SIGN_SECTIONS[sign]));
 }

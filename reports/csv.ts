@@ -1,9 +1,8 @@
 import type { TFunction } from 'i18next';
 import { parse, unparse } from 'papaparse';
-import type { DiaryRecords } from '@/types/records';
+import type { DiaryDay } from '@/types/records';
 import { entriesOf } from '@/utils/entries';
 import { infoSections } from '@/wording/infoPages';
-import { scoreDays } from '@/utils/summary';
 import { CSV_COLUMN_NAMES, CSV_COLUMNS, type Cell } from './csvColumns';
 
 /** Without it, Excel does not read the file as UTF-8. */
@@ -20,9 +19,9 @@ function csvOf(header: string[], rows: Cell[][]): string {
 }
 
 /** One row for each entry, in the order of the diary. */
-export function diaryCsv(records: DiaryRecords): string {
+export function diaryCsv(days: DiaryDay[]): string {
   const columns = Object.values(CSV_COLUMNS);
-  const rows = scoreDays(records).flatMap((day) =>
+  const rows = days.flatMap((day) =>
     entriesOf(day.records).map((entry) => columns.map(({ cell }) => cell(entry, day.snapshot))),
   );
   return csvOf(CSV_COLUMN_NAMES, rows);

@@ -1,9 +1,8 @@
-import type { Day, HbiSnapshot } from '@/types/records';
-import type { Topic } from '@/types/summary';
+import type { Day, HbiSnapshot, DiaryDay } from '@/types/records';
+import type { Topic } from '@/constants/scales';
 import { formatDay } from '@/wording/dateFormats';
 import { shiftDay } from '@/utils/days';
 import { pointsOf, recordedPoints } from '@/utils/hbi';
-import type { ScoredRecords } from '@/utils/summary';
 import { listOf, scoreCaveat } from '@/wording/phrases';
 import { signsShown, type Report } from './context';
 import { tag, type Content, type Html } from './html';
@@ -15,7 +14,7 @@ const NOT_RECORDED = '–';
 interface Column {
   /** The column is there only if all of these are ticked. */
   needs: Topic[];
-  value(day: ScoredRecords): number | null;
+  value(day: DiaryDay): number | null;
 }
 
 const COLUMNS = {
@@ -25,13 +24,12 @@ const COLUMNS = {
   mass: { needs: ['hbi'], value: ({ snapshot }) => snapshot.mass },
   complications: {
     needs: ['complications'],
-    value: ({ records }) => records.dailyAssessments.at(0)?.complications.length ?? null,
+    value: ({ snapshot }) => snapshot.complicationsCount,
   },
-  stools: { needs: ['bowel'], value: ({ records }) => records.bowelMovements.length || null },
+  stools: { needs: ['bowel'], value: ({ snapshot }) => snapshot.movements || null },
   peak: {
     needs: ['pain'],
-    value: ({ records: { painReadings } }) =>
-      painReadings.length > 0 ? Math.max(...painReadings.map(({ score }) => score)) : null,
+    value: ({ snapshot }) => snapshot.peakPain,
   },
 } satisfies Record<string, Column>;
 const ALL_COLUMNS = Object.keys(COLUMNS) as (keyof typeof COLUMNS)[];
@@ -42,7 +40,7 @@ function score(snapshot: HbiSnapshot, { t }: Report): Content {
   return [tag(`span.total.${band}`, figure), ' ', t(`hbi.band.${band}`)];
 }
 
-function remarks(scored: ScoredRecords, report: Report): Content {
+function remarks(scored: DiaryDay, report: Report): Content {
   const { t } = report;
   const signs = listOf(signsShown(scored, report).map((sign) => t(`hbi.sign.${sign}`)));
   const scoring = report.sections.includes('hbi');
@@ -63,7 +61,7 @@ export function dayTable(report: Report): Content {
   if (columns.length === 0) return null;
   const scoring = sections.includes('hbi');
   // A day with only a hidden note, say, must look the same as a day with nothing.
-  const isShown = (scored: ScoredRecords): boolean =>
+  const isShown = (scored: DiaryDay): boolean =>
     (scoring ? ALL_COLUMNS : columns).some((name) => COLUMNS[name].value(scored) !== null);
   const byDay = new Map(report.days.filter(isShown).map((scored) => [scored.day, scored]));
 

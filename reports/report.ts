@@ -1,8 +1,8 @@
 import { PAPERS } from '@/constants/paper';
-import type { Day, DiaryRecords } from '@/types/records';
-import { TOPICS } from '@/types/summary';
+import type { Day, DiaryDay } from '@/types/records';
+import { TOPICS } from '@/constants/scales';
 import { formatRange } from '@/wording/dateFormats';
-import { scoreDays, summariseDays } from '@/utils/summary';
+import { summariseDays } from '@/utils/summary';
 import type { Wording } from '@/wording/phrases';
 import type { Report } from './context';
 import { cover } from './cover';
@@ -15,15 +15,14 @@ import { reportStyles } from './styles';
 /** The report runs nothing and fetches nothing, wherever it is opened. */
 const POLICY = "default-src 'none'; style-src 'unsafe-inline'";
 
-/** The whole report as one page of HTML, from the records of its range. */
+/** The whole report as one page of HTML, from the days of its range. */
 export function reportHtml(
   request: ReportRequest,
-  records: DiaryRecords,
+  days: DiaryDay[],
   today: Day,
   wording: Wording,
 ): string {
   const { t, locale } = wording;
-  const days = scoreDays(records);
   const summary = summariseDays(days, request.range);
   // What is not ticked is dropped here, so that no part can show it by mistake.
   for (const section of TOPICS) {

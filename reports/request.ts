@@ -1,5 +1,5 @@
 import type { DayRange } from '@/types/records';
-import type { Topic } from '@/types/summary';
+import type { Topic } from '@/constants/scales';
 import { countDays } from '@/utils/days';
 import { Refusal } from '@/utils/refusal';
 

@@ -9,7 +9,8 @@ import { i18n } from '@/locales';
 import { reportHtml } from '@/reports/report';
 import { chromiumPath } from '@/scripts/chromium';
 import { sampleDiary } from '@/scripts/sampleDiary';
-import { TOPICS } from '@/types/summary';
+import { TOPICS } from '@/constants/scales';
+import { scoreDays } from '@/utils/hbi';
 import { lastDays } from '@/utils/ranges';
 
 const DAYS = 90;
@@ -23,7 +24,7 @@ async function drawCover() {
       label: 'Generated example',
       comment: 'I would like to talk about my last flare, and what to do when the next one starts.',
     },
-    sampleDiary({ seed: 1, days: DAYS, lastDay: LAST_DAY }),
+    scoreDays(sampleDiary({ seed: 1, days: DAYS, lastDay: LAST_DAY })),
     '2026-03-04',
     { t: i18n.t, locale: 'en-GB', weightUnit: 'kg', uses24HourClock: true, firstWeekday: 1 },
   );

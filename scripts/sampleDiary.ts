@@ -66,7 +66,13 @@ function logDay(diary: DiaryRecords, date: Day, activity: number, kg: number, di
   const stamps = (count: number, nightOdds: number): TimedRecord[] =>
     Array.from({ length: count }, () => (chance(nightOdds) ? at(0, 5) : at(6, 23)))
       .sort()
-      .map((time) => ({ id: dice.id(), occurredAt: time, createdAt: time, updatedAt: time }));
+      .map((time) => ({
+        id: dice.id(),
+        occurredAt: time,
+        loggedOn: date,
+        createdAt: time,
+        updatedAt: time,
+      }));
 
   for (const stamp of stamps(chance(0.03) ? 0 : near(4 + 8 * activity, 2, 1, 16), activity / 4)) {
     diary.bowelMovements.push({
@@ -87,14 +93,20 @@ function logDay(diary: DiaryRecords, date: Day, activity: number, kg: number, di
   }
   if (chance(0.96)) {
     const common = ['arthralgia', 'aphthous_ulcers'];
+    const wellBeing = near(0.3 + 3 * activity, 1, 0, 4) as WellBeingLevel;
+    const mass = chance(0.03) ? null : (near(2.5 * activity - 0.8, 1, 0, 3) as MassLevel);
+    const complications = COMPLICATIONS.filter((code) =>
+      chance(activity * (common.includes(code) ? 0.45 : 0.02)),
+    );
+    const answeredAt = at(19, 23);
     diary.dailyAssessments.push({
       date,
-      wellBeing: near(0.3 + 3 * activity, 1, 0, 4) as WellBeingLevel,
-      abdominalMass: chance(0.03) ? null : (near(2.5 * activity - 0.8, 1, 0, 3) as MassLevel),
-      complications: COMPLICATIONS.filter((code) =>
-        chance(activity * (common.includes(code) ? 0.45 : 0.02)),
-      ),
-      updatedAt: at(19, 23),
+      wellBeing,
+      wellBeingAt: answeredAt,
+      abdominalMass: mass,
+      abdominalMassAt: mass === null ? null : answeredAt,
+      complications: mass === null ? null : complications,
+      complicationsAt: mass === null ? null : answeredAt,
     });
   }
   if (chance(0.3)) {

@@ -1,24 +1,14 @@
 import { BACKUP_FORMAT, BACKUP_VERSION } from '@/constants/backup';
 import type { Backup } from './backupSchema';
-import type { DiaryRecords } from '@/types/records';
 import type { Settings } from '@/types/settings';
 import { mergeDiaries } from '@/utils/mergeDiaries';
 import { countRecords } from '@/utils/records';
 import type { Db } from './database';
-import { readRecords } from './records';
+import { putRecords, readAllRecords } from './records';
 import { putReminders, readReminders } from './reminders';
 import { putRows } from './rows';
-import {
-  bowelMovements,
-  dailyAssessments,
-  importedSamples,
-  notes,
-  painReadings,
-  weightEntries,
-} from './schema';
+import { deletions, importedSamples } from './schema';
 import { rescoreAll } from './snapshots';
-
-const RECORD_TABLES = { bowelMovements, painReadings, dailyAssessments, weightEntries, notes };
 
 export async function readBackup(db: Db, settings: Settings): Promise<Backup> {
   const { locale, weightUnit, appearance } = settings;
@@ -26,7 +16,8 @@ export async function readBackup(db: Db, settings: Settings): Promise<Backup> {
   const samples = await db.select().from(importedSamples);
   return {
     exportedAt: new Date().toISOString(),
-    ...(await readRecords(db)),
+    ...(await readAllRecords(db)),
+    deletions: await db.select().from(deletions),
     importedSampleIds: samples.map(({ externalId }) => externalId),
     reminders: reminders.map(({ notificationIds, ...reminder }) => reminder),
     settings: { locale, weightUnit, appearance },
@@ -56,14 +47,10 @@ export async function mergeBackup(
   backup: Backup,
   onProgress: (share: number) => void,
 ): Promise<number> {
-  const changed = mergeDiaries(await readRecords(db), backup);
+  const changed = mergeDiaries(await readAllRecords(db), backup);
   const total = countRecords(changed);
   let written = 0;
-  for (const name of Object.keys(changed) as (keyof DiaryRecords)[]) {
-    await putRows(db, RECORD_TABLES[name], changed[name], (rows) =>
-      onProgress((written += rows) / total),
-    );
-  }
+  await putRecords(db, changed, (rows) => onProgress((written += rows) / total));
   const sampleIds = [
     ...backup.importedSampleIds,
     ...backup.weightEntries.flatMap(({ externalId }) => externalId ?? []),

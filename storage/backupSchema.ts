@@ -9,12 +9,13 @@ import {
 } from '@/constants/scales';
 import { NOTE_LIMIT, noteLength, tidyNote } from '@/utils/validation';
 import { isWeightInRange } from '@/utils/weight';
-import type { DiaryRecords, Instant, Reminder } from '@/types/records';
+import type { Deletion, DiaryRecords, Instant, Reminder } from '@/types/records';
 import { APPEARANCES, LOCALES, WEIGHT_UNITS, type Settings } from '@/types/settings';
 
 /** A backup file's content. Health links and notification ids belong to one phone, and stay there. */
 export interface Backup extends DiaryRecords {
   exportedAt?: Instant;
+  deletions: Deletion[];
   importedSampleIds: string[];
   reminders: Omit<Reminder, 'notificationIds'>[];
   settings: Partial<Pick<Settings, 'locale' | 'weightUnit' | 'appearance'>>;
@@ -38,7 +39,7 @@ const codes = <const Code extends string | number>(scale: readonly Code[]) =>
     .array(z.literal(scale))
     .check(z.overwrite((list) => scale.filter((code) => list.includes(code))));
 
-const timed = { id, occurredAt: instant, createdAt: instant, updatedAt: instant };
+const timed = { id, occurredAt: instant, loggedOn: day, createdAt: instant, updatedAt: instant };
 
 const note = z.pipe(
   z.object({
@@ -78,6 +79,7 @@ const reminder = z.object({
   time: z.iso.time({ precision: -1 }),
   weekdays: codes([1, 2, 3, 4, 5, 6, 7]).check(z.minLength(1)),
   enabled: z.boolean(),
+  updatedAt: instant,
 });
 
 export const backupSchema: z.ZodMiniType<Backup> = z.object({
@@ -97,13 +99,16 @@ export const backupSchema: z.ZodMiniType<Backup> = z.object({
     z.object({
       date: day,
       wellBeing: orNull(z.literal(WELL_BEING_LEVELS)),
+      wellBeingAt: orNull(instant),
       abdominalMass: orNull(z.literal(MASS_LEVELS)),
-      complications: z._default(codes(COMPLICATIONS), []),
-      updatedAt: instant,
+      abdominalMassAt: orNull(instant),
+      complications: orNull(codes(COMPLICATIONS)),
+      complicationsAt: orNull(instant),
     }),
   ),
   weightEntries: z.array(weight),
   notes: z.array(note),
+  deletions: z._default(z.array(z.object({ key: id, deletedAt: instant })), []),
   importedSampleIds: z._default(z.array(id), []),
   reminders: z._default(z.array(reminder), []),
   settings: z._default(

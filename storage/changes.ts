@@ -1,64 +1,92 @@
 import { eq } from 'drizzle-orm';
-import type { Change } from '@/types/entry';
+import type { Change, Entry } from '@/types/entry';
 import type { Day, DiaryDay } from '@/types/records';
 import {
-  assessmentOf,
   dayOfEntry,
-  entriesAfter,
   entriesOf,
   isDaily,
-  isSameVersion,
   keyOf,
+  LIST_OF_KIND,
+  recordsOf,
+  saysTheSame,
 } from '@/utils/entries';
 import { noRecords } from '@/utils/records';
 import { Refusal } from '@/utils/refusal';
 import { checkEntry } from '@/utils/validation';
 import { write, type Db } from './database';
-import { readDay } from './records';
-import { putRows } from './rows';
-import { bowelMovements, dailyAssessments, notes, painReadings, weightEntries } from './schema';
+import { recordDeletion, stampForSave } from './deletions';
+import { putRecords } from './records';
+import { dailyAssessments, RECORD_TABLES } from './schema';
 import { rescoreDay } from './snapshots';
 
-const TABLES = { bowel: bowelMovements, pain: painReadings, note: notes, weight: weightEntries };
-
-async function changeAssessment(db: Db, day: Day, change: Change): Promise<void> {
-  const onDay = eq(dailyAssessments.date, day);
-  const stored = await db.select().from(dailyAssessments).where(onDay);
-  const entries = entriesOf({ ...noRecords(), dailyAssessments: stored });
-  const next = assessmentOf(day, entriesAfter(day, entries, change), new Date().toISOString());
-  if (next) await putRows(db, dailyAssessments, [next]);
-  else await db.delete(dailyAssessments).where(onDay);
+export interface Committed {
+  /** What happened to each place, with what it really held before. `revertChanges` takes these. */
+  changes: Change[];
+  /** The days that were touched, as they now stand. */
+  days: DiaryDay[];
 }
 
-async function applyChange(db: Db, change: Change): Promise<DiaryDay[]> {
-  const entries = [change.after, change.before].filter((entry) => entry !== null);
-  const days = [...new Set(entries.map(dayOfEntry))];
-  const [entry] = entries;
+/** The row that holds an entry. A day's three answers share one. */
+function rowOf(entry: Entry) {
   if (isDaily(entry)) {
-    for (const day of days) await changeAssessment(db, day, change);
-  } else {
-    const table = TABLES[entry.kind];
-    if (change.after) await putRows(db, table, [entry]);
-    else await db.delete(table).where(eq(table.id, entry.id));
+    return { list: 'dailyAssessments', match: eq(dailyAssessments.date, entry.date) } as const;
   }
-  const changed: DiaryDay[] = [];
-  for (const day of days) changed.push({ day, records: await rescoreDay(db, day) });
-  return changed;
+  const list = LIST_OF_KIND[entry.kind];
+  return { list, match: eq(RECORD_TABLES[list].id, entry.id) };
 }
 
-/** Writes an entry and the snapshots of the days it touches, in one transaction, and returns them. */
-export async function commitChange(change: Change): Promise<DiaryDay[]> {
-  if (change.after) checkEntry(change.after, new Date());
-  return write((db) => applyChange(db, change));
+/** Puts `next` in the place of `entry`, or empties that place. */
+async function fillPlace(db: Db, entry: Entry, next: Entry | null): Promise<Change> {
+  const key = keyOf(entry);
+  const { list, match } = rowOf(entry);
+  const table = RECORD_TABLES[list];
+  const inRow = entriesOf({ ...noRecords(), [list]: await db.select().from(table).where(match) });
+  const before = inRow.find((held) => keyOf(held) === key) ?? null;
+  const after = next && { ...next, updatedAt: await stampForSave(db, key, before?.updatedAt) };
+  if (before && !after) await recordDeletion(db, key, before.updatedAt);
+
+  const kept = inRow.filter((held) => held !== before).concat(after ?? []);
+  if (kept.length > 0) await putRecords(db, recordsOf(kept));
+  else await db.delete(table).where(match);
+  return { before, after };
 }
 
-/** Takes back an add, a replacement or a delete, unless something newer has taken its place. */
-export function revertChange({ before, after }: Change): Promise<DiaryDay[]> {
-  const entry = (after ?? before)!;
+function daysOf(entry: Entry | null): Day[] {
+  if (!entry) return [];
+  return 'loggedOn' in entry ? [dayOfEntry(entry), entry.loggedOn] : [entry.date];
+}
+
+async function applyChanges(db: Db, wanted: Change[]): Promise<Committed> {
+  const changes: Change[] = [];
+  for (const { before, after } of wanted) {
+    const leavesItsPlace = before && (!after || keyOf(before) !== keyOf(after));
+    if (leavesItsPlace) changes.push(await fillPlace(db, before, null));
+    if (after) changes.push(await fillPlace(db, after, after));
+  }
+  const days: DiaryDay[] = [];
+  for (const day of new Set(
+    changes.flatMap(({ before, after }) => [after, before].flatMap(daysOf)),
+  )) {
+    days.push(await rescoreDay(db, day));
+  }
+  return { changes: changes.filter(({ before, after }) => before ?? after), days };
+}
+
+/** Writes entries and the snapshots of the days they touch, in one transaction. */
+export async function commitChanges(changes: Change[]): Promise<Committed> {
+  for (const { before, after } of changes) if (after) checkEntry(after, before, new Date());
+  return write((db) => applyChanges(db, changes));
+}
+
+/** Takes back what was committed, unless something newer has taken the place of any of it. */
+export function revertChanges(changes: Change[]): Promise<Committed> {
+  const opposites = changes.map(({ before, after }) => ({ before: after, after: before }));
   return write(async (db) => {
-    const stored = entriesOf(await readDay(db, dayOfEntry(entry)));
-    const current = stored.find((other) => keyOf(other) === keyOf(entry)) ?? null;
-    if (!isSameVersion(current, after)) throw new Refusal('today.undoRefused');
-    return applyChange(db, { before: after, after: before });
+    const reverted = await applyChanges(db, opposites);
+    const untouched =
+      reverted.changes.length === changes.length &&
+      reverted.changes.every(({ before }, index) => saysTheSame(before, changes[index].after));
+    if (!untouched) throw new Refusal('today.undoRefused');
+    return reverted;
   });
 }

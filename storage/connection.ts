@@ -35,7 +35,7 @@ async function migrate(connection: Connection): Promise<void> {
   if (version > MIGRATIONS.length) throw new Refusal('startup.newerDiary');
   if (version === MIGRATIONS.length) return;
   await connection.transaction(async () => {
-    for (const step of MIGRATIONS.slice(version)) await connection.exec(step);
+    for (const step of MIGRATIONS.slice(version)) await step(connection);
     await connection.exec(`PRAGMA user_version = ${MIGRATIONS.length}`);
   });
 }

@@ -1,6 +1,7 @@
 import { BACKUP_FORMAT, BACKUP_VERSION } from '@/constants/backup';
 import { backupSchema, type Backup } from './backupSchema';
 import { Refusal } from '@/utils/refusal';
+import { fromFormat1 } from './upgradeBackup';
 
 function parseJson(text: string): { format?: unknown; version?: unknown } | null {
   try {
@@ -17,8 +18,9 @@ export function parseBackup(text: string): Backup {
   const file = parseJson(text);
   if (file?.format !== BACKUP_FORMAT) throw new Refusal('backup.foreign');
   if (Number(file.version) > BACKUP_VERSION) throw new Refusal('backup.newer');
-  if (file.version !== BACKUP_VERSION) throw new Refusal('backup.damaged', { place: 'version' });
-  const result = backupSchema.safeParse(file);
+  if (file.version !== 1 && file.version !== BACKUP_VERSION)
+    throw new Refusal('backup.damaged', { place: 'version' });
+  const result = backupSchema.safeParse(file.version === 1 ? fromFormat1(file) : file);
   if (result.success) return result.data;
   const place = result.error.issues[0].path
     .map((step) => (typeof step === 'number' ? `entry ${step + 1}` : String(step)))

@@ -1,6 +1,7 @@
 import { eq } from 'drizzle-orm';
 import type { Reminder } from '@/types/records';
 import type { Db } from './database';
+import { recordDeletion, stampForSave } from './deletions';
 import { putRows } from './rows';
 import { reminders } from './schema';
 
@@ -8,10 +9,23 @@ export async function readReminders(db: Db): Promise<Reminder[]> {
   return db.select().from(reminders).orderBy(reminders.time, reminders.id);
 }
 
+/** Writes reminders as they are. A change that the user made goes through `changeReminder`. */
 export function putReminders(db: Db, rows: Reminder[]): Promise<void> {
   return putRows(db, reminders, rows);
 }
 
+/** A reminder's key among the deletions. */
+export function reminderKey(id: string): string {
+  return `reminder-${id}`;
+}
+
+export async function changeReminder(db: Db, reminder: Omit<Reminder, 'updatedAt'>): Promise<void> {
+  const [held] = await db.select().from(reminders).where(eq(reminders.id, reminder.id));
+  const updatedAt = await stampForSave(db, reminderKey(reminder.id), held?.updatedAt);
+  await putReminders(db, [{ ...reminder, updatedAt }]);
+}
+
 export async function removeReminder(db: Db, id: string): Promise<void> {
-  await db.delete(reminders).where(eq(reminders.id, id));
+  const [removed] = await db.delete(reminders).where(eq(reminders.id, id)).returning();
+  if (removed) await recordDeletion(db, reminderKey(id), removed.updatedAt);
 }

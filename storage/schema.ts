@@ -1,4 +1,4 @@
-import { integer, real, sqliteTable, text } from 'drizzle-orm/sqlite-core';
+import { integer, real, sqliteTable, text, type SQLiteTable } from 'drizzle-orm/sqlite-core';
 import type {
   BristolType,
   Complication,
@@ -6,9 +6,11 @@ import type {
   MassLevel,
   PainRegion,
   PainScore,
+  Topic,
+  WarningSign,
   WellBeingLevel,
 } from '@/constants/scales';
-import type { GeneratedFile, WeightEntry } from '@/types/records';
+import type { DiaryRecords, GeneratedFile, WeightEntry } from '@/types/records';
 import type { Appearance, Locale, WeightUnit } from '@/types/settings';
 
 // These describe the tables to queries. The migrations create them, with their constraints.
@@ -17,10 +19,12 @@ import type { Appearance, Locale, WeightUnit } from '@/types/settings';
 export const ONLY_ROW = 1;
 
 const flag = (name: string) => integer(name, { mode: 'boolean' }).notNull();
-const list = <Item>(name: string) => text(name, { mode: 'json' }).$type<Item[]>().notNull();
+const listOrNull = <Item>(name: string) => text(name, { mode: 'json' }).$type<Item[]>();
+const list = <Item>(name: string) => listOrNull<Item>(name).notNull();
 const timedColumns = () => ({
   id: text('id').primaryKey(),
   occurredAt: text('occurred_at').notNull(),
+  loggedOn: text('logged_on').notNull(),
   createdAt: text('created_at').notNull(),
   updatedAt: text('updated_at').notNull(),
 });
@@ -43,9 +47,11 @@ export const notes = sqliteTable('notes', { ...timedColumns(), text: text('text'
 export const dailyAssessments = sqliteTable('daily_assessments', {
   date: text('date').primaryKey(),
   wellBeing: integer('well_being').$type<WellBeingLevel>(),
+  wellBeingAt: text('well_being_at'),
   abdominalMass: integer('abdominal_mass').$type<MassLevel>(),
-  complications: list<Complication>('complications'),
-  updatedAt: text('updated_at').notNull(),
+  abdominalMassAt: text('abdominal_mass_at'),
+  complications: listOrNull<Complication>('complications'),
+  complicationsAt: text('complications_at'),
 });
 
 export const weightEntries = sqliteTable('weight_entries', {
@@ -56,6 +62,35 @@ export const weightEntries = sqliteTable('weight_entries', {
   externalId: text('external_id'),
   recordedAt: text('recorded_at').notNull(),
   updatedAt: text('updated_at').notNull(),
+});
+
+/** A list or a field that is missing here does not compile, so none is dropped on a save. */
+export const RECORD_TABLES = {
+  bowelMovements,
+  painReadings,
+  dailyAssessments,
+  weightEntries,
+  notes,
+} satisfies {
+  [List in keyof DiaryRecords]: SQLiteTable & {
+    $inferSelect: Required<DiaryRecords[List][number]>;
+  };
+};
+
+export const deletions = sqliteTable('deletions', {
+  key: text('key').primaryKey(),
+  deletedAt: text('deleted_at').notNull(),
+});
+
+/** Text that was being typed, kept in case the app is killed. */
+export const drafts = sqliteTable('drafts', {
+  key: text('key').primaryKey(),
+  text: text('text').notNull(),
+});
+
+/** Weights that are still to be written to Health. */
+export const pendingHealthWrites = sqliteTable('pending_health_writes', {
+  weightId: text('weight_id').primaryKey(),
 });
 
 /** Every Health sample ever imported, so that one the user deletes does not come back. */
@@ -69,11 +104,13 @@ export const hbiSnapshots = sqliteTable('hbi_snapshots', {
   pain: integer('pain').notNull(),
   liquidStools: integer('liquid_stools').notNull(),
   mass: integer('mass').$type<MassLevel>(),
-  complicationsCount: integer('complications_count').notNull(),
+  complicationsCount: integer('complications_count'),
   total: integer('total'),
   band: text('band').$type<HbiBand>().notNull(),
-  painRecorded: flag('pain_recorded'),
-  movementsRecorded: flag('movements_recorded'),
+  peakPain: integer('peak_pain').$type<PainScore>(),
+  movements: integer('movements').notNull(),
+  pointsMoved: flag('points_moved'),
+  warningSigns: list<WarningSign>('warning_signs'),
 });
 
 /** The time zone in which the snapshots were grouped into days. */
@@ -88,6 +125,7 @@ export const reminders = sqliteTable('reminders', {
   weekdays: list<number>('weekdays'),
   enabled: flag('enabled'),
   notificationIds: list<string>('notification_ids'),
+  updatedAt: text('updated_at').notNull(),
 });
 
 export const generatedFiles = sqliteTable('generated_files', {
@@ -97,6 +135,8 @@ export const generatedFiles = sqliteTable('generated_files', {
   rangeEnd: text('range_end').notNull(),
   path: text('path').notNull(),
   sizeBytes: integer('size_bytes').notNull(),
+  label: text('label'),
+  sections: listOrNull<Topic>('sections'),
   createdAt: text('created_at').notNull(),
 });
 
@@ -110,4 +150,6 @@ export const settings = sqliteTable('settings', {
   healthWrite: flag('health_write'),
   onboarded: flag('onboarded'),
   lastBackupAt: text('last_backup_at'),
+  reportLabel: text('report_label').notNull(),
+  reportSections: list<Topic>('report_sections'),
 });

@@ -1,10 +1,8 @@
 import { between, eq } from 'drizzle-orm';
-import type { Day, DayRange, DiaryRecords, HbiSnapshot } from '@/types/records';
-import { scoreDay } from '@/utils/hbi';
+import type { Day, DayRange, DiaryDay, HbiSnapshot } from '@/types/records';
 import { isEmpty } from '@/utils/records';
-import { scoreDays } from '@/utils/summary';
 import { write, type Db, read } from './database';
-import { readDay, readRecords } from './records';
+import { readDay, readDays } from './records';
 import { putRows } from './rows';
 import { hbiSnapshots, ONLY_ROW, snapshotZone } from './schema';
 
@@ -16,17 +14,17 @@ export function readSnapshots(db: Db, { start, end }: DayRange): Promise<HbiSnap
     .orderBy(hbiSnapshots.date);
 }
 
-/** Scores a day from what is stored, and returns its records. */
-export async function rescoreDay(db: Db, day: Day): Promise<DiaryRecords> {
-  const records = await readDay(db, day);
-  if (isEmpty(records)) await db.delete(hbiSnapshots).where(eq(hbiSnapshots.date, day));
-  else await putRows(db, hbiSnapshots, [scoreDay(day, records)]);
-  return records;
+/** Scores a day from what is stored, and returns it. */
+export async function rescoreDay(db: Db, day: Day): Promise<DiaryDay> {
+  const scored = await readDay(db, day);
+  if (isEmpty(scored.records)) await db.delete(hbiSnapshots).where(eq(hbiSnapshots.date, day));
+  else await putRows(db, hbiSnapshots, [scored.snapshot]);
+  return scored;
 }
 
 /** Scores each day that has entries, in a range or in the whole diary, with one read. */
 export async function rescoreRange(db: Db, range?: DayRange): Promise<void> {
-  const snapshots = scoreDays(await readRecords(db, range)).map(({ snapshot }) => snapshot);
+  const snapshots = (await readDays(db, range)).map(({ snapshot }) => snapshot);
   await putRows(db, hbiSnapshots, snapshots);
 }
 

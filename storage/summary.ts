@@ -1,10 +1,10 @@
 import { between } from 'drizzle-orm';
-import type { DayRange } from '@/types/records';
+import type { DayRange, DiaryDay } from '@/types/records';
 import type { RangeSummary } from '@/types/summary';
 import { countDays } from '@/utils/days';
-import { scoreDays, summariseDays, type ScoredRecords } from '@/utils/summary';
+import { summariseDays } from '@/utils/summary';
 import { read } from './database';
-import { readRecords } from './records';
+import { readDays } from './records';
 import { hbiSnapshots } from './schema';
 
 /** The most days that are read at once. */
@@ -32,10 +32,10 @@ async function slicesOf(range: DayRange): Promise<DayRange[]> {
  * Stops early, with an error, once it is aborted.
  */
 export async function readSummary(range: DayRange, signal: AbortSignal): Promise<RangeSummary> {
-  const days: ScoredRecords[] = [];
+  const days: DiaryDay[] = [];
   for (const slice of await slicesOf(range)) {
     if (signal.aborted) throw new Error('The summary is no longer wanted.');
-    days.push(...scoreDays(await read((db) => readRecords(db, slice))));
+    days.push(...(await read((db) => readDays(db, slice))));
   }
   return summariseDays(days, range);
 }

@@ -22,11 +22,11 @@ export const diaryApi = createApi({
   tagTypes: ['Day', 'Derived', 'Files', 'Reminders'],
   endpoints: (build) => ({
     day: build.query<DiaryDay, Day>({
-      queryFn: (day) => fromStorage(async (db) => ({ day, records: await readDay(db, day) })),
+      queryFn: (day) => fromStorage((db) => readDay(db, day)),
       providesTags: ['Day'],
     }),
     lastRegions: build.query<PainRegion[], void>({
-      queryFn: () => fromStorage(readLastRegions),
+      queryFn: () => fromStorage((db) => readLastRegions(db, new Date().toISOString())),
       providesTags: ['Derived'],
     }),
   }),

@@ -1,6 +1,6 @@
 import type { BristolType } from '@/constants/scales';
 import { i18n } from '@/locales';
-import { commitChange, revertChange } from '@/storage/changes';
+import { commitChanges, revertChanges } from '@/storage/changes';
 import type { Change, DailyEntry, Entry, EntryOf } from '@/types/entry';
 import type { DiaryDay } from '@/types/records';
 import { dayOf } from '@/utils/days';
@@ -32,7 +32,7 @@ function commit(
   onCommitted?: () => void,
 ): Thunk {
   return async (dispatch) => {
-    dispatch(showCommitted(await commitChange(change)));
+    dispatch(showCommitted((await commitChanges([change])).days));
     dispatch(showToast(message, kind, kind === 'notice' ? undefined : change));
     // In the same turn, so that React draws the entry, the toast and the form's exit at once.
     onCommitted?.();
@@ -87,7 +87,7 @@ export function undo(toastId: string): Thunk {
   return inTurn(async (dispatch, getState) => {
     const change = getState().toasts.find(({ id }) => id === toastId)?.change;
     if (!change) return;
-    dispatch(showCommitted(await revertChange(change)));
+    dispatch(showCommitted((await revertChanges([change])).days));
     dispatch(toastRemoved(toastId));
   });
 }

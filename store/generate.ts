@@ -8,12 +8,11 @@ import { reportHtml } from '@/reports/report';
 import { checkRequest, type ReportRequest } from '@/reports/request';
 import { read, write } from '@/storage/database';
 import { addFiles, readFiles } from '@/storage/generatedFiles';
-import { readRecords } from '@/storage/records';
-import type { DayRange, DiaryRecords, GeneratedFile } from '@/types/records';
+import { readDays } from '@/storage/records';
+import type { DayRange, DiaryDay, GeneratedFile } from '@/types/records';
 import { dayOf } from '@/utils/days';
 import { newId } from '@/utils/ids';
 import { checkRange } from '@/utils/ranges';
-import { isEmpty } from '@/utils/records';
 import { Refusal } from '@/utils/refusal';
 import type { Wording } from '@/wording/phrases';
 import type { Thunk } from '.';
@@ -35,20 +34,26 @@ function generate(
   what: 'report' | 'data',
   range: DayRange,
   onStage: (stage: Stage) => void,
-  draft: (records: DiaryRecords) => Draft[],
+  draft: (days: DiaryDay[]) => Draft[],
 ): Generation {
   return changeHistory(async () => {
     checkRange(range, dayOf(new Date()));
     onStage('reading');
-    const records = await read((db) => readRecords(db, range));
-    if (isEmpty(records)) throw new Refusal('reports.noEntries');
+    const days = await read((db) => readDays(db, range));
+    if (days.length === 0) throw new Refusal('reports.noEntries');
     onStage('writing');
     const taken = (await read(readFiles)).map(({ path }) => path);
     const stem = freshStem(what, range, taken);
     const createdAt = new Date().toISOString();
-    const common = { rangeStart: range.start, rangeEnd: range.end, createdAt };
+    const common = {
+      rangeStart: range.start,
+      rangeEnd: range.end,
+      label: null,
+      sections: null,
+      createdAt,
+    };
     const files: GeneratedFile[] = [];
-    for (const { kind, ending, save } of draft(records)) {
+    for (const { kind, ending, save } of draft(days)) {
       const path = stem + ending;
       files.push({ id: newId(), kind, path, sizeBytes: await save(path), ...common });
     }
@@ -63,8 +68,8 @@ export function generateReport(
   onStage: (stage: Stage) => void,
 ): Generation {
   checkRequest(request);
-  return generate('report', request.range, onStage, (records) => {
-    const html = reportHtml(request, records, dayOf(new Date()), wording);
+  return generate('report', request.range, onStage, (days) => {
+    const html = reportHtml(request, days, dayOf(new Date()), wording);
     const save = (name: string): Promise<number> => writeReport(name, html, PAPERS[wording.locale]);
     return [{ kind: 'pdf', ending: `.${REPORT_FORMAT.extension}`, save }];
   });
@@ -75,8 +80,8 @@ export function generateCsv(
   { t }: Wording,
   onStage: (stage: Stage) => void,
 ): Generation {
-  return generate('data', range, onStage, (records) => [
-    { kind: 'csv', ending: '.csv', save: (name) => writeHistoryFile(name, diaryCsv(records)) },
+  return generate('data', range, onStage, (days) => [
+    { kind: 'csv', ending: '.csv', save: (name) => writeHistoryFile(name, diaryCsv(days)) },
     {
       kind: 'csv_key',
       ending: '-key.csv',

@@ -1,5 +1,6 @@
 import { configureStore, type ThunkAction, type UnknownAction } from '@reduxjs/toolkit';
 import { diaryApi } from './api';
+import { openingSlice } from './opening';
 import { sessionSlice } from './session';
 import { settingsSlice } from './settings';
 import { toastsSlice } from './toasts';
@@ -7,6 +8,7 @@ import { toastsSlice } from './toasts';
 export function createStore() {
   return configureStore({
     reducer: {
+      opening: openingSlice.reducer,
       session: sessionSlice.reducer,
       settings: settingsSlice.reducer,
       toasts: toastsSlice.reducer,

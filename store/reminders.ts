@@ -1,3 +1,4 @@
+import isEqual from 'fast-deep-equal';
 import {
   askForNotifications,
   notificationAccess,
@@ -6,7 +7,7 @@ import {
 } from '@/device/notifications';
 import { i18n } from '@/locales';
 import { read, write } from '@/storage/database';
-import { putReminders, readReminders, removeReminder } from '@/storage/reminders';
+import { changeReminder, putReminders, readReminders, removeReminder } from '@/storage/reminders';
 import type { Reminder } from '@/types/records';
 import { Refusal } from '@/utils/refusal';
 import { keepWithin, NOTIFICATION_LIMIT, slotId, slotsOf } from '@/utils/reminders';
@@ -42,11 +43,10 @@ async function reschedule(): Promise<void> {
   const text = { title: i18n.t('reminders.notice.title'), body: i18n.t('reminders.notice.body') };
   await replaceSchedule(slotsOf(planned), text).catch(refuseSchedule);
 
-  const asText = JSON.stringify;
-  if (asText(planned) === asText(stored)) return;
+  if (isEqual(planned, stored)) return;
   await write(async (db) => {
     // A change made meanwhile has its own turn to come, and must not be overwritten.
-    if (asText(await readReminders(db)) === asText(stored)) await putReminders(db, planned);
+    if (isEqual(await readReminders(db), stored)) await putReminders(db, planned);
   });
 }
 
@@ -72,7 +72,7 @@ export function saveReminder(reminder: Reminder): Thunk {
       reminder.enabled &&
       (await askForNotifications(i18n.t('reminders.title')).catch(refuseSchedule)) === 'granted';
     await write(async (db) => {
-      await putReminders(db, [{ ...reminder, enabled }]);
+      await changeReminder(db, { ...reminder, enabled });
       const total = slotsOf(await readReminders(db)).length;
       if (enabled && total > NOTIFICATION_LIMIT) {
         throw new Refusal('reminders.tooMany', { total, limit: NOTIFICATION_LIMIT });

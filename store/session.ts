@@ -1,11 +1,9 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import type { Day } from '@/types/records';
 import { dayOf } from '@/utils/days';
+import { diaryOpened } from './opening';
 
 interface Session {
-  status: 'opening' | 'open' | 'failed';
-  /** Why the diary would not open. */
-  failure: string;
   today: Day;
   /** The past day that the Today tab shows, or null while it follows the clock. */
   pastDay: Day | null;
@@ -17,22 +15,12 @@ interface Session {
 export const sessionSlice = createSlice({
   name: 'session',
   initialState: (): Session => ({
-    status: 'opening',
-    failure: '',
     today: dayOf(new Date()),
     pastDay: null,
     zones: { atStart: '', now: '' },
     openForms: 0,
   }),
   reducers: {
-    diaryOpened(session, { payload: zone }: PayloadAction<string>) {
-      session.status = 'open';
-      session.zones = { atStart: zone, now: zone };
-    },
-    diaryFailed(session, { payload }: PayloadAction<string>) {
-      session.status = 'failed';
-      session.failure = payload;
-    },
     clockRead(session, { payload: today }: PayloadAction<Day>) {
       if (today === session.today) return;
       session.today = today;
@@ -51,7 +39,10 @@ export const sessionSlice = createSlice({
       session.openForms -= 1;
     },
   },
+  extraReducers: (builder) =>
+    builder.addCase(diaryOpened, (session, { payload: zone }) => {
+      session.zones = { atStart: zone, now: zone };
+    }),
 });
 
-export const { diaryOpened, diaryFailed, clockRead, zoneRead, dayShown, formOpened, formClosed } =
-  sessionSlice.actions;
+export const { clockRead, zoneRead, dayShown, formOpened, formClosed } = sessionSlice.actions;

@@ -1,4 +1,5 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+import { TOPICS } from '@/constants/scales';
 import { deviceLanguageAndUnit } from '@/device/region';
 import { i18n } from '@/locales';
 import { write } from '@/storage/database';
@@ -15,6 +16,8 @@ export function firstLaunchSettings(): Settings {
     healthWrite: false,
     onboarded: false,
     lastBackupAt: null,
+    reportLabel: '',
+    reportSections: [...TOPICS],
   };
 }
 

@@ -7,7 +7,7 @@ import { alignSnapshots } from '@/storage/snapshots';
 import { Refusal } from '@/utils/refusal';
 import type { Thunk } from '.';
 import { diaryApi } from './api';
-import { diaryFailed, diaryOpened } from './session';
+import { diaryFailed, diaryOpened } from './opening';
 import { applySettings } from './settings';
 
 function explainOpenFailure(error: unknown): string {

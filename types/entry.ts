@@ -1,5 +1,5 @@
 import type { Complication, MassLevel, WellBeingLevel } from '@/constants/scales';
-import type { BowelMovement, Day, Note, PainReading, WeightEntry } from './records';
+import type { BowelMovement, Day, Instant, Note, PainReading, WeightEntry } from './records';
 
 export const ENTRY_KINDS = [
   'bowel',
@@ -13,10 +13,12 @@ export const ENTRY_KINDS = [
 export type EntryKind = (typeof ENTRY_KINDS)[number];
 
 /** One field of a day's assessment, which the user adds, edits and deletes on its own. */
-export type DailyEntry =
-  | { kind: 'well-being'; date: Day; value: WellBeingLevel }
-  | { kind: 'mass'; date: Day; value: MassLevel }
-  | { kind: 'complications'; date: Day; value: Complication[] };
+export type DailyEntry = { date: Day; updatedAt: Instant } & (
+  | { kind: 'well-being'; value: WellBeingLevel }
+  | { kind: 'mass'; value: MassLevel }
+  | { kind: 'complications'; value: Complication[] }
+);
+export type DailyKind = DailyEntry['kind'];
 
 export type RecordEntry =
   | ({ kind: 'bowel' } & BowelMovement)

@@ -5,6 +5,8 @@ import type {
   MassLevel,
   PainRegion,
   PainScore,
+  WarningSign,
+  Topic,
   WellBeingLevel,
 } from '@/constants/scales';
 
@@ -22,6 +24,8 @@ export interface DayRange {
 export interface TimedRecord {
   id: string;
   occurredAt: Instant;
+  /** The day of `occurredAt` in the time zone where it was logged. */
+  loggedOn: Day;
   createdAt: Instant;
   updatedAt: Instant;
 }
@@ -41,12 +45,16 @@ export interface Note extends TimedRecord {
   text: string;
 }
 
+/** A day's three answers, each with the time it was given. Both are null while it is unanswered. */
 export interface DailyAssessment {
   date: Day;
   wellBeing: WellBeingLevel | null;
+  wellBeingAt: Instant | null;
   abdominalMass: MassLevel | null;
-  complications: Complication[];
-  updatedAt: Instant;
+  abdominalMassAt: Instant | null;
+  /** An empty list is the answer "none". */
+  complications: Complication[] | null;
+  complicationsAt: Instant | null;
 }
 
 export interface WeightEntry {
@@ -72,20 +80,32 @@ export interface DiaryRecords {
 export interface DiaryDay {
   day: Day;
   records: DiaryRecords;
+  snapshot: HbiSnapshot;
 }
 
-/** Exists for every day that has an entry of any kind. */
+/** All that a delete leaves, so that a restore does not undo it. */
+export interface Deletion {
+  /** The entry's `keyOf`, or `reminder-<id>`. */
+  key: string;
+  deletedAt: Instant;
+}
+
+/** Stored for every day that has an entry of any kind. */
 export interface HbiSnapshot {
   date: Day;
   wellBeing: WellBeingLevel | null;
   pain: number;
   liquidStools: number;
   mass: MassLevel | null;
-  complicationsCount: number;
+  complicationsCount: number | null;
   total: number | null;
   band: HbiBand;
-  painRecorded: boolean;
-  movementsRecorded: boolean;
+  /** The highest reading, or null without one. */
+  peakPain: PainScore | null;
+  movements: number;
+  /** A change of time zone has regrouped some of the day's points onto another day. */
+  pointsMoved: boolean;
+  warningSigns: WarningSign[];
 }
 
 export interface Reminder {
@@ -96,6 +116,7 @@ export interface Reminder {
   weekdays: number[];
   enabled: boolean;
   notificationIds: string[];
+  updatedAt: Instant;
 }
 
 export interface GeneratedFile {
@@ -106,5 +127,8 @@ export interface GeneratedFile {
   /** Relative to the history folder, whose own path changes when iOS updates the app. */
   path: string;
   sizeBytes: number;
+  /** A report's label and sections. Null for a CSV, and for a report made by format 1. */
+  label: string | null;
+  sections: Topic[] | null;
   createdAt: Instant;
 }

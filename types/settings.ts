@@ -1,3 +1,4 @@
+import type { Topic } from '@/constants/scales';
 import type { Instant } from './records';
 
 export const LOCALES = ['en-GB', 'en-US'] as const;
@@ -18,6 +19,9 @@ export interface Settings {
   healthWrite: boolean;
   onboarded: boolean;
   lastBackupAt: Instant | null;
+  /** What the last report was made with, which the next one starts from. */
+  reportLabel: string;
+  reportSections: Topic[];
 }
 
 /** How the user tells the time, which follows the phone and not the wording. */

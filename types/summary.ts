@@ -1,18 +1,11 @@
-import type { BristolType, Complication, PainRegion, ScoredBand } from '@/constants/scales';
-import type { HbiMark } from '@/utils/hbi';
+import type {
+  BristolType,
+  Complication,
+  HbiMark,
+  PainRegion,
+  ScoredBand,
+} from '@/constants/scales';
 import type { Day, DayRange, Note } from './records';
-
-/** The subjects of a summary: a card each in Insights, and a section each in a report. */
-export const TOPICS = [
-  'hbi',
-  'bowel',
-  'pain',
-  'wellBeing',
-  'complications',
-  'weight',
-  'notes',
-] as const;
-export type Topic = (typeof TOPICS)[number];
 
 export interface DayValue {
   day: Day;

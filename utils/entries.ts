@@ -1,7 +1,16 @@
-import type { Change, DailyEntry, Entry, EntryKind, EntryOf } from '@/types/entry';
-import type { DailyAssessment, Day, DiaryRecords, Instant } from '@/types/records';
+import isEqual from 'fast-deep-equal';
+import type { Change, DailyEntry, Entry, EntryKind, EntryOf, RecordEntry } from '@/types/entry';
+import type { DailyAssessment, Day, DiaryRecords } from '@/types/records';
 import { dayOf } from './days';
 import { noRecords } from './records';
+
+/** The list that holds each kind of entry that is a record of its own. */
+export const LIST_OF_KIND = {
+  bowel: 'bowelMovements',
+  pain: 'painReadings',
+  note: 'notes',
+  weight: 'weightEntries',
+} as const satisfies Record<RecordEntry['kind'], keyof DiaryRecords>;
 
 export function isDaily(entry: Entry): entry is DailyEntry {
   return !('id' in entry);
@@ -23,66 +32,79 @@ export function findEntry<Kind extends EntryKind>(
   return entries.find((entry): entry is EntryOf<Kind> => entry.kind === kind);
 }
 
-function dailyEntriesOf(assessment: DailyAssessment): DailyEntry[] {
-  const { date, wellBeing, abdominalMass, complications } = assessment;
-  const entries: DailyEntry[] = [];
-  if (wellBeing !== null) entries.push({ kind: 'well-being', date, value: wellBeing });
-  if (abdominalMass !== null) entries.push({ kind: 'mass', date, value: abdominalMass });
-  if (complications.length > 0) entries.push({ kind: 'complications', date, value: complications });
-  return entries;
-}
-
-/** One day's rows: first those that belong to the whole day, then the timed ones in order. */
-export function entriesOf(records: DiaryRecords): Entry[] {
-  const timed = [
-    ...records.bowelMovements.map((record) => ({ kind: 'bowel' as const, ...record })),
-    ...records.painReadings.map((record) => ({ kind: 'pain' as const, ...record })),
-    ...records.notes.map((record) => ({ kind: 'note' as const, ...record })),
-  ].sort((a, b) => Number(a.occurredAt > b.occurredAt) - Number(a.occurredAt < b.occurredAt));
-  return [
-    ...records.dailyAssessments.flatMap(dailyEntriesOf),
-    ...records.weightEntries.map((record) => ({ kind: 'weight' as const, ...record })),
-    ...timed,
+function answersOf(assessment: DailyAssessment): DailyEntry[] {
+  const { date } = assessment;
+  const answers = [
+    { kind: 'well-being', date, value: assessment.wellBeing, updatedAt: assessment.wellBeingAt },
+    { kind: 'mass', date, value: assessment.abdominalMass, updatedAt: assessment.abdominalMassAt },
+    {
+      kind: 'complications',
+      date,
+      value: assessment.complications,
+      updatedAt: assessment.complicationsAt,
+    },
   ];
+  return answers.filter((answer): answer is DailyEntry => answer.value !== null);
 }
 
-/** The assessment that one day's entries make up, or null if they leave it blank. */
-export function assessmentOf(
-  date: Day,
-  entries: Entry[],
-  updatedAt: Instant,
-): DailyAssessment | null {
-  const assessment = {
-    date,
-    wellBeing: findEntry(entries, 'well-being')?.value ?? null,
-    abdominalMass: findEntry(entries, 'mass')?.value ?? null,
-    complications: findEntry(entries, 'complications')?.value ?? [],
-    updatedAt,
-  };
-  return dailyEntriesOf(assessment).length > 0 ? assessment : null;
-}
-
-/** One day's entries as they stand after a change, in no particular order. */
-export function entriesAfter(day: Day, entries: Entry[], { before, after }: Change): Entry[] {
-  const replaced = [before, after].map((entry) => entry && keyOf(entry));
-  const kept = entries.filter((entry) => !replaced.includes(keyOf(entry)));
-  return after && dayOfEntry(after) === day ? [...kept, after] : kept;
-}
-
-/** What a day would hold after a change that has not been saved. */
-export function previewChange(day: Day, records: DiaryRecords, change: Change): DiaryRecords {
-  const entries = entriesAfter(day, entriesOf(records), change);
-  const assessment = assessmentOf(day, entries, new Date().toISOString());
+function assessmentOf(date: Day, answers: DailyEntry[]): DailyAssessment {
+  const wellBeing = findEntry(answers, 'well-being');
+  const mass = findEntry(answers, 'mass');
+  const complications = findEntry(answers, 'complications');
   return {
-    ...noRecords(),
-    bowelMovements: entries.filter((entry) => entry.kind === 'bowel'),
-    painReadings: entries.filter((entry) => entry.kind === 'pain'),
-    dailyAssessments: assessment ? [assessment] : [],
+    date,
+    wellBeing: wellBeing?.value ?? null,
+    wellBeingAt: wellBeing?.updatedAt ?? null,
+    abdominalMass: mass?.value ?? null,
+    abdominalMassAt: mass?.updatedAt ?? null,
+    complications: complications?.value ?? null,
+    complicationsAt: complications?.updatedAt ?? null,
   };
 }
 
-/** Whether two entries of one kind agree in every field. */
-export function isSameVersion(a: Entry | null, b: Entry | null): boolean {
-  if (!a || !b) return a === b;
-  return Object.entries(a).every(([field, value]) => `${value}` === `${b[field as keyof Entry]}`);
+/** Records as rows: first those that belong to a whole day, then the timed ones in order. */
+export function entriesOf(records: DiaryRecords): Entry[] {
+  const rows = {
+    dailyAssessments: records.dailyAssessments.flatMap(answersOf),
+    weightEntries: records.weightEntries.map((record) => ({ kind: 'weight', ...record })),
+    bowelMovements: records.bowelMovements.map((record) => ({ kind: 'bowel', ...record })),
+    painReadings: records.painReadings.map((record) => ({ kind: 'pain', ...record })),
+    notes: records.notes.map((record) => ({ kind: 'note', ...record })),
+  } satisfies Record<keyof DiaryRecords, Entry[]>;
+  const time = (entry: Entry): string => ('occurredAt' in entry ? entry.occurredAt : '');
+  return Object.values<Entry[]>(rows)
+    .flat()
+    .sort((a, b) => Number(time(a) > time(b)) - Number(time(a) < time(b)));
+}
+
+/** The records that entries make up, in the order given. */
+export function recordsOf(entries: Entry[]): DiaryRecords {
+  const records = noRecords();
+  const answers = new Map<Day, DailyEntry[]>();
+  for (const entry of entries) {
+    if (isDaily(entry)) {
+      answers.set(entry.date, [...(answers.get(entry.date) ?? []), entry]);
+    } else {
+      const { kind, ...record } = entry;
+      (records[LIST_OF_KIND[kind]] as (typeof record)[]).push(record);
+    }
+  }
+  records.dailyAssessments = [...answers].map(([date, own]) => assessmentOf(date, own));
+  return records;
+}
+
+/** What a day would hold after changes that have not been saved. */
+export function previewChanges(day: Day, records: DiaryRecords, changes: Change[]): DiaryRecords {
+  const replaced = changes
+    .flatMap(({ before, after }) => [before, after])
+    .map((entry) => entry && keyOf(entry));
+  return recordsOf([
+    ...entriesOf(records).filter((entry) => !replaced.includes(keyOf(entry))),
+    ...changes.flatMap(({ after }) => (after && dayOfEntry(after) === day ? after : [])),
+  ]);
+}
+
+/** Whether two entries say the same, whenever each was last saved. */
+export function saysTheSame(a: Entry | null, b: Entry | null): boolean {
+  return isEqual(a && { ...a, updatedAt: '' }, b && { ...b, updatedAt: '' });
 }

@@ -3,10 +3,14 @@ import {
   HBI_BANDS,
   PAIN_LEVELS,
   type BristolType,
+  type HbiMark,
   type PainLevel,
+  type PainScore,
   type ScoredBand,
 } from '@/constants/scales';
-import type { Day, DiaryRecords, HbiSnapshot } from '@/types/records';
+import type { Day, DiaryDay, DiaryRecords, HbiSnapshot } from '@/types/records';
+import { groupByDay, noRecords } from './records';
+import { warningSignsOf } from './warningSigns';
 
 export const HBI_PARTS = [
   'wellBeing',
@@ -19,9 +23,6 @@ export type HbiPart = (typeof HBI_PARTS)[number];
 
 /** The parts without which a day has no total. */
 const REQUIRED_PARTS = ['wellBeing', 'mass'] as const;
-
-/** Says that a part counts as 0 only because nothing was logged. */
-export type HbiMark = 'noPain' | 'noMovements';
 
 function stepOf(steps: readonly { from: number }[], value: number): number {
   return steps.filter((step) => value >= step.from).length - 1;
@@ -54,36 +55,67 @@ export function missingParts(parts: Pick<HbiSnapshot, HbiPart>): (typeof REQUIRE
 
 /** A part's points, or null if nothing was logged for it. */
 export function recordedPoints(snapshot: HbiSnapshot, part: HbiPart): number | null {
-  if (part === 'pain' && !snapshot.painRecorded) return null;
-  if (part === 'liquidStools' && !snapshot.movementsRecorded) return null;
+  if (part === 'pain' && snapshot.peakPain === null) return null;
+  if (part === 'liquidStools' && snapshot.movements === 0) return null;
   return snapshot[part];
+}
+
+/** The points that a day has, or null if none of its five parts was logged. */
+export function pointsSoFar(snapshot: HbiSnapshot): number | null {
+  const anyLogged = HBI_PARTS.some((part) => recordedPoints(snapshot, part) !== null);
+  return anyLogged ? pointsOf(snapshot) : null;
 }
 
 export function marksOf(snapshot: HbiSnapshot): HbiMark[] {
   const marks: HbiMark[] = [];
-  if (!snapshot.painRecorded) marks.push('noPain');
-  if (!snapshot.movementsRecorded) marks.push('noMovements');
+  if (snapshot.peakPain === null) marks.push('noPain');
+  if (snapshot.movements === 0) marks.push('noMovements');
+  if (snapshot.pointsMoved) marks.push('pointsMoved');
   return marks;
 }
 
-/** The Harvey-Bradshaw Index of one day's records. */
-export function scoreDay(date: Day, records: DiaryRecords): HbiSnapshot {
+function partsOf(records: DiaryRecords): Pick<HbiSnapshot, HbiPart | 'peakPain'> {
   const assessment = records.dailyAssessments.at(0);
-  const peakPain = records.painReadings.reduce((peak, { score }) => Math.max(peak, score), 0);
-  const parts = {
+  const peakPain = records.painReadings.reduce<PainScore | null>(
+    (peak, { score }) => (peak === null || score > peak ? score : peak),
+    null,
+  );
+  return {
     wellBeing: assessment?.wellBeing ?? null,
-    pain: painPoints(peakPain),
+    pain: painPoints(peakPain ?? 0),
     liquidStools: records.bowelMovements.filter(({ bristolType }) => isLiquid(bristolType)).length,
     mass: assessment?.abdominalMass ?? null,
-    complicationsCount: assessment?.complications.length ?? 0,
+    complicationsCount: assessment?.complications?.length ?? null,
+    peakPain,
   };
+}
+
+/** The Harvey-Bradshaw Index of one day. `asLogged` is that day before any change of time zone. */
+export function scoreDay(date: Day, records: DiaryRecords, asLogged = records): HbiSnapshot {
+  const parts = partsOf(records);
   const total = missingParts(parts).length === 0 ? pointsOf(parts) : null;
   return {
     date,
     ...parts,
     total,
     band: total === null ? 'incomplete' : bandOf(total),
-    painRecorded: records.painReadings.length > 0,
-    movementsRecorded: records.bowelMovements.length > 0,
+    movements: records.bowelMovements.length,
+    pointsMoved: pointsOf(partsOf(asLogged)) > pointsOf(parts),
+    warningSigns: warningSignsOf(records),
   };
+}
+
+/** Groups records into local days, in date order, and scores each. */
+export function scoreDays(diary: DiaryRecords): DiaryDay[] {
+  const asLogged = groupByDay(diary, ({ loggedOn }) => loggedOn);
+  return [...groupByDay(diary)].map(([day, records]) => ({
+    day,
+    records,
+    snapshot: scoreDay(day, records, asLogged.get(day)),
+  }));
+}
+
+export function blankDay(day: Day): DiaryDay {
+  const records = noRecords();
+  return { day, records, snapshot: scoreDay(day, records) };
 }

@@ -1,5 +1,6 @@
+import isEqual from 'fast-deep-equal';
 import type { DailyAssessment, DiaryRecords, Instant, WeightEntry } from '@/types/records';
-import { assessmentOf, entriesOf } from './entries';
+import { entriesOf, recordsOf } from './entries';
 import { noRecords } from './records';
 
 /** The records that differ once each incoming one is combined with the one that has its key. */
@@ -24,15 +25,14 @@ function newer<Item extends { updatedAt: Instant }>(held: Item | undefined, item
   return held && held.updatedAt >= item.updatedAt ? held : item;
 }
 
-/** The newer assessment wins, and the older fills whatever the newer leaves blank. */
+/** Each of a day's answers is the newer of the two. */
 function combineAssessments(
   held: DailyAssessment | undefined,
   item: DailyAssessment,
 ): DailyAssessment | undefined {
-  const winner = newer(held, item);
-  const newestFirst = !held ? [item] : winner === held ? [held, item] : [item, held];
-  const entries = entriesOf({ ...noRecords(), dailyAssessments: newestFirst });
-  return assessmentOf(item.date, entries, winner.updatedAt) ?? undefined;
+  const answers = entriesOf({ ...noRecords(), dailyAssessments: held ? [held, item] : [item] });
+  answers.sort((a, b) => Number(a.updatedAt < b.updatedAt) - Number(a.updatedAt > b.updatedAt));
+  return recordsOf(answers).dailyAssessments.at(0);
 }
 
 /** A Health sample imported on two phones has two ids, and must stay one weight. */
@@ -63,7 +63,7 @@ export function mergeDiaries(stored: DiaryRecords, incoming: DiaryRecords): Diar
       ({ date }) => date,
       (held, item) => {
         const merged = combineAssessments(held, item);
-        return JSON.stringify(merged) === JSON.stringify(held) ? held : merged;
+        return isEqual(merged, held) ? held : merged;
       },
     ),
   };

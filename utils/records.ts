@@ -11,6 +11,8 @@ export function noRecords(): DiaryRecords {
   };
 }
 
+export const RECORD_LISTS = Object.keys(noRecords()) as (keyof DiaryRecords)[];
+
 export function countRecords(records: DiaryRecords): number {
   return Object.values(records).reduce((sum: number, list: unknown[]) => sum + list.length, 0);
 }
@@ -19,29 +21,32 @@ export function isEmpty(records: DiaryRecords): boolean {
   return countRecords(records) === 0;
 }
 
-/** Splits records by local day, in date order. Days without an entry are absent. */
-export function groupByDay(records: DiaryRecords): Map<Day, DiaryRecords> {
-  const days = new Map<Day, DiaryRecords>();
-  const on = (day: Day): DiaryRecords => {
-    if (!days.has(day)) days.set(day, noRecords());
-    return days.get(day)!;
-  };
-
+/** Finds a timed record's local day. */
+function localDays(): (record: TimedRecord) => Day {
   // Neighbours usually share a day, and comparing text is far cheaper than local-time maths.
   const bounds = new Map<Day, ReturnType<typeof instantsOf>>();
   let day = '';
-  const dayFor = ({ occurredAt }: TimedRecord): Day => {
+  return ({ occurredAt }) => {
     const last = bounds.get(day);
     if (last && occurredAt >= last.from && occurredAt < last.until) return day;
     day = dayOf(occurredAt);
     if (!bounds.has(day)) bounds.set(day, instantsOf({ start: day, end: day }));
     return day;
   };
+}
 
-  for (const record of records.bowelMovements) on(dayFor(record)).bowelMovements.push(record);
-  for (const record of records.painReadings) on(dayFor(record)).painReadings.push(record);
-  for (const record of records.notes) on(dayFor(record)).notes.push(record);
-  for (const record of records.dailyAssessments) on(record.date).dailyAssessments.push(record);
-  for (const record of records.weightEntries) on(record.date).weightEntries.push(record);
+/** Splits records by day, in date order. Days without an entry are absent. */
+export function groupByDay(
+  records: DiaryRecords,
+  dayOfTimed = localDays(),
+): Map<Day, DiaryRecords> {
+  const days = new Map<Day, DiaryRecords>();
+  for (const list of RECORD_LISTS) {
+    for (const record of records[list]) {
+      const day = 'date' in record ? record.date : dayOfTimed(record);
+      if (!days.has(day)) days.set(day, noRecords());
+      (days.get(day)![list] as (typeof record)[]).push(record);
+    }
+  }
   return new Map([...days].sort(([a], [b]) => (a < b ? -1 : 1)));
 }

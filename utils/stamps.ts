@@ -1,13 +1,21 @@
-import type { TimedRecord } from '@/types/records';
+import type { Instant, TimedRecord } from '@/types/records';
+import { dayOf } from './days';
 import { newId } from './ids';
 
 /** The id and times of a record saved now. An edit keeps the original's id and creation time. */
-export function stampRecord(occurredAt: Date, original?: TimedRecord | null): TimedRecord {
+export function stampRecord(moment: Date, original?: TimedRecord | null): TimedRecord {
   const now = new Date().toISOString();
+  const occurredAt = moment.toISOString();
   return {
     id: original?.id ?? newId(),
-    occurredAt: occurredAt.toISOString(),
+    occurredAt,
+    loggedOn: original?.occurredAt === occurredAt ? original.loggedOn : dayOf(moment),
     createdAt: original?.createdAt ?? now,
     updatedAt: now,
   };
+}
+
+/** Now, or if the clock is behind what is being replaced, just after that. */
+export function stampAfter(replaced: Instant | null | undefined): Instant {
+  return new Date(Math.max(Date.now(), replaced ? Date.parse(replaced) + 1 : 0)).toISOString();
 }

@@ -1,5 +1,12 @@
-import { BRISTOL_TYPES, COMPLICATIONS, HBI_BANDS, PAIN_REGIONS } from '@/constants/scales';
-import type { DayRange, DiaryDay, DiaryRecords, HbiSnapshot } from '@/types/records';
+import {
+  BRISTOL_TYPES,
+  COMPLICATIONS,
+  HBI_BANDS,
+  HBI_MARKS,
+  PAIN_REGIONS,
+  type Topic,
+} from '@/constants/scales';
+import type { DayRange, DiaryDay, DiaryRecords } from '@/types/records';
 import type {
   BowelSummary,
   ComplicationsSummary,
@@ -8,19 +15,13 @@ import type {
   NotesSummary,
   PainSummary,
   RangeSummary,
-  Topic,
   Trend,
 } from '@/types/summary';
 import { countDays } from './days';
-import { bandOf, marksOf, scoreDay } from './hbi';
-import { groupByDay } from './records';
+import { bandOf, marksOf, scoreDays } from './hbi';
 
 const RECENT_NOTES = 5;
 const FEWEST_POINTS = 2;
-
-export interface ScoredRecords extends DiaryDay {
-  snapshot: HbiSnapshot;
-}
 
 export function meanOf(values: number[]): number {
   return values.reduce((sum, value) => sum + value, 0) / values.length;
@@ -46,14 +47,14 @@ function trendOf<Point extends DayValue>(points: Point[]): Trend<Point> | null {
 
 /** Zero is a value. Only null and undefined leave a day out. */
 function dailyTrend(
-  days: ScoredRecords[],
-  valueOf: (day: ScoredRecords) => number | null | undefined,
+  days: DiaryDay[],
+  valueOf: (day: DiaryDay) => number | null | undefined,
 ): Trend | null {
   const points = days.map((entry) => ({ day: entry.day, value: valueOf(entry) }));
   return trendOf(points.filter((point): point is DayValue => typeof point.value === 'number'));
 }
 
-function summariseHbi(days: ScoredRecords[]): HbiSummary | null {
+function summariseHbi(days: DiaryDay[]): HbiSummary | null {
   const trend = trendOf(
     days.flatMap(({ day, snapshot }) =>
       snapshot.total === null ? [] : { day, value: snapshot.total, marks: marksOf(snapshot) },
@@ -67,12 +68,12 @@ function summariseHbi(days: ScoredRecords[]): HbiSummary | null {
     ...trend,
     median: medianOf(totals),
     daysByBand: countEach(bands, totals.map(bandOf)),
-    daysByMark: countEach(['noPain', 'noMovements'], marks),
+    daysByMark: countEach(HBI_MARKS, marks),
   };
 }
 
-function summariseBowel(allDays: ScoredRecords[]): BowelSummary | null {
-  const days = allDays.filter(({ snapshot }) => snapshot.movementsRecorded);
+function summariseBowel(allDays: DiaryDay[]): BowelSummary | null {
+  const days = allDays.filter(({ snapshot }) => snapshot.movements > 0);
   const stools = dailyTrend(days, ({ records }) => records.bowelMovements.length);
   const liquidStools = dailyTrend(days, ({ snapshot }) => snapshot.liquidStools);
   if (!stools || !liquidStools) return null;
@@ -92,11 +93,9 @@ function summariseBowel(allDays: ScoredRecords[]): BowelSummary | null {
   };
 }
 
-function summarisePain(allDays: ScoredRecords[]): PainSummary | null {
-  const days = allDays.filter(({ snapshot }) => snapshot.painRecorded);
-  const dailyPeaks = dailyTrend(days, ({ records }) =>
-    Math.max(...records.painReadings.map(({ score }) => score)),
-  );
+function summarisePain(allDays: DiaryDay[]): PainSummary | null {
+  const days = allDays.filter(({ snapshot }) => snapshot.peakPain !== null);
+  const dailyPeaks = dailyTrend(days, ({ snapshot }) => snapshot.peakPain);
   if (!dailyPeaks) return null;
   const readings = days.flatMap(({ records }) => records.painReadings);
   const regions = readings.flatMap((reading) => reading.regions);
@@ -109,9 +108,9 @@ function summarisePain(allDays: ScoredRecords[]): PainSummary | null {
   };
 }
 
-function summariseComplications(days: ScoredRecords[]): ComplicationsSummary | null {
+function summariseComplications(days: DiaryDay[]): ComplicationsSummary | null {
   const ticked = days.flatMap(({ records }) =>
-    records.dailyAssessments.map(({ complications }) => complications),
+    records.dailyAssessments.flatMap(({ complications }) => (complications ? [complications] : [])),
   );
   if (ticked.length === 0) return null;
   const counts = countEach(COMPLICATIONS, ticked.flat());
@@ -124,24 +123,15 @@ function summariseComplications(days: ScoredRecords[]): ComplicationsSummary | n
   };
 }
 
-function summariseNotes(allDays: ScoredRecords[]): NotesSummary | null {
+function summariseNotes(allDays: DiaryDay[]): NotesSummary | null {
   const days = allDays.filter(({ records }) => records.notes.length > 0);
   if (days.length === 0) return null;
   const notes = days.flatMap(({ records }) => records.notes);
   return { count: notes.length, days: days.length, recent: notes.slice(-RECENT_NOTES).reverse() };
 }
 
-/** The costly half of a summary, which a long range does a slice at a time. */
-export function scoreDays(records: DiaryRecords): ScoredRecords[] {
-  return [...groupByDay(records)].map(([day, own]) => ({
-    day,
-    records: own,
-    snapshot: scoreDay(day, own),
-  }));
-}
-
 /** Sums up days that are in date order. Those outside the range are ignored. */
-export function summariseDays(scored: ScoredRecords[], range: DayRange): RangeSummary {
+export function summariseDays(scored: DiaryDay[], range: DayRange): RangeSummary {
   const days = scored.filter(({ day }) => day >= range.start && day <= range.end);
   return {
     range,

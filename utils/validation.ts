@@ -16,14 +16,17 @@ export function tidyNote(text: string): string {
   return text.replaceAll('\0', '').trim();
 }
 
-/** Refuses an entry that may not be saved at `now`. */
-export function checkEntry(entry: Entry, now: Date): void {
+const momentOf = (entry: Entry): string => ('date' in entry ? entry.date : entry.occurredAt);
+
+/** Refuses an entry that may not be saved at `now`. One already in the future may stay there. */
+export function checkEntry(entry: Entry, original: Entry | null, now: Date): void {
   if (entry.kind === 'note') {
     const length = noteLength(entry.text);
     if (length === 0) throw new Refusal('entry.note.empty');
     if (length > NOTE_LIMIT)
       throw new Refusal('entry.note.tooLong', { count: length - NOTE_LIMIT });
   }
+  if (original && momentOf(entry) === momentOf(original)) return;
   if (dayOfEntry(entry) > dayOf(now)) throw new Refusal('entry.when.futureDay', {}, 'when');
   if ('occurredAt' in entry && Date.parse(entry.occurredAt) > now.getTime() + CLOCK_SLACK_MS) {
     throw new Refusal('entry.when.futureTime', {}, 'when');

@@ -1,7 +1,7 @@
 import type { TFunction } from 'i18next';
 import type { Change } from '@/types/entry';
 import type { Day, DiaryRecords } from '@/types/records';
-import { previewChange } from '@/utils/entries';
+import { previewChanges } from '@/utils/entries';
 import { pointsOf, scoreDay } from '@/utils/hbi';
 
 /** One line on what saving a change would do to a day's HBI. */
@@ -12,7 +12,7 @@ export function describeEffect(
   t: TFunction,
 ): string {
   const before = scoreDay(day, records);
-  const after = scoreDay(day, previewChange(day, records, change));
+  const after = scoreDay(day, previewChanges(day, records, [change]));
   const { total } = after;
   if (total !== null) {
     if (before.total === null) return t('entry.effect.completed', { total });

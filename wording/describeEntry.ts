@@ -1,5 +1,5 @@
 import type { TFunction } from 'i18next';
-import type { BristolType, PainRegion } from '@/constants/scales';
+import type { BristolType, Complication, PainRegion } from '@/constants/scales';
 import type { Entry } from '@/types/entry';
 import { painLevelOf } from '@/utils/hbi';
 import { formatWeight } from '@/utils/weight';
@@ -7,6 +7,11 @@ import { listOf, type Wording } from './phrases';
 
 export function nameRegions(regions: readonly PainRegion[], t: TFunction): string {
   return listOf(regions.map((region) => t(`scales.region.${region}.name`)));
+}
+
+export function nameComplications(codes: readonly Complication[], t: TFunction): string {
+  const names = codes.map((code) => t(`scales.complication.${code}.name`).toLowerCase());
+  return listOf(names) || t('entry.complications.none');
 }
 
 export function nameBristol(type: BristolType, t: TFunction): string {
@@ -39,10 +44,8 @@ export function describeEntry(
       const answer = t(`scales.mass.${entry.value}.name`);
       return { title: t('entry.mass.row', { answer }), detail: kind };
     }
-    case 'complications': {
-      const names = entry.value.map((code) => t(`scales.complication.${code}.name`).toLowerCase());
-      return { title: listOf(names) || t('entry.complications.none'), detail: kind };
-    }
+    case 'complications':
+      return { title: nameComplications(entry.value, t), detail: kind };
     case 'weight': {
       const detail = entry.source === 'health' ? t('entry.weight.fromHealth') : kind;
       return { title: formatWeight(entry.kg, weightUnit), detail };

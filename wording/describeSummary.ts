@@ -1,8 +1,14 @@
 import type { TFunction } from 'i18next';
-import { HBI_BANDS, PAIN_REGIONS, type ScoredBand, type WellBeingLevel } from '@/constants/scales';
+import {
+  HBI_BANDS,
+  PAIN_REGIONS,
+  type HbiMark,
+  type ScoredBand,
+  type Topic,
+  type WellBeingLevel,
+} from '@/constants/scales';
 import type { WeightUnit } from '@/types/settings';
-import type { PainSummary, RangeSummary, Topic, Trend } from '@/types/summary';
-import type { HbiMark } from '@/utils/hbi';
+import type { PainSummary, RangeSummary, Trend } from '@/types/summary';
 import { formatWeight, KG_PER_LB } from '@/utils/weight';
 import { listOf, type Wording } from './phrases';
 

@@ -1,5 +1,5 @@
 import { fireEvent, screen } from 'expo-router/testing-library';
-import { TOPICS } from '@/types/summary';
+import { TOPICS } from '@/constants/scales';
 import { launchAndOnboard, pick, relaunch, tap, type, wait } from '../support/app';
 import { device, setClock } from '../support/device';
 import { files, print, sharing } from '../support/files';

@@ -3,9 +3,12 @@ import { parse } from 'papaparse';
 import { BRISTOL_TYPES, COMPLICATIONS, PAIN_REGIONS, PAIN_SCORES } from '@/constants/scales';
 import { i18n } from '@/locales';
 import { csvKey, diaryCsv, firstRows } from '@/reports/csv';
+import { scoreDays } from '@/utils/hbi';
 import { sampleDiary } from '@/scripts/sampleDiary';
 import { noRecords } from '@/utils/records';
 import { bowel, note, pain, weight } from '../support/entries';
+
+const csvOf = (records) => diaryCsv(scoreDays(records));
 
 const HEADER =
   'type,date,time,bristol_type,urgent,blood,pain_score,pain_regions,well_being,abdominal_mass,complications,weight_kg,note,hbi_total,hbi_band';
@@ -15,7 +18,7 @@ const rowsOf = (csv: string) =>
 const listIn = (cell: string) => (cell ? cell.split(';') : []);
 
 test('a day is written with a BOM, CRLF, local times and its HBI on every row', () => {
-  const csv = diaryCsv({
+  const csv = csvOf({
     bowelMovements: [bowel('2026-06-30T23:30Z', 7, { blood: true })],
     painReadings: [pain('2026-07-01T14:05Z', 0), pain('2026-07-02T08:00Z', 5, ['RLQ', 'LLQ'])],
     dailyAssessments: [
@@ -56,7 +59,7 @@ test('a parser gets every entry and note back, and no cell is a formula', () => 
   const property = fc.property(fc.array(day, { minLength: 1, maxLength: 9 }), (drawn) => {
     const days = drawn.map((values, at) => ({ ...values, date: `2026-01-0${at + 1}` }));
     const rows = rowsOf(
-      diaryCsv({
+      csvOf({
         bowelMovements: days.map(({ date, type, urgent, blood }) =>
           bowel(`${date}T07:00Z`, type, { urgent, blood }),
         ),
@@ -95,7 +98,7 @@ test('the key explains every column, and every code in a year of data', () => {
   const meaning = (column, code = '') =>
     key.find((row) => row.column === column && row.code === code)?.meaning;
   const uncoded = ['date', 'time', 'weight_kg', 'note', 'hbi_total'];
-  const rows = rowsOf(diaryCsv(sampleDiary({ seed: 1, days: 366, lastDay: '2026-03-03' })));
+  const rows = rowsOf(csvOf(sampleDiary({ seed: 1, days: 366, lastDay: '2026-03-03' })));
   for (const column of HEADER.split(',')) {
     const codes = uncoded.includes(column) ? [] : rows.flatMap((row) => listIn(row[column]));
     for (const code of new Set(['', ...codes])) expect(meaning(column, code)).toMatch(/^[A-Z]/);
@@ -115,7 +118,7 @@ test('the key has the same codes in US English, with US wording', () => {
 });
 
 test('a preview says whether the file has more rows', () => {
-  const csv = diaryCsv({
+  const csv = csvOf({
     ...noRecords(),
     notes: [1, 2].map((h) => note(`2026-01-01T0${h}:00Z`, 'a\nb')),
   });

@@ -65,8 +65,10 @@ test('every part adds to the total', () => {
     complicationsCount: 8,
     total: 20,
     band: 'severe',
-    painRecorded: true,
-    movementsRecorded: true,
+    peakPain: 5,
+    movements: 3,
+    pointsMoved: false,
+    warningSigns: ['abscess'],
   });
 });
 

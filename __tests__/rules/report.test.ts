@@ -1,7 +1,8 @@
 import { i18n } from '@/locales';
+import { scoreDays } from '@/utils/hbi';
 import { reportHtml } from '@/reports/report';
 import { checkRequest } from '@/reports/request';
-import { TOPICS } from '@/types/summary';
+import { TOPICS } from '@/constants/scales';
 import { lastDays } from '@/utils/ranges';
 import { noRecords } from '@/utils/records';
 import { bowel, note, pain, weight } from '../support/entries';
@@ -23,7 +24,7 @@ const diary = (changes = {}) => ({
 });
 
 const html = (records, asked = {}, locale = 'en-GB') =>
-  reportHtml({ ...request, ...asked }, records, '2026-03-04', {
+  reportHtml({ ...request, ...asked }, scoreDays(records), '2026-03-04', {
     t: i18n.getFixedT(locale),
     locale,
     weightUnit: 'kg',

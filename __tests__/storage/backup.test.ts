@@ -1,7 +1,7 @@
 import * as fc from 'fast-check';
 import { sampleDiary } from '@/scripts/sampleDiary';
 import { backupText, mergeBackup, readBackup } from '@/storage/backup';
-import { commitChange } from '@/storage/changes';
+import { commitChange } from '../support/changes';
 import { destroyDatabase, read, write } from '@/storage/database';
 import { parseBackup } from '@/storage/parseBackup';
 import { i18n } from '@/locales';

@@ -1,4 +1,4 @@
-import { commitChange, revertChange } from '@/storage/changes';
+import { commitChange, revertChange } from '../support/changes';
 import { closeDatabase, read } from '@/storage/database';
 import { readLastRegions } from '@/storage/records';
 import { setClock } from '../support/device';
@@ -104,13 +104,16 @@ test('all weights of a day are kept, unrounded and in the order recorded', async
 });
 
 test('the regions on offer are those of the latest reading that has any', async () => {
-  expect(await read(readLastRegions)).toEqual([]);
+  expect(await read((db) => readLastRegions(db, new Date().toISOString()))).toEqual([]);
   await add(
     pain(`${DAY}T09:00Z`, 4, ['umbilical', 'RLQ']),
     pain(`${DAY}T08:00Z`, 4, ['LUQ']),
     pain(`${DAY}T10:00Z`, 0),
   );
-  expect(await read(readLastRegions)).toEqual(['umbilical', 'RLQ']);
+  expect(await read((db) => readLastRegions(db, new Date().toISOString()))).toEqual([
+    'umbilical',
+    'RLQ',
+  ]);
 });
 
 test.each([

@@ -1,6 +1,6 @@
 import { sampleDiary } from '@/scripts/sampleDiary';
 import { mergeBackup } from '@/storage/backup';
-import { commitChange, revertChange } from '@/storage/changes';
+import { commitChange, revertChange } from '../support/changes';
 import { closeDatabase, write } from '@/storage/database';
 import { MIGRATIONS } from '@/storage/migrations';
 import { patchSettings } from '@/storage/settings';

@@ -1,4 +1,4 @@
-import { commitChange } from '@/storage/changes';
+import { commitChange } from '../support/changes';
 import { write } from '@/storage/database';
 import { importSamples } from '@/storage/healthImports';
 import { add, mass, wellBeing } from '../support/entries';

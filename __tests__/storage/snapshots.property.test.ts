@@ -1,6 +1,6 @@
 import * as fc from 'fast-check';
 import { COMPLICATIONS } from '@/constants/scales';
-import { commitChange, revertChange } from '@/storage/changes';
+import { commitChange, revertChange } from '../support/changes';
 import { closeDatabase } from '@/storage/database';
 import { entriesOf, isDaily } from '@/utils/entries';
 import { Refusal } from '@/utils/refusal';

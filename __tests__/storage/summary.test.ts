@@ -11,7 +11,7 @@ import {
 } from '@/storage/schema';
 import { rescoreAll } from '@/storage/snapshots';
 import { readSummary } from '@/storage/summary';
-import { TOPICS } from '@/types/summary';
+import { TOPICS } from '@/constants/scales';
 import { describePainRegions, describeTopic } from '@/wording/describeSummary';
 import { hasEnough, summariseRange } from '@/utils/summary';
 import { setClock } from '../support/device';

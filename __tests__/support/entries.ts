@@ -1,9 +1,16 @@
-import { commitChange } from '@/storage/changes';
+import { commitChange } from './changes';
+import { dayOf } from '@/utils/days';
 import { newId } from '@/utils/ids';
 
 const timed = (at: string) => {
   const occurredAt = new Date(at).toISOString();
-  return { id: newId(), occurredAt, createdAt: occurredAt, updatedAt: occurredAt };
+  return {
+    id: newId(),
+    occurredAt,
+    loggedOn: dayOf(occurredAt),
+    createdAt: occurredAt,
+    updatedAt: occurredAt,
+  };
 };
 
 export const bowel = (at, bristolType, flags = {}) => ({
@@ -16,9 +23,15 @@ export const bowel = (at, bristolType, flags = {}) => ({
 });
 export const pain = (at, score, regions = []) => ({ kind: 'pain', ...timed(at), score, regions });
 export const note = (at, text) => ({ kind: 'note', ...timed(at), text });
-export const wellBeing = (date, value) => ({ kind: 'well-being', date, value });
-export const mass = (date, value) => ({ kind: 'mass', date, value });
-export const complications = (date, value) => ({ kind: 'complications', date, value });
+const answer = (kind) => (date, value) => ({
+  kind,
+  date,
+  value,
+  updatedAt: `${date}T20:00:00.000Z`,
+});
+export const wellBeing = answer('well-being');
+export const mass = answer('mass');
+export const complications = answer('complications');
 export const weight = (date, kg, recordedAt = `${date}T08:00:00.000Z`) => ({
   kind: 'weight',
   id: newId(),

@@ -1,8 +1,8 @@
 import { read } from '@/storage/database';
-import { readRecords } from '@/storage/records';
+import { readAllRecords } from '@/storage/records';
 import { readSnapshots } from '@/storage/snapshots';
 
-export const storedRecords = () => read((db) => readRecords(db));
+export const storedRecords = () => read((db) => readAllRecords(db));
 export const storedSnapshots = () =>
   read((db) => readSnapshots(db, { start: '0001-01-01', end: '9999-12-31' }));
 export const storedDiary = async () => ({

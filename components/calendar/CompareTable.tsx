@@ -8,14 +8,13 @@ import { space } from '@/constants/tokens';
 import { useToday, useWording } from '@/store/hooks';
 import type { DiaryDay } from '@/types/records';
 import { describePart } from '@/wording/describePart';
-import { HBI_PARTS, recordedPoints, scoreDay, type HbiPart } from '@/utils/hbi';
-import type { ScoredRecords } from '@/utils/summary';
+import { HBI_PARTS, recordedPoints, type HbiPart } from '@/utils/hbi';
 import { capitalise, scoreCaveat, shortDate } from '@/wording/phrases';
 
 /** Half a small screen holds "Incomplete" up to this size of text. */
 const HALF_WIDTH_SCALE = 1.5;
 
-function Total({ day, snapshot }: ScoredRecords): ReactElement {
+function Total({ day, snapshot }: DiaryDay): ReactElement {
   const styles = useStyles();
   const { t, locale } = useWording();
   const today = useToday();
@@ -42,13 +41,13 @@ function Total({ day, snapshot }: ScoredRecords): ReactElement {
   );
 }
 
-function Points({ part, day, snapshot, records }: ScoredRecords & { part: HbiPart }): ReactElement {
+function Points({ part, day, snapshot, records }: DiaryDay & { part: HbiPart }): ReactElement {
   const styles = useStyles();
   const { t, locale } = useWording();
   const date = shortDate(day, useToday(), locale);
   const points = recordedPoints(snapshot, part);
   const value = points === null ? t('hbi.notRecorded') : t('hbi.pointCount', { count: points });
-  const detail = describePart(part, snapshot, records, t);
+  const detail = describePart(part, { day, snapshot, records }, t);
   return (
     <View
       accessible
@@ -78,11 +77,10 @@ function Points({ part, day, snapshot, records }: ScoredRecords & { part: HbiPar
 export function CompareTable({ days }: { days: DiaryDay[] }): ReactElement {
   const styles = useStyles();
   const { t } = useWording();
-  const scored = days.map((day) => ({ ...day, snapshot: scoreDay(day.day, day.records) }));
   return (
     <Card testID="comparison" style={styles.table}>
       <View style={styles.sides}>
-        {scored.map((day) => (
+        {days.map((day) => (
           <Total key={day.day} {...day} />
         ))}
       </View>
@@ -90,7 +88,7 @@ export function CompareTable({ days }: { days: DiaryDay[] }): ReactElement {
         <View key={part} style={styles.part}>
           <Eyebrow>{t(`hbi.part.${part}`)}</Eyebrow>
           <View style={styles.sides}>
-            {scored.map((day) => (
+            {days.map((day) => (
               <Points key={day.day} part={part} {...day} />
             ))}
           </View>

@@ -47,7 +47,6 @@ export function DayCell(props: DayCellProps): ReactElement {
   return (
     <Tap
       testID={`day-${day}`}
-      once={chosen === undefined}
       role={chosen === undefined ? 'button' : 'checkbox'}
       checked={chosen}
       label={spokenDay(props)}

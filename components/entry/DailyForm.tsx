@@ -3,7 +3,7 @@ import { Problem } from '@/components/ui/Problem';
 import { LoadingOrRetry } from '@/components/ui/LoadingOrRetry';
 import { useDayQuery } from '@/store/api';
 import type { DailyEntry, EntryOf } from '@/types/entry';
-import { entriesOf, findEntry, isSameVersion } from '@/utils/entries';
+import { entriesOf, findEntry, saysTheSame } from '@/utils/entries';
 import type { Refusal } from '@/utils/refusal';
 import { EntryFrame } from './EntryFrame';
 import { ReplaceSheet } from './ReplaceSheet';
@@ -41,7 +41,7 @@ export function DailyForm<Kind extends DailyKind>(props: DailyFormProps<Kind>): 
     kind,
     original,
     when,
-    changed: chosen !== null && !isSameVersion(chosen, original ?? stored),
+    changed: chosen !== null && !saysTheSame(chosen, original ?? stored),
     build() {
       if (!draft) throw unanswered;
       return draft;
@@ -50,7 +50,7 @@ export function DailyForm<Kind extends DailyKind>(props: DailyFormProps<Kind>): 
 
   // Well-being always asks. The others ask when the answer would land on a day not yet seen.
   const [asking, setAsking] = useState(false);
-  const replaces = stored && draft && !isSameVersion(stored, draft);
+  const replaces = stored && draft && !saysTheSame(stored, draft);
   const mustAsk = replaces && (kind === 'well-being' || chosen?.date !== when.day);
   const save = (): void => {
     if (mustAsk) setAsking(true);

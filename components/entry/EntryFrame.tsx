@@ -53,7 +53,6 @@ export function EntryFrame(props: EntryFrameProps): ReactElement {
         original && (
           <IconButton
             testID="delete"
-            once
             icon="trash-outline"
             tone="danger"
             label={t('entry.delete')}

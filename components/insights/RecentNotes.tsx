@@ -24,7 +24,6 @@ export function RecentNotes({ summary }: BodyProps): ReactElement {
           <Tap
             key={id}
             testID="recent-note"
-            once
             label={`${when}: ${text}`}
             accessibilityHint={wording.t('insights.openDay')}
             onPress={() => openDay(day)}

@@ -30,7 +30,6 @@ export function HistoryRow({ item, onDelete }: HistoryRowProps): ReactElement {
     <View testID="history-row" style={styles.row}>
       <Tap
         testID="open-file"
-        once
         label={`${what}. ${created}. ${missing}`.trim()}
         onPress={() => router.push(`/report/${item.id}`)}
         style={stacked ? styles.wordsAbove : styles.words}
@@ -49,7 +48,6 @@ export function HistoryRow({ item, onDelete }: HistoryRowProps): ReactElement {
       {!item.missing && (
         <IconButton
           testID="share-file"
-          once
           icon="share-outline"
           label={t('reports.history.share', { what })}
           onPress={() => dispatch(orToast(() => shareGenerated(item)))}

@@ -5,7 +5,7 @@ import { AppText } from '@/components/ui/AppText';
 import { TextField } from '@/components/ui/TextField';
 import { generateReport } from '@/store/generate';
 import { useWording } from '@/store/hooks';
-import { TOPICS, type Topic } from '@/types/summary';
+import { TOPICS, type Topic } from '@/constants/scales';
 import { toggleIn } from '@/utils/toggle';
 import { tidyNote } from '@/utils/validation';
 import { GenerateFrame } from './GenerateFrame';

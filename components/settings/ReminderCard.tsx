@@ -27,7 +27,6 @@ export function ReminderCard({ reminder }: { reminder: Reminder }): ReactElement
     <Card>
       <View style={styles.row}>
         <Tap
-          once
           testID="reminder-row"
           label={t('reminders.editThis', { time, days })}
           onPress={() => router.push({ pathname: '/reminder', params: { id } })}

@@ -19,7 +19,14 @@ import { toggleIn } from '@/utils/toggle';
 
 /** The evening, when most of the day can be reported. */
 function newReminder(): Reminder {
-  return { id: newId(), time: '20:00', weekdays: WEEKDAYS, enabled: true, notificationIds: [] };
+  return {
+    id: newId(),
+    time: '20:00',
+    weekdays: WEEKDAYS,
+    enabled: true,
+    notificationIds: [],
+    updatedAt: new Date().toISOString(),
+  };
 }
 
 /** Edits the reminder that the route names, from the list behind it, or adds one. */
@@ -47,7 +54,6 @@ export function ReminderForm(): ReactElement {
         editing && (
           <IconButton
             testID="delete"
-            once
             icon="trash-outline"
             tone="danger"
             label={t('reminders.delete')}

@@ -27,8 +27,8 @@ function OpenDiary(): ReactElement {
 function Startup(): ReactElement {
   const { t } = useWording();
   const dispatch = useStoreDispatch();
-  const status = useStoreSelector((state) => state.session.status);
-  const failure = useStoreSelector((state) => state.session.failure);
+  const status = useStoreSelector((state) => state.opening.status);
+  const failure = useStoreSelector((state) => state.opening.failure);
   const appearance = useStoreSelector((state) => state.settings.appearance);
   const [fontsLoaded, fontError] = useFonts({ Inter_400Regular, Inter_600SemiBold, ...iconFont });
   const ready = status !== 'opening' && (fontsLoaded || fontError !== null);

@@ -41,7 +41,6 @@ export const BristolStrip = memo(function BristolStrip({ day }: { day: Day }): R
             <Tap
               key={type}
               testID={`quick-bristol-${type}`}
-              once
               label={t(isToday ? 'today.logMovement' : 'today.addMovement', {
                 type,
                 name: t(`scales.bristol.${type}.name`),

@@ -15,7 +15,7 @@ import type { Entry } from '@/types/entry';
 import type { DiaryRecords } from '@/types/records';
 import { formatTime } from '@/wording/dateFormats';
 import { describeEntry } from '@/wording/describeEntry';
-import { entriesOf, isSameVersion, keyOf } from '@/utils/entries';
+import { entriesOf, saysTheSame, keyOf } from '@/utils/entries';
 
 const EntryRow = memo(
   function EntryRow({ entry }: { entry: Entry }): ReactElement {
@@ -58,7 +58,7 @@ const EntryRow = memo(
     );
   },
   // Every save reads the whole day afresh, and only the row that changed should be drawn again.
-  (previous, next) => isSameVersion(previous.entry, next.entry),
+  (previous, next) => saysTheSame(previous.entry, next.entry),
 );
 
 export function EntryList({ records }: { records: DiaryRecords }): ReactElement {

@@ -89,7 +89,6 @@ const Part = memo(function Part(props: { part: HbiPart; points: number | null; d
   return (
     <Tap
       testID={`part-${FORM_OF_PART[part]}`}
-      once
       label={`${t(`hbi.part.${part}`)}: ${value}`}
       onPress={() => openNewEntry(FORM_OF_PART[part], day)}
       style={styles.part}

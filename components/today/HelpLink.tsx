@@ -21,7 +21,6 @@ export const HelpLink = memo(
     return (
       <Tap
         testID="get-help"
-        once
         role="link"
         label={signs ? `${signs}. ${help}` : help}
         onPress={() => router.push('/help')}

@@ -32,7 +32,6 @@ function Answer({ onChoose, ...tap }: AnswerProps): ReactElement {
   const styles = useStyles();
   return (
     <Tap
-      once
       role="radio"
       onPress={() => {
         tick();
@@ -61,6 +60,7 @@ export const QuickWellBeing = memo(function QuickWellBeing({
     kind: 'well-being',
     date: day,
     value: level,
+    updatedAt: '',
   });
   const stored = value === null ? null : entryOf(value);
   const log = (entry: DailyEntry): void => {
@@ -107,7 +107,12 @@ export const QuickMass = memo(function QuickMass({
   const styles = useStyles();
   const { t } = useWording();
   const dispatch = useStoreDispatch();
-  const entryOf = (level: MassLevel): DailyEntry => ({ kind: 'mass', date: day, value: level });
+  const entryOf = (level: MassLevel): DailyEntry => ({
+    kind: 'mass',
+    date: day,
+    value: level,
+    updatedAt: '',
+  });
   const stored = value === null ? null : entryOf(value);
   return (
     <QuickSection role="radiogroup" title={t('today.mass')}>

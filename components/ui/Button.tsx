@@ -33,7 +33,6 @@ export function Button({
   const tone = TONES[look];
   return (
     <Tap
-      once
       aria-busy={busy}
       onPress={busy ? () => {} : onPress}
       style={[styles.button, styles[look], style]}

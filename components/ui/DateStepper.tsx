@@ -27,6 +27,7 @@ export function DateStepper(props: DateStepperProps): ReactElement {
     <View style={styles.stepper}>
       <IconButton
         testID={`previous-${unit}`}
+        repeats
         icon="chevron-back"
         label={t(`common.stepper.${unit}.previous`)}
         onPress={() => onChange(shift(value, -1))}
@@ -44,6 +45,7 @@ export function DateStepper(props: DateStepperProps): ReactElement {
       </PickerTrigger>
       <IconButton
         testID={`next-${unit}`}
+        repeats
         icon="chevron-forward"
         label={t(`common.stepper.${unit}.next`)}
         disabled={value >= props.last}

@@ -16,7 +16,7 @@ interface LinkRowProps extends Pick<TapProps, 'testID' | 'onPress'> {
 export function LinkRow({ title, detail, leading, ...tap }: LinkRowProps): ReactElement {
   const roomy = !useLargeText();
   return (
-    <Tap once label={detail ? `${title}. ${detail}` : title} style={styles.row} {...tap}>
+    <Tap label={detail ? `${title}. ${detail}` : title} style={styles.row} {...tap}>
       {leading}
       <View style={styles.words}>
         <AppText strong>{title}</AppText>

@@ -44,7 +44,7 @@ export function PickerTrigger(props: PickerTriggerProps): ReactElement {
 
   return (
     <>
-      <Tap once label={`${label}: ${spoken}`} onPress={open} {...tap} />
+      <Tap label={`${label}: ${spoken}`} onPress={open} {...tap} />
       {draft && (
         <Sheet title={label} onClose={() => setDraft(null)}>
           <DateTimePicker

@@ -87,7 +87,6 @@ export function SubScreen(props: SubScreenProps): ReactElement {
         <View style={[styles.column, styles.headerRow]}>
           <IconButton
             testID="back"
-            once
             icon="chevron-back"
             tone="text"
             label={t('common.back')}

@@ -33,7 +33,6 @@ export function SwipeToDelete({ onDelete, ...tap }: SwipeToDeleteProps): ReactEl
     <SwipeLeft distance={72} behind={<DeleteSign />} style={styles.behind} onSwiped={onDelete}>
       <View style={styles.ground}>
         <Tap
-          once
           accessibilityActions={[{ name: 'delete', label: t('common.delete') }]}
           onAccessibilityAction={onDelete}
           {...tap}

@@ -10,8 +10,8 @@ export interface TapProps extends PressProps {
   label: string;
   role?: 'button' | 'link' | 'radio' | 'checkbox' | 'switch' | 'tab';
   checked?: boolean;
-  /** Counts a double tap as one, for a control that writes or navigates. */
-  once?: boolean;
+  /** Counts every tap, as a stepper must. Otherwise a double tap is one. */
+  repeats?: boolean;
 }
 
 /** Everything that can be tapped: named, at least 44 points, and dimmed while pressed. */
@@ -20,13 +20,13 @@ export function Tap({
   onPress,
   role = 'button',
   checked,
-  once,
+  repeats,
   style,
   ...pressable
 }: TapProps): ReactElement {
   const lastPress = useRef(-Infinity);
   const press = (): void => {
-    if (once && Math.abs(Date.now() - lastPress.current) < DOUBLE_TAP_MS) return;
+    if (!repeats && Math.abs(Date.now() - lastPress.current) < DOUBLE_TAP_MS) return;
     lastPress.current = Date.now();
     onPress();
   };

@@ -31,7 +31,6 @@ const FlagBox = memo(function FlagBox(props: { flag: 'blood' | 'urgent'; checked
   return (
     <Tap
       testID={`toast-${flag}`}
-      once
       role="checkbox"
       checked={checked}
       label={label}

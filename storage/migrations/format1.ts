@@ -1,9 +1,6 @@
-/**
- * A database at version n has had the first n of these applied. Once released, a step never
- * changes: append a new one.
- */
-export const MIGRATIONS: readonly string[] = [
-  `
+import type { Connection } from '../connection';
+
+const TABLES = `
   CREATE TABLE bowel_movements (
     id TEXT PRIMARY KEY NOT NULL,
     occurred_at TEXT NOT NULL,
@@ -102,5 +99,8 @@ export const MIGRATIONS: readonly string[] = [
     onboarded INTEGER NOT NULL CHECK (onboarded IN (0, 1)),
     last_backup_at TEXT
   ) STRICT;
-  `,
-];
+  `;
+
+export function toFormat1(connection: Connection): Promise<void> {
+  return connection.exec(TABLES);
+}

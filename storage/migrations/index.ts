@@ -1,0 +1,8 @@
+import { toFormat1 } from './format1';
+import { toFormat2 } from './format2';
+
+/**
+ * A database at version n has had the first n of these applied. Once released, a step never
+ * changes: append a new one.
+ */
+export const MIGRATIONS = [toFormat1, toFormat2];
