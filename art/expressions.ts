@@ -1,122 +1,43 @@
-import type { PainScore, WellBeingLevel } from '@/constants/scales';
-
-export type Crease = 'frown' | 'furrow' | 'folds' | 'chin' | 'bags';
+import type { PainScore } from '@/constants/scales';
 
 /** Distances are in the face's units, 100 to the picture, and positive is down. */
-export type Expression = {
-  /** How far the inner end, the arch and the outer end of a brow have moved from rest. */
-  brow: readonly [inner: number, arch: number, outer: number];
-  /** Where the middle of each lid lies from the eye's centre line, or how the eyes are shut. */
-  lids: readonly [upper: number, lower: number] | 'heavy' | 'shut' | 'screwed';
-  /** The corners drop by `corners`, and the lips part by `gap`. */
-  mouth: { width: number; corners: number; gap?: number; teeth?: 'all' | 'upper' };
-  creases?: readonly Crease[];
-  /** Dark rings under the eyes. */
-  rings?: boolean;
-  /** The number of drops, up to three. */
-  sweat?: number;
-  /** Degrees that the head leans. */
-  lean?: number;
-};
+export interface Expression {
+  /** The height of a brow's inner end, its middle and its outer end. */
+  brow?: readonly [inner: number, middle: number, outer: number];
+  /** Half the height of an open eye, or the way in which the eyes are closed. */
+  eyes: number | 'content' | 'shut' | 'screwed';
+  /** The middle of the upper lip lies `curve` below the corners, and the lips part by `gap`. */
+  mouth: { y: number; width: number; curve: number; gap?: number; clenched?: boolean };
+  tears?: 1 | 2;
+}
 
-export const BLANK: Expression = {
-  brow: [0, 0, 0],
-  lids: [-3.8, 3.4],
-  mouth: { width: 15, corners: -0.5 },
-};
+export const BLANK: Expression = { eyes: 6, mouth: { y: 68, width: 16, curve: 0 } };
 
-const STRAINED = ['furrow', 'folds'] as const;
-
-/** Pain tightens a face: the brows knit, the eyes narrow and the jaw sets. */
+/** The brows only ever lift towards the middle: lowered there, they would look angry. */
 export const PAIN_EXPRESSIONS: Record<PainScore, Expression> = {
-  0: { brow: [-1, -2, -0.5], lids: [-4.4, 3], mouth: { width: 25, corners: -5 } },
-  1: { brow: [-0.5, -0.5, 0], lids: [-4.2, 3.6], mouth: { width: 20, corners: -2.4 } },
-  2: { brow: [-1, 1, 0.5], lids: [-3.9, 3.6], mouth: { width: 17, corners: 0 } },
-  3: {
-    brow: [-1.5, 2.5, 1],
-    lids: [-3.5, 3.2],
-    mouth: { width: 17, corners: 1.8 },
-    creases: ['frown'],
-  },
-  4: {
-    brow: [-1.5, 4, 1.5],
-    lids: [-3, 2.7],
-    mouth: { width: 20, corners: 3.2 },
-    creases: ['furrow'],
-  },
-  5: {
-    brow: [-1, 5.5, 1.5],
-    lids: [-2.6, 2.4],
-    mouth: { width: 23, corners: 4.6 },
-    creases: ['furrow', 'bags', 'chin'],
-  },
-  6: {
-    brow: [-0.5, 6.5, 1.5],
-    lids: [-2.1, 1.9],
-    mouth: { width: 22, corners: 3, gap: 5, teeth: 'all' },
-    creases: ['furrow', 'bags', 'folds'],
-  },
-  7: {
-    brow: [0, 7.5, 1.5],
-    lids: [-1.4, 1.5],
-    mouth: { width: 25, corners: 3, gap: 7, teeth: 'all' },
-    creases: ['furrow', 'bags', 'folds'],
-    sweat: 1,
-  },
+  0: { brow: [27, 25, 29.5], eyes: 'content', mouth: { y: 63, width: 42, curve: 14 } },
+  1: { brow: [27, 25.5, 29.5], eyes: 8, mouth: { y: 65, width: 37, curve: 10.5 } },
+  2: { brow: [27.5, 27, 30.5], eyes: 8, mouth: { y: 68, width: 29, curve: 5.5 } },
+  3: { brow: [28, 28.5, 31], eyes: 7.8, mouth: { y: 70.5, width: 25, curve: 2 } },
+  4: { brow: [28, 30.3, 32], eyes: 7.6, mouth: { y: 72.5, width: 27, curve: -0.8 } },
+  5: { brow: [27.5, 31.5, 33], eyes: 7.3, mouth: { y: 75, width: 29, curve: -5 } },
+  6: { brow: [26.5, 32, 34.5], eyes: 7, mouth: { y: 77, width: 35, curve: -9.5 } },
+  7: { brow: [27.5, 34, 36.5], eyes: 'shut', mouth: { y: 78, width: 37, curve: -11 } },
   8: {
-    brow: [0.5, 8.5, 1.5],
-    lids: 'shut',
-    mouth: { width: 28, corners: 3.5, gap: 8.5, teeth: 'all' },
-    creases: [...STRAINED, 'bags'],
-    sweat: 1,
-    lean: 2,
+    brow: [26.5, 33.5, 36.5],
+    eyes: 'shut',
+    mouth: { y: 76, width: 38, curve: -10, gap: 12.5, clenched: true },
   },
   9: {
-    brow: [-0.5, 9, 2],
-    lids: 'screwed',
-    mouth: { width: 31, corners: 4.5, gap: 10.5, teeth: 'all' },
-    creases: STRAINED,
-    sweat: 2,
-    lean: 4,
+    brow: [24, 30.5, 33],
+    eyes: 'screwed',
+    mouth: { y: 78, width: 39, curve: -14, gap: 16, clenched: true },
+    tears: 1,
   },
   10: {
-    brow: [-2.5, 9, 3],
-    lids: 'screwed',
-    mouth: { width: 29, corners: 6, gap: 13, teeth: 'upper' },
-    creases: STRAINED,
-    sweat: 3,
-    lean: 7,
-  },
-};
-
-/** Feeling unwell slackens a face: the lids sink and the head droops. */
-export const WELL_BEING_EXPRESSIONS: Record<WellBeingLevel, Expression> = {
-  0: {
-    brow: [-1.5, -3, -1],
-    lids: [-4.6, 2.8],
-    mouth: { width: 27, corners: -5.5, gap: 6, teeth: 'upper' },
-  },
-  1: { brow: [-0.5, 0, 0.5], lids: [-3.5, 3.6], mouth: { width: 19, corners: -0.4 } },
-  2: {
-    brow: [-2, 2.5, 2],
-    lids: [-1.6, 3.8],
-    mouth: { width: 20, corners: 3 },
-    creases: ['bags'],
-    lean: -3,
-  },
-  3: {
-    brow: [-3, 4.5, 3.5],
-    lids: [0.5, 4],
-    mouth: { width: 23, corners: 5.6 },
-    rings: true,
-    lean: -7,
-  },
-  4: {
-    brow: [-3.5, 7, 5],
-    lids: 'heavy',
-    mouth: { width: 22, corners: 5.5, gap: 5 },
-    rings: true,
-    sweat: 1,
-    lean: -12,
+    brow: [22, 29.5, 32.5],
+    eyes: 'screwed',
+    mouth: { y: 81, width: 33, curve: -18.5, gap: 17.5 },
+    tears: 2,
   },
 };

@@ -22,7 +22,7 @@ export function picture(width: number, height: number, layers: readonly string[]
   const pen = { fill: 'none', 'stroke-linecap': 'round', 'stroke-linejoin': 'round' };
   return element(
     'svg',
-    { xmlns: 'http://www.w3.org/2000/svg', viewBox: `0 0 ${width} ${height}` },
-    element('g', pen, layers.join('')),
+    { xmlns: 'http://www.w3.org/2000/svg', viewBox: `0 0 ${width} ${height}`, ...pen },
+    layers.join(''),
   );
 }

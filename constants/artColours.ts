@@ -1,4 +1,4 @@
-import type { BristolType, PainScore, WellBeingLevel } from './scales';
+import type { BristolType, PainScore } from './scales';
 import type { Scheme } from './tokens';
 
 /** Every drawn thing is a base colour with a highlight, edged and shaded in its own ink. */
@@ -26,38 +26,53 @@ export const stoolTones: Record<Scheme, Record<BristolType, Tones>> = {
   },
 };
 
-export type FaceTint = { skin: string; hair: string; ink: string };
+export type FaceTint = { skin: string; edge: string; ink: string };
 
-/** No face has a real skin tone. Pain runs from teal through violet to crimson, darkening. */
+/** From butter to coral, darker at every step so that the order survives in grey. */
 export const painTints: Record<PainScore, FaceTint> = {
-  0: { skin: '#BFEDE2', hair: '#2A8C7F', ink: '#0F3F3B' },
-  1: { skin: '#BBE7E8', hair: '#2E8792', ink: '#113D45' },
-  2: { skin: '#BBE0EF', hair: '#3A80A3', ink: '#15394F' },
-  3: { skin: '#BFD7F4', hair: '#4C78B2', ink: '#1C3357' },
-  4: { skin: '#C6CDF5', hair: '#626FB9', ink: '#262C5A' },
-  5: { skin: '#CEC2F2', hair: '#7765B8', ink: '#302558' },
-  6: { skin: '#D6B6EB', hair: '#8A5AAE', ink: '#3A1F51' },
-  7: { skin: '#DEA9DE', hair: '#9A4F9C', ink: '#421945' },
-  8: { skin: '#E39BCB', hair: '#A64585', ink: '#471338' },
-  9: { skin: '#E68CB3', hair: '#AE3B6B', ink: '#490E2A' },
-  10: { skin: '#E67C98', hair: '#B23150', ink: '#47091C' },
-};
-
-/** The colour drains away as well-being falls. */
-export const wellBeingTints: Record<WellBeingLevel, FaceTint> = {
-  0: { skin: '#B4EEDF', hair: '#1F9483', ink: '#0F3F3B' },
-  1: { skin: '#BEE1E3', hair: '#40868F', ink: '#173B42' },
-  2: { skin: '#BFD0E0', hair: '#587A9B', ink: '#1F3348' },
-  3: { skin: '#B9BDD4', hair: '#676C94', ink: '#262943' },
-  4: { skin: '#ABA6BD', hair: '#6A6283', ink: '#241F35' },
+  0: { skin: '#FFF0B8', edge: '#C9922E', ink: '#5A3410' },
+  1: { skin: '#FFE8A3', edge: '#C98B2B', ink: '#5A3210' },
+  2: { skin: '#FFDF91', edge: '#C88229', ink: '#5A3010' },
+  3: { skin: '#FFD384', edge: '#C67828', ink: '#582D10' },
+  4: { skin: '#FFC57A', edge: '#C36C27', ink: '#562910' },
+  5: { skin: '#FDB673', edge: '#BE6027', ink: '#532410' },
+  6: { skin: '#FAA56E', edge: '#B75328', ink: '#501F10' },
+  7: { skin: '#F5936A', edge: '#AE4629', ink: '#4C1A10' },
+  8: { skin: '#EF8166', edge: '#A3392A', ink: '#471510' },
+  9: { skin: '#E86F62', edge: '#972D2B', ink: '#421110' },
+  10: { skin: '#DF5D5E', edge: '#8A222B', ink: '#3D0C10' },
 };
 
 export const blankTints: Record<Scheme, FaceTint> = {
-  light: { skin: '#E9EBF0', hair: '#B4BAC6', ink: '#6B7280' },
-  dark: { skin: '#C3C6CE', hair: '#7F838D', ink: '#4A4D55' },
+  light: { skin: '#EDEFF3', edge: '#A9B0BD', ink: '#7C8492' },
+  dark: { skin: '#55565C', edge: '#8E8E93', ink: '#C9CAD1' },
 };
 
-export const faceColours = { white: '#FFFFFF', sweat: '#E4F6FF' } as const;
+export const faceColours = { white: '#FFFFFF', blush: '#F0503C', tear: '#DDF3FF' } as const;
+
+export const skyTones = {
+  sun: { base: '#FFD04D', light: '#FFF1BF', ink: '#B8730F' },
+  rays: '#EFA31D',
+  rain: { base: '#6DBBF1', ink: '#2C6DA5' },
+} as const;
+
+export type CloudTones = Record<'fair' | 'dull' | 'wet' | 'stormy', Tones>;
+
+/** Darker as the weather worsens, and lifted in the dark so that the storm stays in view. */
+export const cloudTones: Record<Scheme, CloudTones> = {
+  light: {
+    fair: { base: '#FFFFFF', light: '#FFFFFF', ink: '#7489A3' },
+    dull: { base: '#CBD5E1', light: '#F1F5F9', ink: '#596C85' },
+    wet: { base: '#93A3B9', light: '#CBD5E1', ink: '#3E4E66' },
+    stormy: { base: '#59657F', light: '#8E9AB3', ink: '#232B3F' },
+  },
+  dark: {
+    fair: { base: '#F5F8FC', light: '#FFFFFF', ink: '#7489A3' },
+    dull: { base: '#C3CDDA', light: '#F1F5F9', ink: '#66788F' },
+    wet: { base: '#94A4BB', light: '#CBD5E1', ink: '#4A5B74' },
+    stormy: { base: '#6B7794', light: '#A3AEC6', ink: '#404A64' },
+  },
+};
 
 type TorsoTones = Record<'body' | 'region' | 'bone' | 'shadow' | 'border' | 'ink', string>;
 

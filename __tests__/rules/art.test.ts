@@ -3,9 +3,10 @@ import { createElement } from 'react';
 import { parse, SvgXml, type XmlAST } from 'react-native-svg';
 
 import { bristolPicture } from '@/art/bristol';
-import { painFace, wellBeingFace } from '@/art/faces';
+import { painFace } from '@/art/faces';
 import { REGION_BOXES, TORSO_SIZE, torsoPicture } from '@/art/torso';
-import { heatRamps, torsoTones } from '@/constants/artColours';
+import { wellBeingPicture } from '@/art/weather';
+import { cloudTones, heatRamps, painTints, torsoTones } from '@/constants/artColours';
 import {
   BRISTOL_TYPES,
   PAIN_REGIONS,
@@ -55,7 +56,7 @@ describe.each(['light', 'dark'] as const)('in the %s scheme', (scheme) => {
   const small = [
     ...BRISTOL_TYPES.map((type) => bristolPicture(type, scheme)),
     ...[null, ...PAIN_SCORES].map((score) => painFace(score, scheme)),
-    ...WELL_BEING_LEVELS.map((level) => wellBeingFace(level, scheme)),
+    ...WELL_BEING_LEVELS.map((level) => wellBeingPicture(level, scheme)),
   ];
   const heatMap = torsoPicture({ scheme, counts: { RLQ: 120, umbilical: 60, LUQ: 1, LLQ: 0 } });
   const torsos = [
@@ -73,7 +74,7 @@ describe.each(['light', 'dark'] as const)('in the %s scheme', (scheme) => {
   it('uses only what phones, browsers and the PDF draw alike', () => {
     for (const svg of all) {
       const shapes = shapesOf(svg);
-      expect(Object.keys(shapes[0].props)).toEqual(['xmlns', 'viewBox']);
+      expect(shapes[0].props).not.toHaveProperty('width');
       expect(PORTABLE_TAGS).toEqual(expect.arrayContaining(shapes.map(({ tag }) => tag)));
       expect(PORTABLE_PROPS).toEqual(
         expect.arrayContaining(shapes.flatMap(({ props }) => Object.keys(props))),
@@ -93,13 +94,23 @@ describe.each(['light', 'dark'] as const)('in the %s scheme', (scheme) => {
     expect(complaint).not.toHaveBeenCalled();
   });
 
-  it('keeps stools and faces square and light', () => {
+  it('keeps the small pictures square, and to a few elements', () => {
     for (const svg of small) {
       const shapes = shapesOf(svg);
       expect(shapes[0].props.viewBox).toBe('0 0 100 100');
-      expect(shapes.filter(({ tag }) => tag === 'path').length).toBeLessThanOrEqual(12);
+      expect(shapes.length).toBeLessThanOrEqual(8);
       expect(svg.length).toBeLessThan(2500);
     }
+  });
+
+  it('darkens the clouds as the weather worsens, and keeps the storm in view', () => {
+    const { fair, dull, wet, stormy } = cloudTones[scheme];
+    const levels = [fair, dull, wet, stormy].map(({ base }) => base);
+    levels.slice(1).forEach((next, i) => {
+      expect(luminance(next)).toBeLessThan(luminance(levels[i]));
+      expect(contrast(next, levels[i])).toBeGreaterThan(1.25);
+    });
+    expect(contrast(stormy.base, palettes[scheme].well)).toBeGreaterThanOrEqual(3);
   });
 
   it('fills the chosen regions, and only those, with the accent', () => {
@@ -134,6 +145,14 @@ describe.each(['light', 'dark'] as const)('in the %s scheme', (scheme) => {
       expect(contrast(count.props.fill, plate.props.fill)).toBeGreaterThanOrEqual(4.5);
     }
   });
+});
+
+it('darkens the pain faces at every step, with features at AA contrast', () => {
+  const tints = PAIN_SCORES.map((score) => painTints[score]);
+  tints
+    .slice(1)
+    .forEach(({ skin }, i) => expect(luminance(skin)).toBeLessThan(luminance(tints[i].skin)));
+  for (const { skin, ink } of tints) expect(contrast(skin, ink)).toBeGreaterThanOrEqual(4.5);
 });
 
 describe('the torso', () => {
