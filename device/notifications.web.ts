@@ -8,7 +8,13 @@ export async function notificationAccess(): Promise<NotificationAccess> {
 
 export const askForNotifications = notificationAccess;
 
-export async function replaceSchedule(): Promise<void> {}
+export async function scheduledIds(): Promise<string[]> {
+  return [];
+}
+
+export async function cancelAllBut(): Promise<void> {}
+
+export async function scheduleWeekly(): Promise<void> {}
 
 export function watchReminders(): () => void {
   return () => {};

@@ -16,7 +16,15 @@ export const reminders = area({
   noDays: 'Choose at least one day.',
   tooMany:
     'That would make {{total}} notifications a week, and a phone holds only {{limit}}. Choose fewer days, or switch another reminder off.',
-  notScheduled: 'The phone would not set your reminders. Try again, or restart the app.',
+  duplicate: 'You already have a reminder at this time on these days.',
+  deleted: 'Reminder deleted',
+  notSet: 'Not set',
+  noAnswer:
+    'The phone did not say whether notifications are allowed. Nothing was saved. Try again.',
+  notScheduled:
+    'The phone would not set all your reminders. The diary tries again each time it starts.',
+  notCancelled:
+    'The phone would not cancel its notifications, so an old reminder may still arrive. The diary tries again each time it starts.',
   denied:
     'Notifications are off for this app, so your reminders are saved but switched off. Allow notifications, then switch them on here.',
   openSettings: 'Open system settings',

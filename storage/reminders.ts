@@ -29,3 +29,8 @@ export async function removeReminder(db: Db, id: string): Promise<void> {
   const [removed] = await db.delete(reminders).where(eq(reminders.id, id)).returning();
   if (removed) await recordDeletion(db, reminderKey(id), removed.updatedAt);
 }
+
+/** For a refused permission. That is no action of the user's on a reminder, so it has no stamp. */
+export async function switchOffReminders(db: Db): Promise<void> {
+  await db.update(reminders).set({ enabled: false, notificationIds: [] });
+}

@@ -1,47 +1,93 @@
 import isEqual from 'fast-deep-equal';
 import {
   askForNotifications,
+  cancelAllBut,
   notificationAccess,
-  replaceSchedule,
+  scheduledIds,
+  scheduleWeekly,
   type NotificationAccess,
 } from '@/device/notifications';
 import { i18n } from '@/locales';
 import { read, write } from '@/storage/database';
-import { changeReminder, putReminders, readReminders, removeReminder } from '@/storage/reminders';
+import {
+  changeReminder,
+  putReminders,
+  readReminders,
+  removeReminder,
+  switchOffReminders,
+} from '@/storage/reminders';
 import type { Reminder } from '@/types/records';
-import { Refusal } from '@/utils/refusal';
-import { keepWithin, NOTIFICATION_LIMIT, slotId, slotsOf } from '@/utils/reminders';
 import { createJobQueue } from '@/utils/jobQueue';
+import { Refusal } from '@/utils/refusal';
+import {
+  keepWithin,
+  NOTIFICATION_LIMIT,
+  sameSchedule,
+  slotIdsOf,
+  slotsOf,
+} from '@/utils/reminders';
 import type { Thunk } from '.';
 import { diaryApi, fromStorage } from './api';
 import { orToast } from './toasts';
 
+interface ReminderList {
+  reminders: Reminder[];
+  /** Null if the phone does not answer. */
+  access: NotificationAccess | null;
+  /** The notifications that the phone is known to hold. */
+  scheduled: string[];
+}
+
 const readAccess = (): Promise<NotificationAccess> => notificationAccess(i18n.t('reminders.title'));
+const askAccess = (): Promise<NotificationAccess> => askForNotifications(i18n.t('reminders.title'));
+
+function refuse(cause: 'noAnswer' | 'notScheduled' | 'notCancelled'): () => Promise<never> {
+  return () => Promise.reject(new Refusal(`reminders.${cause}`));
+}
 
 export const { useRemindersQuery } = diaryApi.injectEndpoints({
   endpoints: (build) => ({
-    reminders: build.query<{ reminders: Reminder[]; access: NotificationAccess }, void>({
+    reminders: build.query<ReminderList, void>({
       async queryFn() {
-        const access = await readAccess();
-        return fromStorage(async (db) => ({ reminders: await readReminders(db), access }));
+        const [access, scheduled] = await Promise.all([
+          readAccess().catch(() => null),
+          scheduledIds().catch(() => []),
+        ]);
+        return fromStorage(async (db) => ({
+          reminders: await readReminders(db),
+          access,
+          scheduled,
+        }));
       },
       providesTags: ['Reminders'],
     }),
   }),
 });
 
-const refuseSchedule = (): Promise<never> => Promise.reject(new Refusal('reminders.notScheduled'));
+/** One that was never scheduled, as after a restore, waits for the permission to be asked. */
+function withoutPermission(reminder: Reminder): Reminder {
+  const withdrawn = reminder.notificationIds.length > 0;
+  return withdrawn ? { ...reminder, enabled: false, notificationIds: [] } : reminder;
+}
 
-async function reschedule(): Promise<void> {
-  const access = await readAccess().catch(refuseSchedule);
-  // A browser leaves restored reminders as they are, for the next backup to carry.
-  if (access === 'unavailable') return;
+function withPermission(reminders: Reminder[]): Reminder[] {
+  return keepWithin(reminders, NOTIFICATION_LIMIT).map((reminder) => ({
+    ...reminder,
+    notificationIds: slotIdsOf([reminder]),
+  }));
+}
+
+async function matchPhoneToStorage(): Promise<void> {
   const stored = await read(readReminders);
-  const planned = keepWithin(stored, access === 'granted' ? NOTIFICATION_LIMIT : 0).map(
-    (reminder) => ({ ...reminder, notificationIds: slotsOf([reminder]).map(slotId) }),
-  );
+  const allowed =
+    stored.some(({ enabled }) => enabled) &&
+    (await readAccess().catch(refuse('notScheduled'))) === 'granted';
+  const planned = allowed ? withPermission(stored) : stored.map(withoutPermission);
+  const slots = allowed ? slotsOf(planned) : [];
   const text = { title: i18n.t('reminders.notice.title'), body: i18n.t('reminders.notice.body') };
-  await replaceSchedule(slotsOf(planned), text).catch(refuseSchedule);
+  // Cancelling comes first, so that iOS never holds more than it keeps.
+  await cancelAllBut(slots).catch(refuse('notCancelled'));
+  await scheduleWeekly(slots, text).catch(refuse('notScheduled'));
 
   if (isEqual(planned, stored)) return;
   await write(async (db) => {
@@ -53,26 +99,44 @@ async function reschedule(): Promise<void> {
 const inTurn = createJobQueue();
 
 /**
- * Makes the phone's notifications match what is stored. Calls take turns. It never prompts and
- * never rejects: a failure is shown as a toast.
+ * Makes the phone's notifications match what is stored, or rejects with the reason. Calls take
+ * turns, and never prompt.
  */
-export function syncReminders(): Thunk {
+export function rescheduleReminders(): Thunk {
   return (dispatch) =>
-    inTurn(async () => {
-      await dispatch(orToast(reschedule));
-      dispatch(diaryApi.util.invalidateTags(['Reminders']));
-    });
+    inTurn(matchPhoneToStorage).finally(() =>
+      dispatch(diaryApi.util.invalidateTags(['Reminders'])),
+    );
+}
+
+/** Reschedules, and shows a failure as a toast. */
+export function syncReminders(): Thunk {
+  return orToast(rescheduleReminders());
+}
+
+/** Asks for permission if any reminder is on, and switches off only if refused. Never rejects. */
+export function scheduleRestoredReminders(): Thunk {
+  return orToast(async (dispatch) => {
+    if ((await read(readReminders)).some(({ enabled }) => enabled)) {
+      const access = await askAccess().catch(refuse('notScheduled'));
+      if (access === 'denied') await write(switchOffReminders);
+    }
+    await dispatch(rescheduleReminders());
+  });
 }
 
 /** Asks for permission if need be. Without it, the reminder is saved as disabled. */
 export function saveReminder(reminder: Reminder): Thunk {
   return async (dispatch) => {
     if (reminder.weekdays.length === 0) throw new Refusal('reminders.noDays');
-    const enabled =
-      reminder.enabled &&
-      (await askForNotifications(i18n.t('reminders.title')).catch(refuseSchedule)) === 'granted';
+    const enabled = reminder.enabled && (await askAccess().catch(refuse('noAnswer'))) === 'granted';
     await write(async (db) => {
-      await changeReminder(db, { ...reminder, enabled });
+      // Twins from before this rule can still be switched on and off.
+      const twins = (await readReminders(db)).filter((held) => sameSchedule(held, reminder));
+      if (twins.length > 0 && !twins.some(({ id }) => id === reminder.id)) {
+        throw new Refusal('reminders.duplicate');
+      }
+      await changeReminder(db, { ...reminder, enabled, notificationIds: [] });
       const total = slotsOf(await readReminders(db)).length;
       if (enabled && total > NOTIFICATION_LIMIT) {
         throw new Refusal('reminders.tooMany', { total, limit: NOTIFICATION_LIMIT });

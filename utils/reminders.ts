@@ -1,4 +1,5 @@
 import { format } from 'date-fns/format';
+import isEqual from 'fast-deep-equal';
 import type { Day, Reminder } from '@/types/records';
 import { dayOf, shiftDay } from './days';
 
@@ -14,6 +15,8 @@ export interface Slot {
   time: string;
 }
 
+type Schedule = Pick<Reminder, 'time' | 'weekdays'>;
+
 export function slotId({ weekday, time }: Slot): string {
   return `reminder-${weekday}-${time}`;
 }
@@ -28,6 +31,19 @@ export function slotsOf(reminders: Reminder[]): Slot[] {
     .filter(({ enabled }) => enabled)
     .flatMap(({ weekdays, time }) => weekdays.map((weekday) => ({ weekday, time })));
   return [...new Map(slots.map((slot) => [slotId(slot), slot])).values()];
+}
+
+export function slotIdsOf(reminders: Reminder[]): string[] {
+  return slotsOf(reminders).map(slotId);
+}
+
+/** Whether a reminder will really arrive, on each of its days. */
+export function isScheduled(reminder: Reminder, scheduledIds: string[]): boolean {
+  return reminder.enabled && slotIdsOf([reminder]).every((id) => scheduledIds.includes(id));
+}
+
+export function sameSchedule(a: Schedule, b: Schedule): boolean {
+  return a.time === b.time && isEqual([...a.weekdays].sort(), [...b.weekdays].sort());
 }
 
 /** Switches off each reminder that would take the notifications past `limit`. */

@@ -1,7 +1,13 @@
 import { read, write } from '@/storage/database';
 import { putReminders, readReminders } from '@/storage/reminders';
 import { createStore } from '@/store';
-import { deleteReminder, saveReminder, syncReminders } from '@/store/reminders';
+import {
+  deleteReminder,
+  rescheduleReminders,
+  saveReminder,
+  scheduleRestoredReminders,
+  syncReminders,
+} from '@/store/reminders';
 import { lastDayOf, WEEKDAYS } from '@/utils/reminders';
 import { setClock } from '../support/device';
 import { notifier } from '../support/notifications';
@@ -13,6 +19,7 @@ const reminder = (time, weekdays = WEEKDAYS, id = time) => ({
   weekdays,
   enabled: true,
   notificationIds: [],
+  updatedAt: '2026-03-01T00:00:00.000Z',
 });
 const daily = (count) => Array.from({ length: count }, (_, hour) => reminder(`${10 + hour}:00`));
 const put = (rows) => write((db) => putReminders(db, rows));
@@ -54,16 +61,73 @@ test('an empty table leaves nothing scheduled or delivered', async () => {
   expect(notifier).toMatchObject({ scheduled: [], delivered: [] });
 });
 
-test.each(['denied', 'undetermined'])(
-  'a sync with permission %s disables, and never prompts',
-  async (status) => {
-    notifier.status = status;
+test('a withdrawn permission switches reminders off, with no prompt', async () => {
+  await store.dispatch(saveReminder(reminder('08:00')));
+  notifier.status = 'denied';
+  await store.dispatch(syncReminders());
+  expect(await stored()).toMatchObject([{ enabled: false, notificationIds: [] }]);
+  expect(notifier).toMatchObject({ scheduled: [], prompts: 0 });
+});
+
+describe('restored reminders', () => {
+  beforeEach(() => (notifier.status = 'undetermined'));
+
+  test.each([
+    ['granted', true, 7],
+    ['denied', false, 0],
+  ])('ask for permission, even after a sync, and it is %s', async (answer, enabled, count) => {
+    notifier.answer = answer;
     await put(daily(1));
     await store.dispatch(syncReminders());
-    expect(await stored()).toMatchObject([{ enabled: false, notificationIds: [] }]);
-    expect(notifier).toMatchObject({ scheduled: [], prompts: 0 });
-  },
-);
+    expect(notifier.prompts).toBe(0);
+    await store.dispatch(scheduleRestoredReminders());
+    expect(notifier.prompts).toBe(1);
+    expect(await stored()).toMatchObject([{ enabled, updatedAt: daily(1)[0].updatedAt }]);
+    expect(scheduledIds()).toHaveLength(count);
+  });
+
+  test('ask for nothing if all are off', async () => {
+    await put([{ ...reminder('08:00'), enabled: false }]);
+    await store.dispatch(scheduleRestoredReminders());
+    expect(notifier.prompts).toBe(0);
+  });
+
+  test('are not switched off by a fault', async () => {
+    notifier.faults.permission = 'fails';
+    await put(daily(1));
+    await store.dispatch(scheduleRestoredReminders());
+    expect(await stored()).toMatchObject([{ enabled: true }]);
+    expect(store.getState().toasts[0].message).toMatch(/would not set/);
+  });
+});
+
+test('a second reminder with the same time and days is refused, whether new or edited', async () => {
+  await put([reminder('08:00', [1, 2], 'a'), reminder('09:00', [1], 'b')]);
+  for (const id of ['b', 'new']) {
+    await expect(store.dispatch(saveReminder(reminder('08:00', [2, 1], id)))).rejects.toMatchObject(
+      { key: 'reminders.duplicate' },
+    );
+  }
+  expect((await stored()).map(({ time }) => time)).toEqual(['08:00', '09:00']);
+});
+
+test('twins that are already stored can still be switched off', async () => {
+  await put([reminder('08:00', [1], 'a'), reminder('08:00', [1], 'b')]);
+  await store.dispatch(saveReminder({ ...reminder('08:00', [1], 'b'), enabled: false }));
+  expect((await stored()).map(({ enabled }) => enabled)).toEqual([true, false]);
+});
+
+test.each(['fails', 'hangs'] as const)('a cancel that %s is reported, and retried', async (how) => {
+  notifier.scheduled = [{ identifier: 'old' } as never];
+  notifier.faults.cancel = how;
+  await stored();
+  const outcome = store.dispatch(rescheduleReminders()).catch(({ key }) => key);
+  await jest.advanceTimersByTimeAsync(10_000);
+  expect(await outcome).toBe('reminders.notCancelled');
+  notifier.faults = {};
+  await store.dispatch(rescheduleReminders());
+  expect(scheduledIds()).toEqual([]);
+});
 
 test('63 notifications are accepted, and a 64th is refused with nothing changed', async () => {
   for (const one of daily(9)) await store.dispatch(saveReminder(one));
@@ -83,10 +147,10 @@ test('restored reminders past the limit are kept, switched off', async () => {
 });
 
 test('a failure to schedule is shown, and the next sync recovers', async () => {
-  notifier.broken = true;
+  notifier.faults.schedule = 'fails';
   await store.dispatch(saveReminder(reminder('08:00')));
-  expect(store.getState().toasts[0].message).toMatch(/would not set your reminders/);
-  notifier.broken = false;
+  expect(store.getState().toasts[0].message).toMatch(/would not set all your reminders/);
+  notifier.faults = {};
   await store.dispatch(syncReminders());
   expect(scheduledIds()).toHaveLength(7);
 });

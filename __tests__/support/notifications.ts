@@ -15,7 +15,8 @@ const freshPhone = () => ({
   answer: 'granted',
   prompts: 0,
   channelBlocked: false,
-  broken: false,
+  /** How each kind of call goes wrong. */
+  faults: {} as Partial<Record<'permission' | 'list' | 'schedule' | 'cancel', 'fails' | 'hangs'>>,
   scheduled: [] as Library.NotificationRequestInput[],
   delivered: [] as string[],
   lastResponse: null as Library.NotificationResponse | null,
@@ -32,9 +33,23 @@ export function tapNotification({ identifier }: Library.NotificationRequestInput
   notifier.listeners.forEach((listener) => listener(response));
 }
 
+async function meetFault(call: keyof typeof notifier.faults) {
+  if (notifier.faults[call] === 'fails') throw new Error(`Failed to ${call}`);
+  if (notifier.faults[call] === 'hangs') await new Promise(() => {});
+}
+
 // `granted` is true throughout, as it can be on Android with notifications switched off.
-const permission = async () =>
-  ({ status: notifier.status, granted: true }) as Library.NotificationPermissionsStatus;
+async function permission() {
+  await meetFault('permission');
+  // Android has no "undetermined" for notifications: they are off until they are allowed.
+  const unasked = Platform.OS === 'android' && notifier.status === 'undetermined';
+  const status = unasked ? 'denied' : notifier.status;
+  return { status, granted: true } as Library.NotificationPermissionsStatus;
+}
+
+function unschedule(id: string) {
+  notifier.scheduled = notifier.scheduled.filter(({ identifier }) => identifier !== id);
+}
 
 export const fakeNotifications = {
   SchedulableTriggerInputTypes,
@@ -51,11 +66,19 @@ export const fakeNotifications = {
     return { id, importance } as Library.NotificationChannel;
   },
   async scheduleNotificationAsync(request) {
-    if (notifier.broken) throw new Error('Failed to schedule the notification');
+    await meetFault('schedule');
+    unschedule(request.identifier);
     notifier.scheduled.push(request);
     return request.identifier;
   },
-  cancelAllScheduledNotificationsAsync: async () => void (notifier.scheduled = []),
+  async getAllScheduledNotificationsAsync() {
+    await meetFault('list');
+    return notifier.scheduled as Library.NotificationRequest[];
+  },
+  async cancelScheduledNotificationAsync(id) {
+    await meetFault('cancel');
+    unschedule(id);
+  },
   dismissAllNotificationsAsync: async () => void (notifier.delivered = []),
   setNotificationHandler: (handler) => void (notifier.handler = handler),
   getLastNotificationResponse: () => notifier.lastResponse,
