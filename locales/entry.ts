@@ -20,6 +20,7 @@ export const entry = area(
       weight: 'Track it over time',
       note: 'Food, medicines or anything else',
     },
+    draft: { restored: 'Here is what you were typing when the app closed.', discard: 'Discard' },
     gone: 'This entry is no longer in the diary.',
     delete: 'Delete this entry',
     when: {

@@ -16,6 +16,7 @@ export const today = area(
     movementCount_other: '{{count}} bowel movements',
     empty: 'No entries yet. Tap a picture above, or + for pain, weight and notes.',
     editHint: 'Opens the entry to edit or delete it',
+    view: 'View',
     add: 'Add an entry',
     addTo: 'Add to {{day}}',
     addToToday: 'Add to today',

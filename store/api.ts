@@ -19,7 +19,7 @@ export async function fromStorage<Data>(
 export const diaryApi = createApi({
   baseQuery: fakeBaseQuery<string>(),
   // A save replaces its own `Day` results, and invalidates all that is `Derived` from entries.
-  tagTypes: ['Day', 'Derived', 'Files', 'Reminders'],
+  tagTypes: ['Day', 'OtherDays', 'Derived', 'Drafts', 'Files', 'Reminders'],
   endpoints: (build) => ({
     day: build.query<DiaryDay, Day>({
       queryFn: (day) => fromStorage((db) => readDay(db, day)),

@@ -5,11 +5,10 @@ import type { Change, DailyEntry, Entry, EntryOf } from '@/types/entry';
 import type { DiaryDay } from '@/types/records';
 import { dayOf } from '@/utils/days';
 import { stampRecord } from '@/utils/stamps';
-import { createJobQueue } from '@/utils/jobQueue';
 import type { Thunk } from '.';
 import { diaryApi } from './api';
 import { clockRead } from './session';
-import { orToast, showToast, toastRemoved, type Toast } from './toasts';
+import { addToast, orToast } from './toasts';
 
 /** Shows what a commit returned, with no second read. */
 function showCommitted(days: DiaryDay[]): Thunk<void> {
@@ -28,12 +27,20 @@ function showCommitted(days: DiaryDay[]): Thunk<void> {
 function commit(
   change: Change,
   message: string,
-  kind: Toast['kind'],
+  kind: 'notice' | 'logged' | 'deleted',
   onCommitted?: () => void,
 ): Thunk {
   return async (dispatch) => {
     dispatch(showCommitted((await commitChanges([change])).days));
-    dispatch(showToast(message, kind, kind === 'notice' ? undefined : change));
+    dispatch(
+      addToast({
+        message,
+        undo:
+          kind === 'notice'
+            ? undefined
+            : async (send) => send(showCommitted((await revertChanges([change])).days)),
+      }),
+    );
     // In the same turn, so that React draws the entry, the toast and the form's exit at once.
     onCommitted?.();
   };
@@ -61,33 +68,7 @@ export function logMovementNow(bristolType: BristolType): Thunk {
   return logMovement({ kind: 'bowel', ...stamps, bristolType, urgent: false, blood: false });
 }
 
-const toastTurn = createJobQueue();
-
-/** A toast's actions take turns, so that Urgent builds on a Blood that is still being written. */
-function inTurn(action: Thunk): Thunk {
-  return (dispatch) => toastTurn(() => dispatch(orToast(action)));
-}
-
-/** Switches Blood or Urgent on a movement just logged. Undo still removes the whole movement. */
-export function toggleOnLogged(flag: 'blood' | 'urgent'): Thunk {
-  return inTurn(async (dispatch, getState) => {
-    const movement = getState().toasts.find(({ kind }) => kind === 'logged')?.change?.after;
-    if (movement?.kind !== 'bowel') return;
-    const updatedAt = new Date().toISOString();
-    await dispatch(logMovement({ ...movement, [flag]: !movement[flag], updatedAt }));
-  });
-}
-
 export function logDailyValue(entry: DailyEntry, replaced: Entry | null): Thunk {
   const message = i18n.t('today.saved', { what: i18n.t(`entry.kind.${entry.kind}`) });
   return orToast(commit({ before: replaced, after: entry }, message, 'logged'));
-}
-
-export function undo(toastId: string): Thunk {
-  return inTurn(async (dispatch, getState) => {
-    const change = getState().toasts.find(({ id }) => id === toastId)?.change;
-    if (!change) return;
-    dispatch(showCommitted((await revertChanges([change])).days));
-    dispatch(toastRemoved(toastId));
-  });
 }

@@ -1,53 +1,86 @@
 import { createSlice, nanoid, type PayloadAction } from '@reduxjs/toolkit';
 import { i18n } from '@/locales';
-import type { Change } from '@/types/entry';
 import { explainFailure } from '@/utils/refusal';
 import type { Thunk } from '.';
 import { formOpened } from './session';
 
-export interface Toast {
-  id: string;
+export interface ToastContent {
   message: string;
-  kind: 'notice' | 'failure' | 'logged' | 'deleted';
-  /** What Undo takes back. */
-  change?: Change;
+  kind?: 'notice' | 'failure';
+  undo?: Thunk<Promise<unknown>>;
+  /** Where the toast's subject is, and what to say on any screen that does not show it. */
+  elsewhere?: { path: string; message: string };
 }
 
-const LIFETIME_MS: Record<Toast['kind'], number> = {
-  notice: 3000,
-  failure: 8000,
-  // Long enough to reach Blood and Urgent half asleep.
-  logged: 8000,
-  deleted: 5000,
-};
+export interface Toast extends ToastContent {
+  id: string;
+  /**
+   * A toast that is `leaving` is unseen, but still takes a tap that was aimed at it. One that is
+   * `gone` only holds its place, so that no Undo moves as the thumb reaches for it.
+   */
+  phase: 'shown' | 'leaving' | 'gone';
+}
 
-/** Each delete keeps its own Undo. Any other toast gives way to the next one, or to a form. */
-const deletesOnly = (toasts: Toast[]): Toast[] => toasts.filter(({ kind }) => kind === 'deleted');
+const LEAVING_MS = 1000;
+
+function lifetimeMs({ kind, undo, elsewhere }: ToastContent): number {
+  if (kind === 'failure') return 8000;
+  return (undo ?? elsewhere) ? 5000 : 3000;
+}
+
+function dropEmptyPlaces(toasts: Toast[]): void {
+  while (toasts.at(-1)?.phase === 'gone') toasts.pop();
+}
+
+/** Each Undo keeps its own time. Any other toast gives way to the next one, or to a form. */
+function giveWay(toasts: Toast[]): void {
+  for (const toast of toasts) if (!toast.undo) toast.phase = 'gone';
+  dropEmptyPlaces(toasts);
+}
 
 export const toastsSlice = createSlice({
   name: 'toasts',
   initialState: [] as Toast[],
   reducers: {
-    toastAdded: (toasts, { payload }: PayloadAction<Toast>) => [...deletesOnly(toasts), payload],
-    toastRemoved: (toasts, { payload }: PayloadAction<string>) =>
-      toasts.filter(({ id }) => id !== payload),
+    toastAdded(toasts, { payload }: PayloadAction<Toast>) {
+      giveWay(toasts);
+      const free = toasts.findIndex(({ phase }) => phase === 'gone');
+      toasts[free < 0 ? toasts.length : free] = payload;
+    },
+    toastFaded(toasts, { payload }: PayloadAction<Pick<Toast, 'id' | 'phase'>>) {
+      const toast = toasts.find(({ id }) => id === payload.id);
+      if (toast && toast.phase !== 'gone') toast.phase = payload.phase;
+      dropEmptyPlaces(toasts);
+    },
     toastsCleared: () => [],
   },
-  extraReducers: (builder) => builder.addCase(formOpened, deletesOnly),
+  extraReducers: (builder) => builder.addCase(formOpened, giveWay),
 });
 
-export const { toastRemoved, toastsCleared } = toastsSlice.actions;
+export const { toastsCleared } = toastsSlice.actions;
+const { toastAdded, toastFaded } = toastsSlice.actions;
 
-export function showToast(
-  message: string,
-  kind: Toast['kind'] = 'notice',
-  change?: Change,
-): Thunk<void> {
+export function dismissToast(id: string): Thunk<void> {
+  return (dispatch) => {
+    dispatch(toastFaded({ id, phase: 'leaving' }));
+    setTimeout(() => dispatch(toastFaded({ id, phase: 'gone' })), LEAVING_MS);
+  };
+}
+
+export function addToast(content: ToastContent): Thunk<void> {
   return (dispatch) => {
     const id = nanoid();
-    dispatch(toastsSlice.actions.toastAdded({ id, message, kind, change }));
-    setTimeout(() => dispatch(toastRemoved(id)), LIFETIME_MS[kind]);
+    dispatch(toastAdded({ ...content, id, phase: 'shown' }));
+    setTimeout(() => dispatch(dismissToast(id)), lifetimeMs(content));
   };
+}
+
+export function showToast(message: string, kind?: Toast['kind']): Thunk<void> {
+  return addToast({ message, kind });
+}
+
+export function offerUndo(message: string, undo: Thunk<Promise<unknown>>): Thunk<void> {
+  return addToast({ message, undo });
 }
 
 /** Runs an action that has no form to show its failure in, and shows it as a toast. */
@@ -58,5 +91,12 @@ export function orToast(action: Thunk<Promise<unknown>>): Thunk {
     } catch (error) {
       dispatch(showToast(explainFailure(error, i18n.t), 'failure'));
     }
+  };
+}
+
+export function undoFromToast({ id, undo }: Toast): Thunk {
+  return async (dispatch) => {
+    dispatch(dismissToast(id));
+    if (undo) await dispatch(orToast(undo));
   };
 }

@@ -1,15 +1,14 @@
-import { useIsFocused } from 'expo-router';
-import { memo, type ReactElement } from 'react';
-import { View } from 'react-native';
+import { router, useIsFocused } from 'expo-router';
+import { useState, type ReactElement } from 'react';
+import { View, type LayoutChangeEvent } from 'react-native';
 import { COLUMN_WIDTH, corner, space } from '@/constants/tokens';
 import { useAnnouncement } from '@/device/announce';
-import { toggleOnLogged, undo } from '@/store/entries';
 import { useStoreDispatch, useStoreSelector, useWording } from '@/store/hooks';
-import type { Toast } from '@/store/toasts';
+import { dismissToast, undoFromToast, type Toast } from '@/store/toasts';
 import { AppText } from './AppText';
 import { Icon } from './Icon';
 import { Rise } from './motion';
-import { Tap } from './Tap';
+import { Tap, type TapProps } from './Tap';
 import { themedStyles } from './theme';
 
 /** The height of a one-line toast and the gap under it. */
@@ -23,69 +22,90 @@ export function useToasts(): Toast[] {
   return useStoreSelector((state) => (focused ? state.toasts : NO_TOASTS));
 }
 
-const FlagBox = memo(function FlagBox(props: { flag: 'blood' | 'urgent'; checked: boolean }) {
-  const { flag, checked } = props;
+function ToastAction({ text, ...tap }: TapProps & { text: string }): ReactElement {
   const styles = useStyles();
-  const dispatch = useStoreDispatch();
-  const label = useWording().t(`entry.bowel.${flag}`);
   return (
-    <Tap
-      testID={`toast-${flag}`}
-      role="checkbox"
-      checked={checked}
-      label={label}
-      onPress={() => dispatch(toggleOnLogged(flag))}
-      style={styles.action}
-    >
-      <Icon name={checked ? 'checkbox' : 'square-outline'} size={18} tone="onToast" />
-      <AppText variant="small" tone="onToast" strong>
-        {label}
+    <Tap style={styles.action} {...tap}>
+      <AppText variant="small" tone="toastAction" strong>
+        {text}
       </AppText>
     </Tap>
   );
-});
+}
 
-function ToastBar({ toast }: { toast: Toast }): ReactElement {
+/** A toast as it reads on a screen that shows `shownPath`. */
+function seenFrom(shownPath: string | undefined, { message, elsewhere }: Toast) {
+  return elsewhere && elsewhere.path !== shownPath ? elsewhere : { message, path: undefined };
+}
+
+function ToastBar({ toast, shownPath }: { toast: Toast; shownPath?: string }): ReactElement {
   const styles = useStyles();
   const { t } = useWording();
   const dispatch = useStoreDispatch();
-  const logged = toast.change?.after;
+  const { message, path } = seenFrom(shownPath, toast);
+  useAnnouncement(toast.phase === 'shown' ? message : '');
+  const passive = !toast.undo && !path;
+  const [height, setHeight] = useState(0);
+  const measure = ({ nativeEvent }: LayoutChangeEvent): void =>
+    setHeight(nativeEvent.layout.height);
+
+  if (toast.phase !== 'shown') {
+    return (
+      <View
+        testID="toast-place"
+        collapsable={false}
+        onStartShouldSetResponder={() => true}
+        style={{ height, pointerEvents: toast.phase === 'leaving' ? 'auto' : 'none' }}
+      />
+    );
+  }
   return (
-    <Rise testID="toast" style={[styles.toast, !toast.change && styles.passive]}>
+    <Rise
+      testID="toast"
+      onLayout={passive ? undefined : measure}
+      style={[styles.toast, passive && styles.passive]}
+    >
       {toast.kind === 'failure' && <Icon name="alert-circle" size={18} tone="onToast" />}
-      <AppText variant="small" tone="onToast" style={styles.message}>
-        {toast.message}
+      <AppText variant="small" tone="onToast" style={[styles.message, !passive && styles.beside]}>
+        {message}
       </AppText>
-      {logged?.kind === 'bowel' &&
-        (['blood', 'urgent'] as const).map((flag) => (
-          <FlagBox key={flag} flag={flag} checked={logged[flag]} />
-        ))}
-      {toast.change && (
-        <Tap
+      {path !== undefined && (
+        <ToastAction
+          testID="toast-link"
+          role="link"
+          text={t('today.view')}
+          label={`${t('today.view')}: ${message}`}
+          onPress={() => {
+            dispatch(dismissToast(toast.id));
+            router.push(path);
+          }}
+        />
+      )}
+      {toast.undo && (
+        <ToastAction
           testID="undo"
-          label={t('common.undoThis', { what: toast.message })}
-          onPress={() => dispatch(undo(toast.id))}
-          style={styles.action}
-        >
-          <AppText variant="small" tone="toastAction" strong>
-            {t('common.undo')}
-          </AppText>
-        </Tap>
+          text={t('common.undo')}
+          label={t('common.undoThis', { what: message })}
+          onPress={() => dispatch(undoFromToast(toast))}
+        />
       )}
     </Rise>
   );
 }
 
-/** Floats `bottom` points above its parent's lower edge. */
-export function Toasts({ bottom }: { bottom: number }): ReactElement {
+interface ToastsProps {
+  /** How far above its parent's lower edge the stack floats. */
+  bottom: number;
+  shownPath?: string;
+}
+
+export function Toasts({ bottom, shownPath }: ToastsProps): ReactElement {
   const styles = useStyles();
   const toasts = useToasts();
-  useAnnouncement(toasts.at(-1)?.message ?? '');
   return (
     <View aria-live="polite" style={[styles.stack, { bottom }]}>
       {toasts.map((toast) => (
-        // One key for all quick logs, so that the bar stays put as it is ticked or replaced.
-        <ToastBar key={toast.kind === 'logged' ? toast.kind : toast.id} toast={toast} />
+        <ToastBar key={toast.id} toast={toast} shownPath={shownPath} />
       ))}
     </View>
   );
@@ -111,7 +131,6 @@ const useStyles = themedStyles((palette) => ({
     justifyContent: 'flex-end',
     paddingLeft: space.snug,
     paddingRight: space.xs,
-    columnGap: 2,
     borderRadius: corner.md,
     backgroundColor: palette.toast,
     boxShadow: palette.shadow,
@@ -126,5 +145,6 @@ const useStyles = themedStyles((palette) => ({
     pointerEvents: 'none',
   },
   message: { flexGrow: 1, flexShrink: 1, paddingVertical: space.xs },
-  action: { flexDirection: 'row', alignItems: 'center', gap: 3, paddingHorizontal: 5 },
+  beside: { flexBasis: 150 },
+  action: { alignItems: 'center', paddingHorizontal: space.snug },
 }));

@@ -1,0 +1,30 @@
+import { read, write } from '@/storage/database';
+import { putDraft, readDraft } from '@/storage/drafts';
+import type { Thunk } from '.';
+import { diaryApi, fromStorage } from './api';
+
+export const { useDraftQuery } = diaryApi.injectEndpoints({
+  endpoints: (build) => ({
+    draft: build.query<string | null, string>({
+      queryFn: (key) => fromStorage((db) => readDraft(db, key)),
+      providesTags: ['Drafts'],
+    }),
+  }),
+});
+
+// A draft is only a safety net. If it fails, the text is still in its field, and Save reports why.
+
+export function loadDraft(key: string): Promise<string | null> {
+  return read((db) => readDraft(db, key)).catch(() => null);
+}
+
+export function keepDraft(key: string, text: string): Promise<void> {
+  return write((db) => putDraft(db, key, text)).catch(() => {});
+}
+
+export function dropDraft(key: string): Thunk {
+  return async (dispatch) => {
+    await write((db) => putDraft(db, key, null)).catch(() => {});
+    dispatch(diaryApi.util.invalidateTags(['Drafts']));
+  };
+}
