@@ -25,7 +25,13 @@ export const common = area({
   undoThis: 'Undo: {{what}}',
   retry: 'Try again',
   loading: 'Loading',
-  noStorage: 'Not enough storage. Nothing was saved. Free some space and try again.',
+  failure: {
+    noStorage: 'Not enough storage. Nothing was saved. Free some space and try again.',
+    damaged: 'Part of the diary’s file is damaged. Go to Backup in Settings to rescue it.',
+    otherTab: 'The diary is open in another tab or window. Close that one, then try again.',
+    unreachable: 'The device would not read or write the diary’s file. Restart it and try again.',
+    unknown: 'That did not work because of a fault in the app. Try again, or restart the app.',
+  },
   readFailed: 'The diary could not be read just now. Nothing has been lost.',
   discard: {
     title: 'Discard your changes?',

@@ -1,5 +1,6 @@
 import { drizzle, type SqliteRemoteDatabase } from 'drizzle-orm/sqlite-proxy';
 import { createJobQueue } from '@/utils/jobQueue';
+import { rootError } from '@/utils/refusal';
 import { connect, deleteDatabaseFile, type Connection } from './connection';
 
 /** Only a job given to `read` or `write` holds one, so two jobs never interleave. */
@@ -33,7 +34,13 @@ async function opened(): Promise<Db> {
 
 /** Runs a job once all earlier ones are done. A job must not wait for another `read` or `write`. */
 export function read<Result>(job: (db: Db) => Promise<Result>): Promise<Result> {
-  return inTurn(async () => job(await opened()));
+  return inTurn(async () => {
+    try {
+      return await job(await opened());
+    } catch (error) {
+      throw rootError(error);
+    }
+  });
 }
 
 /** Like `read`, in a transaction: resolves after the commit, or rejects with nothing changed. */
