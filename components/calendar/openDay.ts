@@ -13,6 +13,6 @@ export function openComparison(one: Day, other: Day): void {
 }
 
 /** A link can hold anything. */
-export function isDiaryDay(param: unknown, today: Day): param is Day {
-  return typeof param === 'string' && isDay(param) && param <= today;
+export function isDiaryDay(param: unknown, _today?: Day): param is Day {
+  return typeof param === 'string' && isDay(param);
 }
