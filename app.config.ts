@@ -42,6 +42,8 @@ const config: ExpoConfig = {
     './plugins/withoutPush.ts',
     './plugins/withoutAndroidBackup.ts',
     './plugins/withPrivacyRationale.ts',
+    './plugins/withoutMirroring.ts',
+    './plugins/withTimeZoneReceiver.ts',
     ['expo-router', { sitemap: false }],
     [
       'expo-splash-screen',
@@ -53,7 +55,7 @@ const config: ExpoConfig = {
       },
     ],
     'expo-font',
-    'expo-localization',
+    ['expo-localization', { supportsRTL: false }],
     'expo-sqlite',
     '@react-native-community/datetimepicker',
     ['expo-notifications', { icon: './assets/notification-icon.png', color: '#00796B' }],
@@ -67,8 +69,15 @@ const config: ExpoConfig = {
       },
     ],
     'react-native-health-connect',
-    // Health Connect needs Android 8.
-    ['expo-build-properties', { android: { minSdkVersion: 26 } }],
+    [
+      'expo-build-properties',
+      {
+        // Health Connect needs Android 8.
+        android: { minSdkVersion: 26 },
+        // Built with Xcode 27, an app without the scene lifecycle dies at launch.
+        ios: { enableSceneSupport: true },
+      },
+    ],
   ],
 };
 

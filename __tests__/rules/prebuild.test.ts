@@ -14,6 +14,7 @@ describe.each(['release', 'development'])('a %s build', (variant) => {
   let copy: string;
   const file = (path: string) => readFileSync(join(copy, path), 'utf8');
   const manifest = () => file(`${MAIN}/AndroidManifest.xml`);
+  const infoPlist = () => file('ios/CrohnsDiary/Info.plist');
   const run = (script: string, ...args: string[]) =>
     execFileSync(process.execPath, [join(ROOT, script), ...args], {
       cwd: copy,
@@ -84,11 +85,45 @@ describe.each(['release', 'development'])('a %s build', (variant) => {
     expect(keys('Info.plist')).not.toContain('UIBackgroundModes');
     expect(keys('Info.plist')).not.toContain('UIFileSharingEnabled');
     expect(
-      captures(
-        file('ios/CrohnsDiary/Info.plist'),
-        /NSHealth(\w+)UsageDescription<\/key>\s*<string>[^<]*weight/g,
-      ),
+      captures(infoPlist(), /NSHealth(\w+)UsageDescription<\/key>\s*<string>[^<]*weight/g),
     ).toEqual(['Share', 'Update']);
+  });
+
+  test('starts from a scene on iOS, and only from there', () => {
+    const [delegate] = captures(infoPlist(), /UISceneDelegateClassName<\/key>\s*<string>(\w+)/g);
+    expect(file('node_modules/expo/ios/AppDelegates/ExpoAppSceneDelegate.swift')).toContain(
+      `@objc(${delegate})`,
+    );
+    const appDelegate = file('ios/CrohnsDiary/AppDelegate.swift');
+    expect(appDelegate).toContain('ExpoReactNativeFactoryProvider');
+    expect(appDelegate).not.toContain('startReactNative');
+  });
+
+  test('never mirrors its layout', () => {
+    expect(manifest()).toContain('android:supportsRtl="false"');
+    expect(infoPlist()).toMatch(/ExpoLocalization_supportsRTL<\/key>\s*<false\/>/);
+    // With this key, whatever its value, iOS would allow mirroring again.
+    expect(infoPlist()).not.toContain('ExpoLocalization_forcesRTL');
+  });
+
+  test('has Android set its alarms again when the time zone changes', () => {
+    const [receiver] = captures(
+      manifest(),
+      /<receiver android:name="\.(\w+)" android:exported="false">\s*<intent-filter>\s*<action android:name="android.intent.action.TIMEZONE_CHANGED"/g,
+    );
+    const ours = file(`${MAIN}/java/org/crohnsdiary/app/${receiver}.kt`);
+    expect(ours).toMatch(/^package org\.crohnsdiary\.app$/m);
+    expect(ours).toContain(`class ${receiver} : NotificationsService()`);
+
+    // Nothing compiles the Kotlin here, so what it relies on is looked up in the library.
+    const [parent] = captures(ours, /import (expo\.\S+)/g);
+    const theirs = file(
+      `node_modules/expo-notifications/android/src/main/java/${parent.replaceAll('.', '/')}.kt`,
+    );
+    expect(theirs).toContain('open class NotificationsService :');
+    expect(theirs).toContain(`open ${captures(ours, /override (fun .*\{)/g)[0]}`);
+    const [called] = captures(ours, /^ +(\w+)\(context, intent\)/gm);
+    expect(theirs).toContain(`open fun ${called}(context: Context, intent: Intent)`);
   });
 
   test('links the module that keeps the diary out of iOS backups', () => {
