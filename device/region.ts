@@ -1,18 +1,24 @@
 import { getCalendars, getLocales } from 'expo-localization';
 import type { Locale, Settings, TimeHabits } from '@/types/settings';
 
+/** A country code. Android and browsers take it from the language, and may have none. */
+export function deviceRegion(): string | null {
+  return getLocales()[0].regionCode;
+}
+
 export function deviceLanguageAndUnit(): Pick<Settings, 'locale' | 'weightUnit'> {
-  return getLocales()[0].regionCode === 'US'
+  return deviceRegion() === 'US'
     ? { locale: 'en-US', weightUnit: 'lb' }
     : { locale: 'en-GB', weightUnit: 'kg' };
 }
 
-/** The phone's clock and first day of the week, or where it does not say, the wording's. */
+/** The phone's clock and first day of the week. A browser tells neither, so the wording's serve. */
 export function timeHabits(locale: Locale): TimeHabits {
   const { uses24hourClock, firstWeekday } = getCalendars()[0];
   const british = locale === 'en-GB';
   return {
     uses24HourClock: uses24hourClock ?? british,
+    // Both systems count Sunday as 1.
     firstWeekday: (firstWeekday ? firstWeekday - 1 : Number(british)) as TimeHabits['firstWeekday'],
   };
 }

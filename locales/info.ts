@@ -5,14 +5,26 @@ export const info = area(
   {
     help: {
       title: 'When to get help',
+      // These follow the phone's region, whichever wording is chosen.
+      contacts: {
+        GB: { emergency: '999 or go to A&E', sameDay: 'your IBD team, your GP or 111' },
+        US: {
+          emergency: '911 or go to the emergency room',
+          sameDay: 'your IBD team, your doctor or urgent care',
+        },
+        elsewhere: {
+          emergency: 'your local emergency number or go to an emergency department',
+          sameDay: 'your IBD team or your doctor',
+        },
+      },
       sections: {
         emergency: {
           heading: 'Get emergency care now',
-          body: 'Call 999 or go to A&E if you have:\n• heavy bleeding, or bleeding that will not stop\n• large clots of blood',
+          body: 'Call {{emergency}} if you have:\n• heavy bleeding, or bleeding that will not stop\n• large clots of blood',
         },
         sameDay: {
           heading: 'Get advice today',
-          body: 'Call your IBD team, your GP or 111 if you have:\n• severe pain\n• a fever\n• vomiting\n• black or bloody stools\n• a painful red eye',
+          body: 'Call {{sameDay}} if you have:\n• severe pain\n• a fever\n• vomiting\n• black or bloody stools\n• a painful red eye',
         },
         team: {
           heading: 'Contact your IBD team',
@@ -29,7 +41,7 @@ export const info = area(
       sections: {
         hbi: {
           heading: 'Harvey-Bradshaw Index (HBI)',
-          body: 'One score for each day, the sum of five parts:\n• well-being, from 0 (very well) to 4 (terrible)\n• abdominal pain, from 0 (none) to 3 (severe)\n• 1 for each liquid stool\n• abdominal mass, from 0 (none) to 3 (definite and tender)\n• 1 for each of eight complications\n\nUnder 5 is remission, 5 to 7 is mild, 8 to 16 is moderate, and 17 or more is severe. A day has a total only when well-being and mass are both recorded. Pain or stools that were not logged count as 0, and the day is marked to say so.',
+          body: 'One score for each day, the sum of five parts:\n• well-being, from 0 (very well) to 4 (terrible)\n• abdominal pain, from 0 (none) to 3 (severe)\n• 1 for each liquid stool\n• abdominal mass, from 0 (none) to 3 (definite and tender)\n• 1 for each of eight complications\n\nUnder 5 is remission, 5 to 7 is mild, 8 to 16 is moderate, and 17 or more is severe. A day has a total only when well-being and mass are both recorded.\n\nPain or stools that were not logged count as 0, and the day is marked to say so. Complications that were not answered count as 0 too, and show as a dash. A day is also marked if a change of time zone moved some of its points to another day.',
         },
         bristol: {
           heading: 'Bristol Stool Scale',
@@ -62,7 +74,7 @@ export const info = area(
         },
         health: {
           heading: 'Health',
-          body: 'If you connect Apple Health or Health Connect, the diary reads and writes weight and nothing else, and only as you switch each on. It uses those weights for your own charts and reports alone.',
+          body: 'If you connect Apple Health or Health Connect, only weight is shared. Connecting switches reading on, and weights are read only when you tap Import from Health. Writing stays off until you switch it on. The diary uses those weights for your own charts and reports alone.',
         },
         reminders: {
           heading: 'Reminders',
@@ -73,12 +85,10 @@ export const info = area(
   },
   {
     help: {
-      sections: {
-        emergency: {
-          body: 'Call 911 or go to the emergency room if you have:\n• heavy bleeding, or bleeding that will not stop\n• large clots of blood',
-        },
-        sameDay: {
-          body: 'Call your IBD team, your doctor or urgent care if you have:\n• severe pain\n• a fever\n• vomiting\n• black or bloody stools\n• a painful red eye',
+      contacts: {
+        GB: {
+          emergency: '999 or go to the emergency room',
+          sameDay: 'your IBD team, your doctor or 111',
         },
       },
     },

@@ -1,7 +1,15 @@
 import type { TFunction } from 'i18next';
-import { createContext, useMemo, type ReactElement, type ReactNode } from 'react';
+import {
+  createContext,
+  useEffect,
+  useMemo,
+  useReducer,
+  type ReactElement,
+  type ReactNode,
+} from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
+import { watchForeground } from '@/device/foreground';
 import { timeHabits } from '@/device/region';
 import { i18n } from '@/locales';
 import type { Wording } from '@/wording/phrases';
@@ -29,9 +37,13 @@ export function WordingProvider({ children }: { children: ReactNode }): ReactEle
   const { t } = useTranslation(undefined, { i18n });
   const locale = useSelector((state: State) => state.settings.locale);
   const weightUnit = useSelector((state: State) => state.settings.weightUnit);
+  // Android sends no event for a change of clock, so the phone is read again on each return.
+  const [, renderAgain] = useReducer((renders: number) => renders + 1, 0);
+  useEffect(() => watchForeground(renderAgain), []);
+  const { uses24HourClock, firstWeekday } = timeHabits(locale);
   const wording = useMemo(
-    () => ({ t: rememberFixed(t), locale, weightUnit, ...timeHabits(locale) }),
-    [t, locale, weightUnit],
+    () => ({ t: rememberFixed(t), locale, weightUnit, uses24HourClock, firstWeekday }),
+    [t, locale, weightUnit, uses24HourClock, firstWeekday],
   );
   return <WordingContext value={wording}>{children}</WordingContext>;
 }

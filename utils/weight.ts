@@ -1,8 +1,9 @@
 import type { WeightUnit } from '@/types/settings';
+import { plainDigits } from './digits';
 import { Refusal } from './refusal';
 
 export const KG_PER_LB = 0.45359237;
-export const WEIGHT_LIMITS_KG = { min: 20, max: 300 } as const;
+const WEIGHT_LIMITS_KG = { min: 20, max: 300 } as const;
 const LB_PER_STONE = 14;
 
 /** What stands in the weight form. `pounds` is the second field, used with stone alone. */
@@ -14,9 +15,10 @@ export interface WeightText {
 const toTenths = (value: number): number => Math.round(value * 10) / 10;
 
 function parseAmount(text: string, unit: WeightUnit): number {
-  const number = new RegExp(`^(\\d+[.,]?\\d*|[.,]\\d+)\\s*(?:${unit}s?)?$`, 'i').exec(text.trim());
+  const pattern = new RegExp(`^(\\d+\\.?\\d*|\\.\\d+)\\s*(?:${unit}s?)?$`, 'i');
+  const number = pattern.exec(plainDigits(text).trim());
   if (!number) throw new Refusal('entry.weight.notANumber', { text: text.trim() });
-  return Number(number[1].replace(',', '.'));
+  return Number(number[1]);
 }
 
 function parseKg({ amount, pounds }: WeightText, unit: WeightUnit): number {
@@ -39,14 +41,18 @@ export function isWeightInRange(kg: number): boolean {
 export function parseWeight(text: WeightText, unit: WeightUnit): number {
   const kg = parseKg(text, unit);
   if (isWeightInRange(kg)) return kg;
-  const low = kg < WEIGHT_LIMITS_KG.min;
-  const limitKg = low ? WEIGHT_LIMITS_KG.min : WEIGHT_LIMITS_KG.max;
-  // Rounded inwards, so that the limit as shown is itself accepted.
-  const limitLb = (low ? Math.ceil : Math.floor)((limitKg / KG_PER_LB) * 10) / 10;
-  const inOwnUnit = unit === 'kg' ? '' : ` (${formatWeight(limitLb * KG_PER_LB, unit)})`;
-  throw new Refusal(low ? 'entry.weight.tooLow' : 'entry.weight.tooHigh', {
-    limit: `${limitKg} kg${inOwnUnit}`,
+  const end = kg < WEIGHT_LIMITS_KG.min ? 'min' : 'max';
+  const inOwnUnit = unit === 'kg' ? '' : ` (${weightLimit(end, unit)})`;
+  throw new Refusal(end === 'min' ? 'entry.weight.tooLow' : 'entry.weight.tooHigh', {
+    limit: weightLimit(end, 'kg') + inOwnUnit,
   });
+}
+
+/** Rounded inwards, so that the limit as shown is itself accepted. */
+export function weightLimit(end: keyof typeof WEIGHT_LIMITS_KG, unit: WeightUnit): string {
+  const kg = WEIGHT_LIMITS_KG[end];
+  const lb = (end === 'min' ? Math.ceil : Math.floor)((kg / KG_PER_LB) * 10) / 10;
+  return formatWeight(unit === 'kg' ? kg : lb * KG_PER_LB, unit);
 }
 
 export function weightText(kg: number, unit: WeightUnit): WeightText {

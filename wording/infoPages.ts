@@ -11,11 +11,19 @@ export interface InfoSection {
 
 const BULLET = '• ';
 
-/** A fixed page's sections, with each body split into paragraphs and bullet points. */
-export function infoSections(page: InfoPage, t: TFunction): InfoSection[] {
+/**
+ * A fixed page's sections, with each body split into paragraphs and bullet points. Whom to call
+ * depends on `region`, a country code.
+ */
+export function infoSections(page: InfoPage, t: TFunction, region?: string | null): InfoSection[] {
+  const place = region === 'GB' || region === 'US' ? region : 'elsewhere';
+  const contacts = {
+    emergency: t(`info.help.contacts.${place}.emergency`),
+    sameDay: t(`info.help.contacts.${place}.sameDay`),
+  };
   return Object.keys(info.gb[page].sections).map((name) => {
     const part = (field: string): string =>
-      t(`info.${page}.sections.${name}.${field}` as ParseKeys);
+      t(`info.${page}.sections.${name}.${field}` as ParseKeys, contacts);
     const lines = part('body')
       .split(/\n+/)
       .map((line) => ({ text: line.replace(BULLET, ''), bullet: line.startsWith(BULLET) }));

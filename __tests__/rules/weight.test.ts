@@ -1,4 +1,5 @@
 import { i18n } from '@/locales';
+import { plainDigits } from '@/utils/digits';
 import { explainFailure } from '@/utils/refusal';
 import { formatWeight, parseWeight, weightText } from '@/utils/weight';
 
@@ -15,9 +16,28 @@ test.each(['93,5', '93.5', '  93,5 ', '\uFEFF93.5\u00A0', '93.5 kg', '93,50KG'])
   (text) => expect(typed(text, 'kg')).toBe(93.5),
 );
 
-test.each(['9,3,5', '70abc', '-70', '1e2', '7 0', '.', '70 lb'])('%j is not a number', (text) => {
-  expect(typed(text, 'kg')).toContain(`“${text}” is not a number`);
+test.each(['٧٠٫٥', '۷۰٫۵', '７０．５', '７０，５', '70。5', '७०.५', '৭০,৫', '\u200F٧٠،٥\u200E'])(
+  '%s is 70.5 kg',
+  (text) => expect(typed(text, 'kg')).toBe(70.5),
+);
+
+test('both stone fields take other scripts', () => {
+  expect(typed('۱۰', 'st', '۷')).toBe(typed('10', 'st', '7'));
 });
+
+test('of all characters up to U+FFFF, just Unicode’s decimal digits are read as digits', () => {
+  const characters = Array.from({ length: 0x10000 }, (_, code) => String.fromCharCode(code));
+  const digits = characters.filter((character) => /^\d$/.test(plainDigits(character)));
+  expect(digits).toEqual(characters.filter((character) => /\p{Nd}/u.test(character)));
+  expect(plainDigits(digits.join(''))).toBe('0123456789'.repeat(digits.length / 10));
+});
+
+test.each(['9,3,5', '٧٫٠٫٥', '٧٬٠', '7²', '70abc', '-70', '1e2', '7 0', '.', '70 lb'])(
+  '%j is not a number',
+  (text) => {
+    expect(typed(text, 'kg')).toContain(`“${text}” is not a number`);
+  },
+);
 
 test('an empty field asks for a weight', () => {
   expect(typed('  ', 'kg')).toBe('Enter your weight.');

@@ -17,7 +17,13 @@ jest.mock('expo-localization', () => {
   const { device } = jest.requireActual('./device');
   return {
     getLocales: () => [{ regionCode: device.region }],
-    getCalendars: () => [{ timeZone: device.zone }],
+    getCalendars: () => [
+      {
+        timeZone: device.zone,
+        uses24hourClock: device.uses24hourClock,
+        firstWeekday: device.firstWeekday,
+      },
+    ],
   };
 });
 jest.mock('expo-file-system', () => jest.requireActual('./files').fileSystem);
@@ -49,7 +55,7 @@ beforeEach(async () => {
   files.reset();
   jest.useRealTimers();
   jest.clearAllMocks();
-  Object.assign(device, { region: 'GB', restarts: 0 });
+  Object.assign(device, { region: 'GB', uses24hourClock: null, firstWeekday: null, restarts: 0 });
   resetHealthData();
   resetNotifier();
   setZone('Europe/London');

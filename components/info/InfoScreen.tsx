@@ -5,6 +5,7 @@ import { AppText } from '@/components/ui/AppText';
 import { SubScreen } from '@/components/ui/Screen';
 import { themedStyles } from '@/components/ui/theme';
 import { space } from '@/constants/tokens';
+import { deviceRegion } from '@/device/region';
 import { useWording } from '@/store/hooks';
 import { infoSections, type InfoPage } from '@/wording/infoPages';
 
@@ -14,7 +15,7 @@ export function InfoScreen({ page }: { page: InfoPage }): ReactElement {
   const { t } = useWording();
   return (
     <SubScreen title={t(`info.${page}.title`)}>
-      {infoSections(page, t).map(({ name, heading, lines }) => (
+      {infoSections(page, t, deviceRegion()).map(({ name, heading, lines }) => (
         <Card key={name} style={name === 'emergency' && styles.urgent}>
           <AppText
             role="heading"
