@@ -54,10 +54,11 @@ export const healthStore: HealthStore = {
         pageToken,
       });
       for (const { metadata, time, weight } of page.records) {
-        if (!metadata?.id || metadata.dataOrigin === ownId) continue;
+        if (!metadata?.id) continue;
         // Java leaves out the milliseconds when they are zero, and instants are compared as text.
         const measuredAt = new Date(time).toISOString();
-        samples.push({ externalId: metadata.id, measuredAt, kg: weight.inKilograms });
+        const own = metadata.dataOrigin === ownId;
+        samples.push({ externalId: metadata.id, measuredAt, kg: weight.inKilograms, own });
       }
       pageToken = page.pageToken;
     } while (pageToken);
@@ -74,6 +75,7 @@ export const healthStore: HealthStore = {
         weight: { unit: 'kilograms', value: entry.kg },
         metadata: {
           clientRecordId: entry.id,
+          clientRecordVersion: Date.parse(entry.updatedAt),
           recordingMethod: RecordingMethod.RECORDING_METHOD_MANUAL_ENTRY,
         },
       },

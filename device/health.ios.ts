@@ -45,20 +45,23 @@ export const healthStore: HealthStore = {
       },
     });
     const ownId = currentAppSource().bundleIdentifier;
-    return samples
-      .filter(({ sourceRevision }) => sourceRevision.source.bundleIdentifier !== ownId)
-      .map(({ uuid, startDate, quantity }) => ({
-        externalId: uuid,
-        measuredAt: startDate.toISOString(),
-        kg: quantity,
-      }));
+    return samples.map(({ uuid, startDate, quantity, sourceRevision }) => ({
+      externalId: uuid,
+      measuredAt: startDate.toISOString(),
+      kg: quantity,
+      own: sourceRevision.source.bundleIdentifier === ownId,
+    }));
   },
 
   async writeWeight(entry) {
     const obstacle = obstacleTo('write', await checkAccess());
     if (obstacle) return obstacle;
     const moment = sampleMoment(entry);
-    const saved = await saveQuantitySample(WEIGHT, 'kg', entry.kg, moment, moment);
+    const saved = await saveQuantitySample(WEIGHT, 'kg', entry.kg, moment, moment, {
+      // HealthKit's own names for these keys. The library's typed ones lack the prefix.
+      HKMetadataKeySyncIdentifier: entry.id,
+      HKMetadataKeySyncVersion: Date.parse(entry.updatedAt),
+    });
     if (!saved) throw new Error('HealthKit did not save the sample');
     return 'written';
   },

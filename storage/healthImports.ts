@@ -1,4 +1,4 @@
-import type { HealthSample } from '@/types/health';
+import type { HealthSample, ImportResult } from '@/types/health';
 import type { WeightEntry } from '@/types/records';
 import { dayOf } from '@/utils/days';
 import { newId } from '@/utils/ids';
@@ -8,19 +8,15 @@ import { putRows } from './rows';
 import { importedSamples, weightEntries } from './schema';
 import { rescoreRange } from './snapshots';
 
-export interface ImportResult {
-  found: number;
-  added: number;
-  outOfRange: number;
-}
-
-/** Adds the samples that were never imported before, and scores their days. */
+/** Adds other apps' samples that were never imported before, and scores their days. */
 export async function importSamples(db: Db, samples: HealthSample[]): Promise<ImportResult> {
-  const unseen = new Map(samples.map((sample) => [sample.externalId, sample]));
+  const foreign = samples.filter(({ own }) => !own);
+  const unseen = new Map(foreign.map((sample) => [sample.externalId, sample]));
   for (const { externalId } of await db.select().from(importedSamples)) unseen.delete(externalId);
-  const fresh = [...unseen.values()].filter(({ kg }) => isWeightInRange(kg));
+  const fresh = [...unseen.values()]
+    .filter(({ kg }) => isWeightInRange(kg))
+    .sort((a, b) => Date.parse(b.measuredAt) - Date.parse(a.measuredAt));
 
-  const updatedAt = new Date().toISOString();
   const entries = fresh.map(({ externalId, measuredAt, kg }): WeightEntry => ({
     id: newId(),
     date: dayOf(measuredAt),
@@ -28,14 +24,19 @@ export async function importSamples(db: Db, samples: HealthSample[]): Promise<Im
     source: 'health',
     externalId,
     recordedAt: measuredAt,
-    updatedAt,
+    // An import is no edit: in a restore it must lose to a correction made on another phone.
+    updatedAt: measuredAt,
   }));
   if (entries.length > 0) {
     await putRows(db, weightEntries, entries);
     await putRows(db, importedSamples, fresh);
     // One read for the whole span: a first import can touch thousands of days.
-    const dates = entries.map(({ date }) => date).sort();
-    await rescoreRange(db, { start: dates[0], end: dates[dates.length - 1] });
+    await rescoreRange(db, { start: entries[entries.length - 1].date, end: entries[0].date });
   }
-  return { found: samples.length, added: fresh.length, outOfRange: unseen.size - fresh.length };
+  return {
+    found: samples.length,
+    own: samples.length - foreign.length,
+    added: entries,
+    outOfRange: unseen.size - fresh.length,
+  };
 }

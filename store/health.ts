@@ -2,16 +2,16 @@ import { Platform } from 'react-native';
 import { healthStore } from '@/device/health';
 import { i18n } from '@/locales';
 import { write } from '@/storage/database';
-import { importSamples, type ImportResult } from '@/storage/healthImports';
-import type { HealthAccess } from '@/types/health';
-import type { WeightEntry } from '@/types/records';
+import { importSamples } from '@/storage/healthImports';
+import { dropHealthWrites } from '@/storage/healthWrites';
+import type { HealthAccess, ImportResult } from '@/types/health';
 import { dayOf } from '@/utils/days';
+import { inTime } from '@/utils/deadline';
 import { allows, type HealthUse } from '@/utils/health';
 import { Refusal } from '@/utils/refusal';
 import type { Thunk } from '.';
 import { diaryApi } from './api';
 import { saveSettings } from './settings';
-import { showToast } from './toasts';
 
 const EARLIEST_IMPORT = '1971-01-01';
 
@@ -21,13 +21,17 @@ export const HEALTH_APP = Platform.OS === 'ios' ? 'health.apple' : 'health.andro
 const refuseFault = (): Promise<never> => Promise.reject(new Refusal('health.fault'));
 
 export function checkHealthAccess(): Promise<HealthAccess> {
-  return healthStore.checkAccess().catch(refuseFault);
+  return inTime(healthStore.checkAccess()).catch(refuseFault);
+}
+
+function requestHealthAccess(): Promise<HealthAccess> {
+  return inTime(healthStore.requestAccess(), 'prompt').catch(refuseFault);
 }
 
 /** Reading comes on with the link, since an import still takes a tap. Writing has to be chosen. */
 export function connectHealth(): Thunk<Promise<HealthAccess>> {
   return async (dispatch) => {
-    const access = await healthStore.requestAccess().catch(refuseFault);
+    const access = await requestHealthAccess();
     if (allows(access, 'read') || allows(access, 'write')) {
       await dispatch(saveSettings({ healthLinked: true, healthRead: allows(access, 'read') }));
     }
@@ -43,9 +47,11 @@ export function disconnectHealth(): Thunk {
 export function switchHealthUse(use: HealthUse, on: boolean): Thunk {
   return async (dispatch) => {
     if (on && !allows(await checkHealthAccess(), use)) {
-      const access = await healthStore.requestAccess().catch(refuseFault);
+      const access = await requestHealthAccess();
       if (!allows(access, use)) throw new Refusal(`health.stillOff.${use}`);
     }
+    // What was waiting when writing was switched off is never sent.
+    if (on && use === 'write') await write(dropHealthWrites);
     await dispatch(saveSettings(use === 'read' ? { healthRead: on } : { healthWrite: on }));
   };
 }
@@ -53,25 +59,13 @@ export function switchHealthUse(use: HealthUse, on: boolean): Thunk {
 export function importFromHealth(): Thunk<Promise<ImportResult>> {
   return async (dispatch) => {
     const range = { start: EARLIEST_IMPORT, end: dayOf(new Date()) };
-    const samples = await healthStore.readWeights(range).catch(refuseFault);
+    const samples = await inTime(healthStore.readWeights(range), 'import').catch(refuseFault);
     if (samples === 'unavailable') throw new Refusal(`${HEALTH_APP}.unavailable`);
     if (samples === 'denied') {
       throw new Refusal('health.import.denied', { how: i18n.t(`${HEALTH_APP}.howToAllow`) });
     }
     const result = await write((db) => importSamples(db, samples));
-    if (result.added > 0) dispatch(diaryApi.util.invalidateTags(['Day', 'Derived']));
+    if (result.added.length > 0) dispatch(diaryApi.util.invalidateTags(['Day', 'Derived']));
     return result;
-  };
-}
-
-/** Follows the commit of a new weight, so a failure here cannot lose it. Never rejects. */
-export function copyToHealth(entry: WeightEntry): Thunk {
-  return async (dispatch, getState) => {
-    const { healthLinked, healthWrite } = getState().settings;
-    if (!healthLinked || !healthWrite || entry.source !== 'manual') return;
-    const outcome = await healthStore.writeWeight(entry).catch(() => 'fault' as const);
-    if (outcome === 'written') return;
-    const app = i18n.t(`${HEALTH_APP}.name`);
-    dispatch(showToast(i18n.t(`health.notWritten.${outcome}`, { app }), 'failure'));
   };
 }

@@ -28,7 +28,7 @@ import {
 } from '@/utils/reminders';
 import type { Thunk } from '.';
 import { diaryApi, fromStorage } from './api';
-import { orToast } from './toasts';
+import { offerUndo, orToast } from './toasts';
 
 interface ReminderList {
   reminders: Reminder[];
@@ -131,7 +131,7 @@ export function saveReminder(reminder: Reminder): Thunk {
     if (reminder.weekdays.length === 0) throw new Refusal('reminders.noDays');
     const enabled = reminder.enabled && (await askAccess().catch(refuse('noAnswer'))) === 'granted';
     await write(async (db) => {
-      // Twins from before this rule can still be switched on and off.
+      // Twins that are already stored can still be switched on and off.
       const twins = (await readReminders(db)).filter((held) => sameSchedule(held, reminder));
       if (twins.length > 0 && !twins.some(({ id }) => id === reminder.id)) {
         throw new Refusal('reminders.duplicate');
@@ -146,9 +146,10 @@ export function saveReminder(reminder: Reminder): Thunk {
   };
 }
 
-export function deleteReminder(id: string): Thunk {
+export function deleteReminder(reminder: Reminder): Thunk {
   return async (dispatch) => {
-    await write((db) => removeReminder(db, id));
+    await write((db) => removeReminder(db, reminder.id));
+    dispatch(offerUndo(i18n.t('reminders.deleted'), saveReminder(reminder)));
     await dispatch(syncReminders());
   };
 }

@@ -7,6 +7,17 @@ export interface HealthSample {
   externalId: string;
   measuredAt: Instant;
   kg: number;
+  /** The diary wrote it. */
+  own: boolean;
+}
+
+export interface ImportResult {
+  /** How many samples Health showed, and how many of those the diary wrote. */
+  found: number;
+  own: number;
+  /** Newest first. */
+  added: WeightEntry[];
+  outOfRange: number;
 }
 
 /** The phone's health data store. A refusal is an answer; only a fault rejects. */
@@ -14,7 +25,7 @@ export interface HealthStore {
   /** Never prompts. */
   checkAccess(): Promise<HealthAccess>;
   requestAccess(): Promise<HealthAccess>;
-  /** Every weight in the range, but for those that this app wrote. */
   readWeights(range: DayRange): Promise<HealthSample[] | 'denied' | 'unavailable'>;
+  /** Writing an entry again replaces its sample. */
   writeWeight(entry: WeightEntry): Promise<'written' | 'denied' | 'unavailable'>;
 }

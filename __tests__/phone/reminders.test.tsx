@@ -1,7 +1,10 @@
 import { router } from 'expo-router';
-import { act, screen } from 'expo-router/testing-library';
+import { act, fireEvent, screen } from 'expo-router/testing-library';
 import { Linking, Platform } from 'react-native';
 import { backupExclusion } from '@/modules/backup-exclusion';
+import { read } from '@/storage/database';
+import { readReminders } from '@/storage/reminders';
+import { deletions } from '@/storage/schema';
 import {
   comeToForeground,
   launchAndOnboard,
@@ -80,6 +83,61 @@ test('permission withdrawn, or the channel blocked, switches reminders off', asy
   await comeToForeground();
   expect(screen.getByTestId('banner')).toHaveTextContent(/Notifications are off/);
   expect(screen.getByTestId('reminder-switch')).not.toBeChecked();
+});
+
+const switches = () =>
+  screen.getAllByTestId('reminder-switch').map(({ props }) => props.accessibilityState.checked);
+
+test.each(['fails', 'hangs'] as const)(
+  'when scheduling %s, the earlier reminder stands and the new one shows as off',
+  async (how) => {
+    await addMondayAtEight();
+    notifier.faults.schedule = how;
+    await tap('add-reminder', 'save');
+    if (how === 'hangs') await wait(10_000);
+    expect(screen).toHavePathname('/reminders');
+    expect(screen.getByText(/would not set all your reminders/)).toBeOnTheScreen();
+    expect(notifier.scheduled).toMatchObject([{ trigger: { weekday: 2, hour: 8 } }]);
+    expect(switches()).toEqual([true, false]);
+    expect(screen.getByTestId('problem')).toHaveTextContent(/Not set on this phone/);
+
+    notifier.faults = {};
+    fireEvent.press(screen.getAllByTestId('reminder-switch')[1]);
+    await wait(600);
+    expect(switches()).toEqual([true, true]);
+    expect(screen.queryByTestId('problem')).toBeNull();
+    expect(notifier.scheduled).toHaveLength(8);
+  },
+);
+
+test('a phone that never answers holds up neither Today, the list nor the form', async () => {
+  await addMondayAtEight();
+  notifier.faults = { permission: 'hangs', list: 'hangs' };
+  await relaunch();
+  expect(screen.getByTestId('hbi-card')).toBeOnTheScreen();
+  act(() => router.push('/reminders'));
+  await wait(40_000);
+  expect(switches()).toEqual([false]);
+  await tap('add-reminder', 'save');
+  await wait(10_000);
+  expect(screen.getByText(/did not say whether notifications are allowed/)).toBeOnTheScreen();
+  expect(screen.getByTestId('save')).not.toBeBusy();
+});
+
+test('an identical reminder is refused, and a deleted one comes back with Undo', async () => {
+  await launchAndOnboard();
+  act(() => router.push('/reminders'));
+  await tap('add-reminder', 'save', 'add-reminder', 'save');
+  expect(screen.getByTestId('problem')).toHaveTextContent(/already have a reminder/);
+  const [{ id }] = await read(readReminders);
+
+  await tap('back', 'reminder-row', 'delete');
+  expect(notifier.scheduled).toEqual([]);
+  await tap('undo');
+  expect(await read(readReminders)).toMatchObject([{ id, time: '20:00', enabled: true }]);
+  expect(await read(async (db) => db.select().from(deletions))).toEqual([]);
+  expect(switches()).toEqual([true]);
+  expect(notifier.scheduled).toHaveLength(7);
 });
 
 test('a tap opens the reminder’s day, after any open form, and at a cold start', async () => {

@@ -21,6 +21,7 @@ const sample = (externalId, at, kg = 70) => ({
   externalId,
   measuredAt: new Date(at).toISOString(),
   kg,
+  own: false,
 });
 
 beforeEach(() => setClock('2026-07-31T12:00:00Z'));
@@ -64,7 +65,7 @@ describe.each([
     expect(await store.readWeights(JULY)).toEqual(healthData.samples);
   });
 
-  test('writes on the entry’s own day, never in the future, and does not read it back', async () => {
+  test('writes on the entry’s own day, never in the future, and knows its own samples', async () => {
     await store.requestAccess();
     expect(await store.writeWeight(weight('2026-07-02', 70.5, '2026-07-31T11:00:00.000Z'))).toBe(
       'written',
@@ -74,7 +75,15 @@ describe.each([
       { measuredAt: '2026-07-02T11:00:00.000Z', kg: 70.5 },
       { measuredAt: '2026-07-31T12:00:00.000Z', kg: 71 },
     ]);
-    expect(await store.readWeights(JULY)).toEqual([]);
+    expect(await store.readWeights(JULY)).toMatchObject([{ own: true }, { own: true }]);
+  });
+
+  test('keeps one sample for a weight that is written twice', async () => {
+    await store.requestAccess();
+    const entry = weight('2026-07-02', 70);
+    await store.writeWeight(entry);
+    await store.writeWeight({ ...entry, kg: 71, updatedAt: '2026-07-31T12:00:01.000Z' });
+    expect(healthData.samples).toMatchObject([{ kg: 71 }]);
   });
 
   test('still reads when writing is withdrawn', async () => {
@@ -88,7 +97,7 @@ describe.each([
 
   test('rejects when a write fails', async () => {
     await store.requestAccess();
-    healthData.broken = true;
+    healthData.fault = 'fails';
     await expect(store.writeWeight(weight('2026-07-02', 70))).rejects.toThrow('failed');
   });
 });

@@ -9,16 +9,26 @@ const sample = (externalId, kg = 70, measuredAt = '2025-07-01T23:30:00.000Z') =>
   externalId,
   kg,
   measuredAt,
+  own: false,
 });
 const importAll = (...samples) => write((db) => importSamples(db, samples));
 
 test('samples land once each on their local day, which is scored', async () => {
   await add(wellBeing('2025-07-03', 2), mass('2025-07-03', 1));
   const samples = [sample('a'), sample('a'), sample('b', 71, '2025-07-03T08:00:00.000Z')];
-  expect(await importAll(...samples)).toMatchObject({ added: 2, outOfRange: 0 });
-  expect(await importAll(...samples)).toMatchObject({ added: 0, outOfRange: 0 });
+  expect(await importAll(...samples)).toMatchObject({
+    added: [{ kg: 71 }, { kg: 70 }],
+    outOfRange: 0,
+  });
+  expect(await importAll(...samples)).toMatchObject({ added: [], outOfRange: 0 });
   expect((await storedRecords()).weightEntries).toMatchObject([
-    { date: '2025-07-02', kg: 70, source: 'health', externalId: 'a' },
+    {
+      date: '2025-07-02',
+      kg: 70,
+      source: 'health',
+      externalId: 'a',
+      updatedAt: samples[0].measuredAt,
+    },
     { date: '2025-07-03', kg: 71, source: 'health', externalId: 'b' },
   ]);
   expect(await storedTotals()).toEqual({ '2025-07-02': null, '2025-07-03': 3 });
@@ -28,13 +38,17 @@ test('an imported weight that was deleted stays deleted', async () => {
   await importAll(sample('a'));
   const [entry] = (await storedRecords()).weightEntries;
   await commitChange({ before: { kind: 'weight', ...entry }, after: null });
-  expect(await importAll(sample('a'))).toMatchObject({ added: 0 });
+  expect(await importAll(sample('a'))).toMatchObject({ added: [] });
   expect((await storedRecords()).weightEntries).toEqual([]);
 });
 
 test('samples outside 20 to 300 kg are skipped and counted', async () => {
   const samples = [19.9, 20, 300, 300.1, NaN].map((kg) => sample(String(kg), kg));
-  expect(await importAll(...samples)).toEqual({ found: 5, added: 2, outOfRange: 3 });
+  expect(await importAll(...samples)).toMatchObject({
+    found: 5,
+    added: [{ kg: 20 }, { kg: 300 }],
+    outOfRange: 3,
+  });
 });
 
 test('an import that fails part-way changes nothing, and can be repeated', async () => {
@@ -45,5 +59,5 @@ test('an import that fails part-way changes nothing, and can be repeated', async
   await expect(importAll(sample('a'))).rejects.toThrow();
   disk.onStatement = null;
   expect((await storedRecords()).weightEntries).toEqual([]);
-  expect(await importAll(sample('a'))).toMatchObject({ added: 1 });
+  expect(await importAll(sample('a'))).toMatchObject({ added: [{ kg: 70 }] });
 });

@@ -50,7 +50,7 @@ test('overlapping syncs and overlapping reminders leave no duplicate', async () 
 
 test('a reminder deleted during a sync does not come back', async () => {
   await put(daily(1));
-  await Promise.all([store.dispatch(syncReminders()), store.dispatch(deleteReminder('10:00'))]);
+  await Promise.all([store.dispatch(syncReminders()), store.dispatch(deleteReminder(daily(1)[0]))]);
   expect(await stored()).toEqual([]);
   expect(scheduledIds()).toEqual([]);
 });

@@ -5,12 +5,12 @@ import { accessFrom, obstacleTo, sampleMoment } from '@/utils/health';
 
 const freshPhone = () => ({
   available: true,
-  broken: false,
+  fault: null as 'fails' | 'hangs' | null,
   asked: false,
   grants: { read: false, write: false },
   /** What the user will allow at the system's prompt. */
   answer: { read: true, write: true },
-  samples: [] as (HealthSample & { own?: boolean })[],
+  samples: [] as HealthSample[],
 });
 
 export const healthData = freshPhone();
@@ -20,10 +20,19 @@ export function answerPrompt() {
   Object.assign(healthData, { asked: true, grants: { ...healthData.answer } });
 }
 
-export function storeOwnSample(moment: Date, kg: number) {
-  if (healthData.broken) throw new Error('The health store failed');
-  const externalId = `own-${healthData.samples.length}`;
-  healthData.samples.push({ externalId, measuredAt: moment.toISOString(), kg, own: true });
+async function meetFault() {
+  if (healthData.fault === 'fails') throw new Error('The health store failed');
+  if (healthData.fault === 'hangs') await new Promise(() => {});
+}
+
+/** A sample replaces the one that was stored with the same `syncId`. */
+export async function storeOwnSample(moment: Date, kg: number, syncId?: string) {
+  await meetFault();
+  const externalId = `own-${syncId ?? healthData.samples.length}`;
+  healthData.samples = [
+    ...healthData.samples.filter((sample) => sample.externalId !== externalId),
+    { externalId, measuredAt: moment.toISOString(), kg, own: true },
+  ];
   return externalId;
 }
 
@@ -32,23 +41,24 @@ const checkAccess = async () =>
 
 export const memoryHealthStore: HealthStore = {
   checkAccess,
-  requestAccess() {
+  async requestAccess() {
+    await meetFault();
     answerPrompt();
     return checkAccess();
   },
   async readWeights({ start, end }) {
-    if (healthData.broken) throw new Error('The health store failed');
+    await meetFault();
     return (
       obstacleTo('read', await checkAccess()) ??
       healthData.samples.filter(
-        ({ own, measuredAt }) => !own && dayOf(measuredAt) >= start && dayOf(measuredAt) <= end,
+        ({ measuredAt }) => dayOf(measuredAt) >= start && dayOf(measuredAt) <= end,
       )
     );
   },
   async writeWeight(entry) {
     const obstacle = obstacleTo('write', await checkAccess());
     if (obstacle) return obstacle;
-    storeOwnSample(sampleMoment(entry), entry.kg);
+    await storeOwnSample(sampleMoment(entry), entry.kg, entry.id);
     return 'written';
   },
 };

@@ -40,8 +40,8 @@ export const fakeHealthKit = {
   },
   async queryQuantitySamples(_type, { unit, limit, filter }) {
     demand(healthData.asked, 'Authorization not determined');
-    if (!healthData.grants.read) return [];
     return samplesBetween(filter.date.startDate, filter.date.endDate)
+      .filter(({ own }) => own || healthData.grants.read)
       .slice(0, limit || undefined)
       .map((sample) => ({
         uuid: sample.externalId,
@@ -51,9 +51,12 @@ export const fakeHealthKit = {
         sourceRevision: { source: { bundleIdentifier: originOf(sample) } },
       })) as never;
   },
-  async saveQuantitySample(_type, unit, value, start) {
+  async saveQuantitySample(_type, unit, value, start, _end, metadata) {
     demand(healthData.grants.write && unit === 'kg', 'Not authorized');
-    return { uuid: storeOwnSample(start, value) } as never;
+    const { HKMetadataKeySyncIdentifier: syncId, HKMetadataKeySyncVersion: version } =
+      metadata as Record<string, any>;
+    demand(!syncId || Number.isInteger(version), 'A sync identifier needs a version');
+    return { uuid: await storeOwnSample(start, value, syncId) } as never;
   },
 } satisfies Partial<typeof HealthKit>;
 
@@ -97,10 +100,11 @@ export const fakeHealthConnect = {
   },
   async insertRecords(records) {
     demand(healthData.grants.write, 'SecurityException');
-    return (records as HealthConnect.WeightRecord[]).map(({ time, weight, metadata }) => {
+    const saving = (records as HealthConnect.WeightRecord[]).map(({ time, weight, metadata }) => {
       demand(new Date(time) <= new Date(), 'Record time must not be in the future');
       demand(weight.unit === 'kilograms' && !!metadata.clientRecordId, 'Unexpected record');
-      return storeOwnSample(new Date(time), weight.value);
+      return storeOwnSample(new Date(time), weight.value, metadata.clientRecordId);
     });
+    return Promise.all(saving);
   },
 } satisfies Partial<typeof HealthConnect>;

@@ -5,7 +5,7 @@ import { Card } from '@/components/ui/Card';
 import { Problem } from '@/components/ui/Problem';
 import { TextField } from '@/components/ui/TextField';
 import { space } from '@/constants/tokens';
-import { copyToHealth } from '@/store/health';
+import { copyToHealth } from '@/store/healthWrites';
 import { useStoreDispatch, useStoreSelector, useWording } from '@/store/hooks';
 import { newId } from '@/utils/ids';
 import { parseWeight, weightText, type WeightText } from '@/utils/weight';
@@ -22,6 +22,7 @@ export function WeightForm({ day, original }: FormProps<'weight'>): ReactElement
   const when = useDailyWhen(day);
   const opened = original ? weightText(original.kg, weightUnit) : { amount: '', pounds: '' };
   const [text, setText] = useState(opened);
+  const [imported, setImported] = useState(false);
   const changed = text.amount !== opened.amount || text.pounds !== opened.pounds;
 
   const form = useEntryForm({
@@ -45,6 +46,14 @@ export function WeightForm({ day, original }: FormProps<'weight'>): ReactElement
     },
   });
 
+  // An import is already saved, so with nothing typed there is only leaving left to do.
+  const nothingTyped = (text.amount + text.pounds).trim() === '';
+  const save = (): void => (imported && nothingTyped ? form.leave() : void form.save());
+  const noteImport = (): void => {
+    setImported(true);
+    if (nothingTyped) form.clearProblem();
+  };
+
   const field = (name: keyof WeightText, label: string, testID: string): ReactElement => (
     <View style={styles.field}>
       <TextField
@@ -58,20 +67,20 @@ export function WeightForm({ day, original }: FormProps<'weight'>): ReactElement
           setText({ ...text, [name]: typed });
           form.clearProblem();
         }}
-        onSubmitEditing={() => form.save()}
+        onSubmitEditing={save}
       />
     </View>
   );
 
   return (
-    <EntryFrame form={form}>
+    <EntryFrame form={form} onSave={save}>
       <Card>
         <View style={styles.fields}>
           {field('amount', t(`entry.weight.field.${weightUnit}`), 'weight-input')}
           {weightUnit === 'st' && field('pounds', t('entry.weight.pounds'), 'weight-pounds')}
         </View>
         <Problem message={form.valueProblem} />
-        {readsHealth && !original && <HealthImport />}
+        {readsHealth && !original && <HealthImport onAdded={noteImport} />}
       </Card>
     </EntryFrame>
   );

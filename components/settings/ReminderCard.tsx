@@ -15,7 +15,13 @@ import { formatTime } from '@/wording/dateFormats';
 import { clockAt } from '@/utils/reminders';
 import { describeWeekdays } from '@/wording/describeWeekdays';
 
-export function ReminderCard({ reminder }: { reminder: Reminder }): ReactElement {
+interface ReminderCardProps {
+  reminder: Reminder;
+  /** Whether the phone really holds its notifications. */
+  on: boolean;
+}
+
+export function ReminderCard({ reminder, on }: ReminderCardProps): ReactElement {
   const wording = useWording();
   const { t } = wording;
   const dispatch = useStoreDispatch();
@@ -32,7 +38,7 @@ export function ReminderCard({ reminder }: { reminder: Reminder }): ReactElement
           onPress={() => router.push({ pathname: '/reminder', params: { id } })}
           style={styles.words}
         >
-          <AppText variant="heading" tone={enabled ? 'text' : 'muted'}>
+          <AppText variant="heading" tone={on ? 'text' : 'muted'}>
             {time}
           </AppText>
           <AppText variant="small" tone="muted">
@@ -42,11 +48,11 @@ export function ReminderCard({ reminder }: { reminder: Reminder }): ReactElement
         <SwitchRow
           testID="reminder-switch"
           label={t('reminders.switchThis', { time, days })}
-          checked={enabled}
-          onPress={() => run(() => dispatch(saveReminder({ ...reminder, enabled: !enabled })))}
+          checked={on}
+          onPress={() => run(() => dispatch(saveReminder({ ...reminder, enabled: !on })))}
         />
       </View>
-      <Problem message={problem?.message} />
+      <Problem message={problem?.message ?? (enabled && !on ? t('reminders.notSet') : null)} />
     </Card>
   );
 }

@@ -13,7 +13,7 @@ import { useStoreDispatch, useWording } from '@/store/hooks';
 import { deleteReminder, saveReminder, useRemindersQuery } from '@/store/reminders';
 import type { Reminder } from '@/types/records';
 import { newId } from '@/utils/ids';
-import { clockAt, WEEKDAYS, weekdaysInOrder } from '@/utils/reminders';
+import { clockAt, sameSchedule, WEEKDAYS, weekdaysInOrder } from '@/utils/reminders';
 import { nameWeekday } from '@/wording/describeWeekdays';
 import { toggleIn } from '@/utils/toggle';
 
@@ -38,10 +38,8 @@ export function ReminderForm(): ReactElement {
   const [opened] = useState(stored ?? newReminder);
   const [draft, setDraft] = useState(opened);
   const editing = opened.id === id;
-  const guard = useLeaveGuard(
-    draft.time !== opened.time || `${draft.weekdays}` !== `${opened.weekdays}`,
-  );
-  const { run, problem, clear } = useAction();
+  const guard = useLeaveGuard(!sameSchedule(draft, opened));
+  const { run, busy, problem, clear } = useAction();
   const change = (patch: Partial<Reminder>): void => {
     setDraft({ ...draft, ...patch });
     clear();
@@ -57,7 +55,7 @@ export function ReminderForm(): ReactElement {
             icon="trash-outline"
             tone="danger"
             label={t('reminders.delete')}
-            onPress={() => run(() => dispatch(deleteReminder(opened.id)).then(guard.leave))}
+            onPress={() => run(() => dispatch(deleteReminder(opened)).then(guard.leave))}
           />
         )
       }
@@ -67,6 +65,7 @@ export function ReminderForm(): ReactElement {
           <Button
             testID="save"
             label={t('common.save')}
+            busy={busy}
             onPress={() => run(() => dispatch(saveReminder(draft)).then(guard.leave))}
           />
         </>

@@ -8,6 +8,8 @@ import { LoadingOrRetry } from '@/components/ui/LoadingOrRetry';
 import { hasAlarmSettings, openAlarmSettings, openAppSettings } from '@/device/systemSettings';
 import { useStoreDispatch, useWording } from '@/store/hooks';
 import { syncReminders, useRemindersQuery } from '@/store/reminders';
+import type { Reminder } from '@/types/records';
+import { isScheduled } from '@/utils/reminders';
 import { Banner } from './Banner';
 import { ReminderCard } from './ReminderCard';
 import { useWhenInFront } from './useWhenInFront';
@@ -17,6 +19,7 @@ export function RemindersScreen(): ReactElement {
   const dispatch = useStoreDispatch();
   const query = useRemindersQuery();
   const reminders = query.data?.reminders ?? [];
+  const isOn = (reminder: Reminder): boolean => isScheduled(reminder, query.data?.scheduled ?? []);
   // This also makes the alarms exact, once the user has allowed that.
   useWhenInFront(() => dispatch(syncReminders()));
 
@@ -49,9 +52,9 @@ export function RemindersScreen(): ReactElement {
         </Card>
       )}
       {reminders.map((reminder) => (
-        <ReminderCard key={reminder.id} reminder={reminder} />
+        <ReminderCard key={reminder.id} reminder={reminder} on={isOn(reminder)} />
       ))}
-      {hasAlarmSettings() && reminders.some(({ enabled }) => enabled) && (
+      {hasAlarmSettings() && reminders.some(isOn) && (
         <Card title={t('reminders.exact.title')}>
           <AppText variant="small" tone="muted">
             {t('reminders.exact.body')}

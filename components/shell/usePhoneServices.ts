@@ -1,10 +1,12 @@
 import { router } from 'expo-router';
 import { useEffect } from 'react';
 import { useStore } from 'react-redux';
+import { useWhenInFront } from '@/components/settings/useWhenInFront';
 import { keepOutOfCloudBackup } from '@/device/cloudBackup';
 import { watchReminders } from '@/device/notifications';
 import { i18n } from '@/locales';
 import type { Store } from '@/store';
+import { sendWaitingWeights } from '@/store/healthWrites';
 import { useStoreDispatch, useStoreSelector } from '@/store/hooks';
 import { syncReminders } from '@/store/reminders';
 import { clockRead, dayShown } from '@/store/session';
@@ -50,6 +52,7 @@ export function usePhoneServices(): void {
   const locale = useStoreSelector((state) => state.settings.locale);
   useReminderTaps();
   useEffect(() => void dispatch(syncReminders()), [dispatch, locale]);
+  useWhenInFront(() => dispatch(sendWaitingWeights()));
   useEffect(() => {
     keepOutOfCloudBackup().catch(() =>
       dispatch(showToast(i18n.t('startup.cloudBackupOn'), 'failure')),
