@@ -1,12 +1,33 @@
 import { AxeBuilder } from '@axe-core/playwright';
-import { test as base, expect, type Page } from '@playwright/test';
+import { test as base, expect, type CDPSession, type Locator, type Page } from '@playwright/test';
 
 export { expect };
+
+/** Runs in the page, before the app. */
+function watchTaps() {
+  // Playwright's clock stamps an event when it is first read, so a slow render would move it.
+  const stamp = Object.getOwnPropertyDescriptor(Event.prototype, 'timeStamp');
+  addEventListener('DOMContentLoaded', () =>
+    Object.defineProperty(Event.prototype, 'timeStamp', stamp),
+  );
+  const note = (name: string) => (event: PointerEvent) => (window[name] = event);
+  addEventListener('click', note('lastClick'), true);
+  addEventListener('pointermove', note('lastMove'), true);
+}
+
+/** Runs in the page: how long a tap on the hovered `control` must wait to count as a new one. */
+function pauseBeforeTap(control: Element) {
+  const { lastClick: click, lastMove: move } = window as any;
+  if (!click) return 0;
+  const near = Math.hypot(click.pageX - move.pageX, click.pageY - move.pageY) < 30;
+  const elapsed = new Event('now').timeStamp - click.timeStamp;
+  return near || control.contains(click.target) ? 620 - elapsed : 0;
+}
 
 /** The app as a user drives it. */
 export class Diary {
   taps = 0;
-  private lastTap = new Map<string, number>();
+  private input?: Promise<CDPSession>;
 
   constructor(readonly page: Page) {}
 
@@ -24,19 +45,48 @@ export class Diary {
   }
 
   async open(now = '2026-03-03T14:00:00Z') {
+    await this.page.addInitScript(watchTaps);
     await this.page.clock.setSystemTime(now);
     await this.page.goto('/');
   }
 
-  /** Taps each control in turn. A repeat waits long enough not to be a double tap. */
-  async tap(...testIDs: string[]) {
-    for (const id of testIDs) {
-      const pause = (this.lastTap.get(id) ?? 0) + 550 - Date.now();
+  /** Taps each control in turn. One in the last tap's place waits, so as not to be a double tap. */
+  async tap(...controls: (string | Locator)[]) {
+    for (const control of controls.map((target) => this.locate(target))) {
+      await control.hover();
+      const pause = await control.evaluate(pauseBeforeTap);
       if (pause > 0) await this.page.waitForTimeout(pause);
-      await this.get(id).click();
-      this.lastTap.set(id, Date.now());
+      await control.click();
       this.taps += 1;
     }
+  }
+
+  /**
+   * Taps twice in one place, `across` of the way from the control's left edge. The halves are
+   * stamped 300 ms apart, however long a busy machine takes between them.
+   */
+  async doubleTap(target: string | Locator, across = 0.5) {
+    const control = this.locate(target);
+    await control.hover();
+    await this.page.waitForTimeout(620);
+    const { x, y, width, height } = await control.boundingBox();
+    const at = Date.now();
+    await this.tapAt(x + width * across, y + height / 2, at);
+    await this.page.waitForTimeout(300);
+    await this.tapAt(x + width * across, y + height / 2, at + 300);
+  }
+
+  /** Taps whatever is at a point, with `at` as the system's stamp on the touch. */
+  async tapAt(x: number, y: number, at = Date.now()) {
+    const input = await (this.input ??= this.page.context().newCDPSession(this.page));
+    for (const type of ['mousePressed', 'mouseReleased'] as const) {
+      const touch = { type, x, y, button: 'left', clickCount: 1, timestamp: at / 1000 } as const;
+      await input.send('Input.dispatchMouseEvent', touch);
+    }
+  }
+
+  private locate(target: string | Locator) {
+    return typeof target === 'string' ? this.get(target) : target;
   }
 
   /** Gives a file to the Restore button that is on screen. */

@@ -18,15 +18,6 @@
         display: flex;
       }
 
-      [data-press] {
-        cursor: pointer;
-        touch-action: manipulation;
-        user-select: none;
-      }
-      [data-press]:active {
-        opacity: 0.6;
-      }
-
       @media (prefers-reduced-motion: reduce) {
         * {
           animation: none !important;

@@ -35,6 +35,11 @@ export async function tap(...testIDs: string[]) {
   }
 }
 
+/** A finger's touch at a point, stamped by the system as it lands. */
+export function touchAt(pageX: number, pageY: number, timestamp = performance.now()) {
+  return { nativeEvent: { pageX, pageY, timestamp } };
+}
+
 export async function type(testID: string, text: string) {
   fireEvent.changeText(await screen.findByTestId(testID), text);
   await wait();

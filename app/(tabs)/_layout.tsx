@@ -3,5 +3,12 @@ import type { ReactElement } from 'react';
 import { Dock } from '@/components/navigation/Dock';
 
 export default function TabsLayout(): ReactElement {
-  return <Tabs tabBar={(props) => <Dock {...props} />} screenOptions={{ headerShown: false }} />;
+  return (
+    <Tabs
+      tabBar={({ state, navigation }) => (
+        <Dock current={state.routes[state.index].name} navigate={navigation.navigate} />
+      )}
+      screenOptions={{ headerShown: false }}
+    />
+  );
 }

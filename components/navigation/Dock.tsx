@@ -1,12 +1,11 @@
-import { useFocusEffect } from 'expo-router';
-import type { BottomTabBarProps } from 'expo-router/js-tabs';
-import { useCallback, useState, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { LinearGradient } from 'expo-linear-gradient';
+import { memo, useState, type ReactElement } from 'react';
+import { Platform, View, type ViewProps } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { AddMenu } from '@/components/entry/AddMenu';
 import { AppText } from '@/components/ui/AppText';
-import { Gradient } from '@/components/ui/Gradient';
 import { Icon } from '@/components/ui/Icon';
-import { Tap } from '@/components/ui/Tap';
+import { Tap, type TapProps } from '@/components/ui/Tap';
 import { themedStyles, usePalette } from '@/components/ui/theme';
 import { useIsNarrow } from '@/components/ui/useIsNarrow';
 import { COLUMN_WIDTH, corner, DOCK_HEIGHT, space } from '@/constants/tokens';
@@ -23,72 +22,57 @@ const TABS = [
   { route: 'settings', name: 'settings', icon: 'settings' },
 ] as const;
 
-const SECOND_TAP_MS = 350;
+// iOS has no role for a tab. VoiceOver says "tab" of a button that is in a tab bar.
+const ROLES = Platform.select<{ bar: ViewProps; tab: TapProps['role'] }>({
+  ios: { bar: { accessibilityRole: 'tabbar' }, tab: 'button' },
+  default: { bar: { role: 'tablist' }, tab: 'tab' },
+});
 
-/** The dock is where a form's Save was, so it must not take the second half of a double tap. */
-function useJustUncovered(): boolean {
-  const [covered, setCovered] = useState(false);
-  useFocusEffect(
-    useCallback(() => {
-      const timer = setTimeout(() => setCovered(false), SECOND_TAP_MS);
-      return () => {
-        clearTimeout(timer);
-        setCovered(true);
-      };
-    }, []),
-  );
-  return covered;
+interface DockProps {
+  /** The route of the tab that is shown. */
+  current: string;
+  navigate: (route: string) => void;
 }
 
-/** The floating pill of tabs, with the "+" beside it where it covers nothing. */
-export function Dock({ state, navigation, insets }: BottomTabBarProps): ReactElement {
+interface DockTabProps extends Pick<DockProps, 'navigate'> {
+  tab: (typeof TABS)[number];
+  selected: boolean;
+}
+
+const DockTab = memo(function DockTab({ tab, selected, navigate }: DockTabProps): ReactElement {
+  const styles = useStyles();
+  const dispatch = useStoreDispatch();
+  const label = useWording().t(`common.tab.${tab.name}`);
+  const tone = selected ? 'accent' : 'muted';
+  return (
+    <Tap
+      testID={`tab-${tab.name}`}
+      role={ROLES.tab}
+      aria-selected={selected}
+      label={label}
+      onPress={() => {
+        if (tab.route === 'index') dispatch(dayShown(dayOf(new Date())));
+        navigate(tab.route);
+      }}
+      style={styles.tab}
+    >
+      <Icon name={selected ? tab.icon : `${tab.icon}-outline`} size={21} tone={tone} />
+      <AppText variant="tab" tone={tone} maxScale={1}>
+        {label}
+      </AppText>
+    </Tap>
+  );
+});
+
+/** Adds to the day that Today shows, or to today from any other tab. */
+function AddButton({ onToday }: { onToday: boolean }): ReactElement {
   const styles = useStyles();
   const { t } = useWording();
   const dispatch = useStoreDispatch();
-  const { page } = usePalette();
-  const bottom = insets.bottom + space.sm;
-  const narrow = useIsNarrow();
-  const justUncovered = useJustUncovered();
   const [adding, setAdding] = useState(false);
-  const current = state.routes[state.index].name;
-  const addDay = useStoreSelector(
-    ({ session }) => (current === 'index' && session.pastDay) || session.today,
-  );
-
+  const day = useStoreSelector(({ session }) => (onToday && session.pastDay) || session.today);
   return (
-    <View role="navigation" style={[styles.dock, narrow && styles.narrow, { bottom }]}>
-      <Gradient
-        top={`${page}00`}
-        bottom={page}
-        end={0.35}
-        style={[styles.fade, { bottom: -bottom }]}
-      />
-      <View role="tablist" style={styles.pill}>
-        <DockGround />
-        {TABS.map(({ route, name, icon }) => {
-          const selected = route === current;
-          const tone = selected ? 'accent' : 'muted';
-          return (
-            <Tap
-              key={route}
-              testID={`tab-${name}`}
-              role="tab"
-              aria-selected={selected}
-              label={t(`common.tab.${name}`)}
-              onPress={() => {
-                if (route === 'index') dispatch(dayShown(dayOf(new Date())));
-                navigation.navigate(route);
-              }}
-              style={styles.tab}
-            >
-              <Icon name={selected ? icon : `${icon}-outline`} size={21} tone={tone} />
-              <AppText variant="tab" tone={tone} maxScale={1}>
-                {t(`common.tab.${name}`)}
-              </AppText>
-            </Tap>
-          );
-        })}
-      </View>
+    <>
       <Tap
         testID="add"
         label={t('today.add')}
@@ -100,11 +84,34 @@ export function Dock({ state, navigation, insets }: BottomTabBarProps): ReactEle
       >
         <Icon name="add" size={32} tone="onAccent" />
       </Tap>
-      {justUncovered && <View collapsable={false} style={StyleSheet.absoluteFill} />}
-      {adding && <AddMenu day={addDay} onClose={() => setAdding(false)} />}
-    </View>
+      {adding && <AddMenu day={day} onClose={() => setAdding(false)} />}
+    </>
   );
 }
+
+/** The floating pill of tabs, with the "+" beside it where it covers nothing. */
+export const Dock = memo(function Dock({ current, navigate }: DockProps): ReactElement {
+  const styles = useStyles();
+  const { page } = usePalette();
+  const bottom = useSafeAreaInsets().bottom + space.sm;
+  const narrow = useIsNarrow();
+  return (
+    <View role="navigation" style={[styles.dock, narrow && styles.narrow, { bottom }]}>
+      <LinearGradient
+        colors={[`${page}00`, page]}
+        locations={[0, 0.35]}
+        style={[styles.fade, { bottom: -bottom }]}
+      />
+      <View {...ROLES.bar} style={styles.pill}>
+        <DockGround />
+        {TABS.map((tab) => (
+          <DockTab key={tab.route} tab={tab} selected={tab.route === current} navigate={navigate} />
+        ))}
+      </View>
+      <AddButton onToday={current === 'index'} />
+    </View>
+  );
+});
 
 const useStyles = themedStyles((palette) => ({
   dock: {

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import type { ReactElement, Ref } from 'react';
 import { StyleSheet, Text, type TextProps, type TextStyle } from 'react-native';
 import { fonts, typeScale, type TypeVariant } from '@/constants/tokens';
 import { textLength } from '@/device/textSize';
@@ -7,6 +7,7 @@ import { themedStyles } from './theme';
 export type Tone = 'text' | 'muted' | 'accent' | 'onAccent' | 'danger' | 'onToast' | 'toastAction';
 
 interface AppTextProps extends TextProps {
+  ref?: Ref<Text>;
   variant?: TypeVariant;
   tone?: Tone;
   strong?: boolean;

@@ -10,7 +10,7 @@ import { PickerTrigger } from './PickerTrigger';
 interface DateStepperProps {
   unit: 'day' | 'month';
   value: Day;
-  /** The forward arrow stops here. */
+  /** The forward arrow stops here. It lies after today when an entry does. */
   last: Day;
   /** The value in words, for a screen reader. */
   spoken: string;
@@ -38,6 +38,7 @@ export function DateStepper(props: DateStepperProps): ReactElement {
         label={t(`common.stepper.${unit}.shown`)}
         spoken={props.spoken}
         value={startOf(value)}
+        last={props.last}
         onPick={(picked) => onChange(dayOf(picked))}
         style={styles.date}
       >

@@ -36,7 +36,9 @@ function PickerField(props: Omit<PickerTriggerProps, 'children' | 'style'>): Rea
   );
 }
 
-export function DayField({ value, onChange, ...field }: FieldProps<Day>): ReactElement {
+type DayFieldProps = FieldProps<Day> & Pick<PickerTriggerProps, 'last'>;
+
+export function DayField({ value, onChange, ...field }: DayFieldProps): ReactElement {
   const { locale } = useWording();
   return (
     <PickerField

@@ -1,9 +1,13 @@
 import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
-import { endOfToday } from 'date-fns/endOfToday';
+import { endOfDay } from 'date-fns/endOfDay';
+import { max } from 'date-fns/max';
 import { useState, type ReactElement, type ReactNode } from 'react';
-import { Platform, StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
+import { Platform, StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { useWording } from '@/store/hooks';
+import type { Day } from '@/types/records';
+import { startOf } from '@/utils/days';
 import { Button } from './Button';
+import { useTouchGuard } from './doubleTap';
 import { Sheet } from './Sheet';
 import { Tap } from './Tap';
 import { usePalette, useScheme } from './theme';
@@ -14,6 +18,8 @@ export interface PickerTriggerProps {
   /** The value in words, for a screen reader. */
   spoken: string;
   value: Date;
+  /** A date picker stops at today, or at this day or its own value if either is later. */
+  last?: Day;
   /** Only the picked date, or only the picked hour and minute, has meaning. */
   onPick: (value: Date) => void;
   testID?: string;
@@ -23,12 +29,14 @@ export interface PickerTriggerProps {
 
 /** Opens the system's date or time picker when its children are tapped. */
 export function PickerTrigger(props: PickerTriggerProps): ReactElement {
-  const { mode, label, spoken, value, onPick, ...tap } = props;
+  const { mode, label, spoken, value, last, onPick, ...tap } = props;
   const { t, locale, uses24HourClock, firstWeekday } = useWording();
   const scheme = useScheme();
   const palette = usePalette();
   const [draft, setDraft] = useState<Date | null>(null);
-  const latest = (): Date | undefined => (mode === 'date' ? endOfToday() : undefined);
+  const guard = useTouchGuard();
+  const latest = (): Date | undefined =>
+    mode === 'date' ? endOfDay(max([new Date(), value, last ? startOf(last) : value])) : undefined;
 
   const open = (): void => {
     if (Platform.OS === 'ios') return setDraft(value);
@@ -47,18 +55,21 @@ export function PickerTrigger(props: PickerTriggerProps): ReactElement {
       <Tap label={`${label}: ${spoken}`} onPress={open} {...tap} />
       {draft && (
         <Sheet title={label} onClose={() => setDraft(null)}>
-          <DateTimePicker
-            testID="picker"
-            mode={mode}
-            display={mode === 'date' ? 'inline' : 'spinner'}
-            value={draft}
-            maximumDate={latest()}
-            locale={locale}
-            themeVariant={scheme}
-            accentColor={palette.accent}
-            onValueChange={(_, picked) => setDraft(picked)}
-            style={styles.picker}
-          />
+          <View onStartShouldSetResponderCapture={guard.watch}>
+            <DateTimePicker
+              key={guard.resets}
+              testID="picker"
+              mode={mode}
+              display={mode === 'date' ? 'inline' : 'spinner'}
+              value={draft}
+              maximumDate={latest()}
+              locale={locale}
+              themeVariant={scheme}
+              accentColor={palette.accent}
+              onValueChange={(_, picked) => guard.ifMeant(() => setDraft(picked))}
+              style={styles.picker}
+            />
+          </View>
           <Button
             label={t('common.done')}
             onPress={() => {

@@ -3,6 +3,7 @@ import { View } from 'react-native';
 import { TOUCH_TARGET } from '@/constants/tokens';
 import { formatTime } from '@/wording/dateFormats';
 import { dayOf } from '@/utils/days';
+import { useTapCounts } from './doubleTap';
 import type { PickerTriggerProps } from './PickerTrigger';
 import { themedStyles, useScheme } from './theme';
 
@@ -20,6 +21,7 @@ const COVER: CSSProperties = {
 export function PickerTrigger(props: PickerTriggerProps): ReactElement {
   const { mode, label, value, onPick, testID, style, children } = props;
   const styles = useStyles();
+  const counts = useTapCounts();
   const [focused, setFocused] = useState(false);
   const text = mode === 'date' ? dayOf(value) : formatTime(value, { uses24HourClock: true });
 
@@ -39,7 +41,9 @@ export function PickerTrigger(props: PickerTriggerProps): ReactElement {
         aria-label={label}
         max={mode === 'date' ? '9999-12-31' : undefined}
         style={{ ...COVER, colorScheme: useScheme() }}
-        onClick={({ currentTarget }) => currentTarget.showPicker()}
+        onClick={(event) =>
+          counts(event) ? event.currentTarget.showPicker() : event.preventDefault()
+        }
         onFocus={() => setFocused(true)}
         onBlur={() => setFocused(false)}
         onInput={({ currentTarget: { value: typed } }) => {

@@ -1,11 +1,23 @@
 import { memo, type ReactElement } from 'react';
-import { View } from 'react-native';
-import { SvgXml } from 'react-native-svg';
+import { StyleSheet, View } from 'react-native';
+import { parse, SvgAst, type JsxAST } from 'react-native-svg';
 
-export interface PictureProps {
+interface PictureProps {
   svg: string;
   width: number;
   height?: number;
+}
+
+/** Room for every picture of the tabs and forms. Charts, which are each drawn once, pass through. */
+const KEPT_PICTURES = 96;
+const recent = new Map<string, JsxAST | null>();
+
+function parseOnce(svg: string): JsxAST | null {
+  const drawing = recent.get(svg) ?? parse(svg);
+  recent.delete(svg);
+  recent.set(svg, drawing);
+  if (recent.size > KEPT_PICTURES) recent.delete(recent.keys().next().value!);
+  return drawing;
 }
 
 /** Draws an SVG from `art/` or `charts/`. The text or control beside it speaks for it. */
@@ -15,8 +27,10 @@ export const Picture = memo(function Picture({
   height = width,
 }: PictureProps): ReactElement {
   return (
-    <View aria-hidden pointerEvents="none">
-      <SvgXml xml={svg} width={width} height={height} />
+    <View aria-hidden style={styles.picture}>
+      <SvgAst ast={parseOnce(svg)} override={{ width, height }} />
     </View>
   );
 });
+
+const styles = StyleSheet.create({ picture: { pointerEvents: 'none' } });

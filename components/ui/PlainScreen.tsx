@@ -2,6 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { COLUMN_WIDTH, space } from '@/constants/tokens';
+import { SheetHost } from './SheetHost';
 import { themedStyles } from './theme';
 
 /** A screen that stands alone and needs no navigator: first launch, or a failure. */
@@ -9,9 +10,11 @@ export function PlainScreen({ children }: { children: ReactNode }): ReactElement
   const styles = useStyles();
   const { top, bottom } = useSafeAreaInsets();
   return (
-    <View role="main" style={[styles.page, { paddingTop: top, paddingBottom: bottom }]}>
-      <ScrollView contentContainerStyle={styles.content}>{children}</ScrollView>
-    </View>
+    <SheetHost>
+      <View role="main" style={[styles.page, { paddingTop: top, paddingBottom: bottom }]}>
+        <ScrollView contentContainerStyle={styles.content}>{children}</ScrollView>
+      </View>
+    </SheetHost>
   );
 }
 

@@ -12,7 +12,7 @@ export function Problem({ message }: { message?: string | null }): ReactElement 
   useAnnouncement(message ?? '');
   if (!message) return null;
   return (
-    <View testID="problem" role="alert" aria-live="assertive" style={styles.problem}>
+    <View testID="problem" role="alert" style={styles.problem}>
       <Icon name="alert-circle" size={18} tone="danger" />
       <AppText variant="small" tone="danger" strong style={styles.message}>
         {message}

@@ -1,48 +1,61 @@
-import { useRef, type ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import type { ReactElement } from 'react';
+import { Pressable, StyleSheet, type ViewProps } from 'react-native';
 import { TOUCH_TARGET } from '@/constants/tokens';
-import { Press, type PressProps } from './Press';
+import { useTapCounts, type TapEvent } from './doubleTap';
 
-const DOUBLE_TAP_MS = 500;
-
-export interface TapProps extends PressProps {
+export interface TapProps extends ViewProps {
   /** What a screen reader says. */
   label: string;
+  onPress: () => void;
   role?: 'button' | 'link' | 'radio' | 'checkbox' | 'switch' | 'tab';
   checked?: boolean;
-  /** Counts every tap, as a stepper must. Otherwise a double tap is one. */
+  disabled?: boolean;
+  /** Counts each of its own taps, as a stepper must. Otherwise a double tap is one. */
   repeats?: boolean;
 }
 
 /** Everything that can be tapped: named, at least 44 points, and dimmed while pressed. */
-export function Tap({
-  label,
-  onPress,
-  role = 'button',
-  checked,
-  repeats,
-  style,
-  ...pressable
-}: TapProps): ReactElement {
-  const lastPress = useRef(-Infinity);
-  const press = (): void => {
-    if (!repeats && Math.abs(Date.now() - lastPress.current) < DOUBLE_TAP_MS) return;
-    lastPress.current = Date.now();
-    onPress();
+export function Tap(props: TapProps): ReactElement {
+  const { label, onPress, role = 'button', checked, repeats, style, ...pressable } = props;
+  const counts = useTapCounts(repeats);
+  const press = (event?: TapEvent): void => {
+    if (!props.disabled && counts(event)) onPress();
+  };
+  // Pressable answers Space only for a button, and Enter for anything but a link.
+  const keys = role !== 'button' && {
+    onKeyDown(event: KeyboardEvent): void {
+      if (event.key !== (role === 'link' ? 'Enter' : ' ')) return;
+      event.preventDefault();
+      if (!event.repeat) press();
+    },
   };
   return (
-    <Press
+    <Pressable
       role={role}
       aria-label={label}
       aria-checked={checked}
       onPress={press}
-      style={[styles.target, style, pressable.disabled && styles.disabled]}
+      // Without this, VoiceOver presses by a touch in the middle of the control.
+      onAccessibilityTap={() => press()}
+      style={({ pressed }) => [
+        styles.target,
+        style,
+        pressed && styles.pressed,
+        props.disabled && styles.disabled,
+      ]}
+      {...keys}
       {...pressable}
     />
   );
 }
 
 const styles = StyleSheet.create({
-  target: { minWidth: TOUCH_TARGET, minHeight: TOUCH_TARGET, justifyContent: 'center' },
+  target: {
+    minWidth: TOUCH_TARGET,
+    minHeight: TOUCH_TARGET,
+    justifyContent: 'center',
+    userSelect: 'none',
+  },
+  pressed: { opacity: 0.6 },
   disabled: { opacity: 0.35 },
 });
