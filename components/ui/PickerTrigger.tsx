@@ -30,7 +30,7 @@ export interface PickerTriggerProps {
 /** Opens the system's date or time picker when its children are tapped. */
 export function PickerTrigger(props: PickerTriggerProps): ReactElement {
   const { mode, label, spoken, value, last, onPick, ...tap } = props;
-  const { t, locale, uses24HourClock, firstWeekday } = useWording();
+  const { t, uses24HourClock, firstWeekday } = useWording();
   const scheme = useScheme();
   const palette = usePalette();
   const [draft, setDraft] = useState<Date | null>(null);
@@ -63,7 +63,6 @@ export function PickerTrigger(props: PickerTriggerProps): ReactElement {
               display={mode === 'date' ? 'inline' : 'spinner'}
               value={draft}
               maximumDate={latest()}
-              locale={locale}
               themeVariant={scheme}
               accentColor={palette.accent}
               onValueChange={(_, picked) => guard.ifMeant(() => setDraft(picked))}
