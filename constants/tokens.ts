@@ -41,6 +41,7 @@ const light = {
   text: '#1A1A2E',
   muted: '#5B6270',
   line: '#E5E7EB',
+  track: '#E5E7EB',
   /** The edge of an input, at 3:1 against a card. */
   outline: '#858C99',
   accent: '#00796B',
@@ -67,6 +68,7 @@ const dark: Palette = {
   text: '#F2F2F7',
   muted: '#AEAEB2',
   line: '#444447',
+  track: '#515155',
   outline: '#8E8E93',
   accent: '#4DD0C0',
   onAccent: '#1C1C1E',

@@ -24,18 +24,11 @@ export const hbi = area({
     mass: 'Abdominal mass',
     complicationsCount: 'Complications',
   },
-  partShort: {
-    wellBeing: 'Well-being',
-    pain: 'Pain',
-    liquidStools: 'Stools',
-    mass: 'Lump',
-    complicationsCount: 'Complications',
-  },
   notRecorded: 'not recorded',
   needs: {
-    both: 'Needs well-being and a check for a lump (abdominal mass)',
+    both: 'Needs well-being and a check for a lump',
     wellBeing: 'Needs well-being',
-    mass: 'Needs a check for a lump (abdominal mass)',
+    mass: 'Needs a check for a lump',
   },
   mark: {
     noPain: 'pain not recorded',

@@ -41,20 +41,35 @@ export const scales = area(
     yourRight: 'Your right',
     yourLeft: 'Your left',
     wellBeing: {
-      0: { name: 'Very well', detail: 'I feel like my usual self' },
-      1: { name: 'Slightly below par', detail: 'A bit off, but I can carry on' },
-      2: { name: 'Poor', detail: 'I have to cut back on things' },
-      3: { name: 'Very poor', detail: 'I can manage only the basics' },
-      4: { name: 'Terrible', detail: 'Too ill to get out of bed' },
+      0: { name: 'Very well', short: 'Very well', detail: 'I feel like my usual self' },
+      1: {
+        name: 'Slightly below par',
+        short: 'Below par',
+        detail: 'A bit off, but I can carry on',
+      },
+      2: { name: 'Poor', short: 'Poor', detail: 'I have to cut back on things' },
+      3: { name: 'Very poor', short: 'Very poor', detail: 'I can manage only the basics' },
+      4: { name: 'Terrible', short: 'Terrible', detail: 'Too ill to get out of bed' },
     },
     mass: {
-      0: { name: 'No', detail: 'I can’t feel a lump', term: 'None' },
-      1: { name: 'Not sure', detail: 'There might be something there', term: 'Dubious' },
-      2: { name: 'Yes', detail: 'I can feel a lump, and it does not hurt', term: 'Definite' },
+      0: { name: 'No', detail: 'I can’t feel a lump', term: 'None', phrase: 'no lump' },
+      1: {
+        name: 'Not sure',
+        detail: 'There might be something there',
+        term: 'Dubious',
+        phrase: 'possible lump',
+      },
+      2: {
+        name: 'Yes',
+        detail: 'I can feel a lump, and it does not hurt',
+        term: 'Definite',
+        phrase: 'lump',
+      },
       3: {
         name: 'Yes, tender',
         detail: 'I can feel a lump, and it hurts to touch',
         term: 'Definite and tender',
+        phrase: 'tender lump',
       },
     },
     complication: {

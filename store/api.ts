@@ -1,8 +1,27 @@
 import { createApi, fakeBaseQuery } from '@reduxjs/toolkit/query/react';
 import type { PainRegion } from '@/constants/scales';
 import { read, type Db } from '@/storage/database';
-import { readDay, readLastRegions } from '@/storage/records';
-import type { Day, DiaryDay } from '@/types/records';
+import { readDay, readDays, readLastRegions, readNextDay } from '@/storage/records';
+import type { Day, DiaryDay, HbiSnapshot } from '@/types/records';
+import { lastChecks, type Check } from '@/utils/dayRows';
+import { shiftDay } from '@/utils/days';
+
+/** How far back "Still" looks. */
+const RECENT_DAYS = 7;
+
+/** What a day's screen shows of the days before it. */
+export interface RecentDays {
+  day: Day;
+  dayBefore: HbiSnapshot | null;
+  lastChecks: Check[];
+}
+
+async function readRecentDays(db: Db, day: Day): Promise<RecentDays> {
+  const end = shiftDay(day, -1);
+  const days = await readDays(db, { start: shiftDay(day, -RECENT_DAYS), end });
+  const dayBefore = days.find((earlier) => earlier.day === end)?.snapshot ?? null;
+  return { day, dayBefore, lastChecks: lastChecks(days) };
+}
 
 /** Wraps a storage read as an endpoint's result. */
 export async function fromStorage<Data>(
@@ -19,11 +38,20 @@ export async function fromStorage<Data>(
 export const diaryApi = createApi({
   baseQuery: fakeBaseQuery<string>(),
   // A save replaces its own `Day` results, and invalidates all that is `Derived` from entries.
+  // One that touches a day other than today also invalidates `OtherDays`.
   tagTypes: ['Day', 'OtherDays', 'Derived', 'Drafts', 'Files', 'Reminders'],
   endpoints: (build) => ({
     day: build.query<DiaryDay, Day>({
       queryFn: (day) => fromStorage((db) => readDay(db, day)),
       providesTags: ['Day'],
+    }),
+    recentDays: build.query<RecentDays, Day>({
+      queryFn: (day) => fromStorage((db) => readRecentDays(db, day)),
+      providesTags: ['Day', 'OtherDays'],
+    }),
+    nextDay: build.query<Day | null, Day>({
+      queryFn: (day) => fromStorage((db) => readNextDay(db, day)),
+      providesTags: ['Day', 'OtherDays'],
     }),
     lastRegions: build.query<PainRegion[], void>({
       queryFn: () => fromStorage((db) => readLastRegions(db, new Date().toISOString())),
@@ -32,4 +60,4 @@ export const diaryApi = createApi({
   }),
 });
 
-export const { useDayQuery, useLastRegionsQuery } = diaryApi;
+export const { useDayQuery, useRecentDaysQuery, useNextDayQuery, useLastRegionsQuery } = diaryApi;

@@ -1,74 +1,69 @@
-import type { BristolType } from '@/constants/scales';
-import { i18n } from '@/locales';
-import { commitChanges, revertChanges } from '@/storage/changes';
-import type { Change, DailyEntry, Entry, EntryOf } from '@/types/entry';
-import type { DiaryDay } from '@/types/records';
-import { dayOf } from '@/utils/days';
-import { stampRecord } from '@/utils/stamps';
+import { commitChanges, revertChanges, type Committed } from '@/storage/changes';
+import type { Change, Entry } from '@/types/entry';
+import { dayOf, dayPath } from '@/utils/days';
+import { dayOfEntry } from '@/utils/entries';
+import { describeDeleted, describeSaved } from '@/wording/describeChange';
+import type { Wording } from '@/wording/phrases';
 import type { Thunk } from '.';
 import { diaryApi } from './api';
+import { entriesChanged } from './followUps';
 import { clockRead } from './session';
-import { addToast, orToast } from './toasts';
+import { addToast, offerUndo } from './toasts';
 
 /** Shows what a commit returned, with no second read. */
-function showCommitted(days: DiaryDay[]): Thunk<void> {
+export function showCommitted({ changes, days }: Committed): Thunk<void> {
   return (dispatch, getState) => {
+    const today = dayOf(new Date());
     dispatch(
       diaryApi.util.upsertQueryEntries(
         days.map((value) => ({ endpointName: 'day', arg: value.day, value })),
       ),
     );
-    dispatch(diaryApi.util.invalidateTags(['Derived']));
-    const today = dayOf(new Date());
+    const todayAlone = days.every(({ day }) => day === today);
+    dispatch(diaryApi.util.invalidateTags(todayAlone ? ['Derived'] : ['Derived', 'OtherDays']));
+    dispatch(entriesChanged(changes));
     if (today !== getState().session.today) dispatch(clockRead(today));
   };
 }
 
-function commit(
-  change: Change,
-  message: string,
-  kind: 'notice' | 'logged' | 'deleted',
-  onCommitted?: () => void,
+export function undoChanges(changes: Change[]): Thunk {
+  return async (dispatch) => dispatch(showCommitted(await revertChanges(changes)));
+}
+
+/**
+ * Saves a form's entries, all or none, in place of `original` if there is one. Rejects, with
+ * nothing changed, if an entry is refused or the write fails.
+ */
+export function saveEntries(
+  entries: Entry[],
+  original: Entry | null,
+  wording: Wording,
+  onCommitted: () => void,
 ): Thunk {
-  return async (dispatch) => {
-    dispatch(showCommitted((await commitChanges([change])).days));
+  return async (dispatch, getState) => {
+    const committed = await commitChanges(entries.map((after) => ({ before: original, after })));
+    dispatch(showCommitted(committed));
+    const day = dayOfEntry(entries[0]);
+    const moved = original !== null && dayOfEntry(original) !== day;
+    const severalAlike = entries[1]?.kind === entries[0].kind;
+    const words = describeSaved(entries, moved, getState().session.today, wording);
     dispatch(
       addToast({
-        message,
-        undo:
-          kind === 'notice'
-            ? undefined
-            : async (send) => send(showCommitted((await revertChanges([change])).days)),
+        message: words.here,
+        elsewhere: { path: dayPath(day), message: words.elsewhere },
+        undo: moved || severalAlike ? undoChanges(committed.changes) : undefined,
       }),
     );
     // In the same turn, so that React draws the entry, the toast and the form's exit at once.
-    onCommitted?.();
+    onCommitted();
   };
 }
 
-/** Saves a form. Rejects, with nothing changed, if the entry is refused or the write fails. */
-export function saveEntry(entry: Entry, original: Entry | null, onCommitted: () => void): Thunk {
-  const message = i18n.t('today.saved', { what: i18n.t(`entry.kind.${entry.kind}`) });
-  return commit({ before: original, after: entry }, message, 'notice', onCommitted);
-}
-
 /** Deletes at once, so that it holds even if the app is killed while Undo is on offer. */
-export function deleteEntry(entry: Entry): Thunk {
-  const message = i18n.t('today.deleted', { what: i18n.t(`entry.kind.${entry.kind}`) });
-  return commit({ before: entry, after: null }, message, 'deleted');
-}
-
-function logMovement(movement: EntryOf<'bowel'>): Thunk {
-  const message = i18n.t('today.movementLogged', { type: movement.bristolType });
-  return orToast(commit({ before: null, after: movement }, message, 'logged'));
-}
-
-export function logMovementNow(bristolType: BristolType): Thunk {
-  const stamps = stampRecord(new Date());
-  return logMovement({ kind: 'bowel', ...stamps, bristolType, urgent: false, blood: false });
-}
-
-export function logDailyValue(entry: DailyEntry, replaced: Entry | null): Thunk {
-  const message = i18n.t('today.saved', { what: i18n.t(`entry.kind.${entry.kind}`) });
-  return orToast(commit({ before: replaced, after: entry }, message, 'logged'));
+export function deleteEntry(entry: Entry, wording: Wording): Thunk {
+  return async (dispatch) => {
+    const committed = await commitChanges([{ before: entry, after: null }]);
+    dispatch(showCommitted(committed));
+    dispatch(offerUndo(describeDeleted(entry, wording), undoChanges(committed.changes)));
+  };
 }

@@ -1,5 +1,6 @@
 import { configureStore, type ThunkAction, type UnknownAction } from '@reduxjs/toolkit';
 import { diaryApi } from './api';
+import { followUpsSlice } from './followUps';
 import { openingSlice } from './opening';
 import { sessionSlice } from './session';
 import { settingsSlice } from './settings';
@@ -8,6 +9,7 @@ import { toastsSlice } from './toasts';
 export function createStore() {
   return configureStore({
     reducer: {
+      followUps: followUpsSlice.reducer,
       opening: openingSlice.reducer,
       session: sessionSlice.reducer,
       settings: settingsSlice.reducer,

@@ -1,15 +1,31 @@
-import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+import { createSlice } from '@reduxjs/toolkit';
 import type { Day } from '@/types/records';
 import { dayOf } from '@/utils/days';
 import { diaryOpened } from './opening';
+
+/** An earlier day that is left this long gives way to today, so that no answer goes to it unseen. */
+const IDLE_MS = 10 * 60_000;
 
 interface Session {
   today: Day;
   /** The past day that the Today tab shows, or null while it follows the clock. */
   pastDay: Day | null;
+  pastDayUsedAt: number;
   /** The time zone that the app started in, and the one that the device is in now. */
   zones: { atStart: string; now: string };
   openForms: number;
+}
+
+/** Reducers read no clock, so the action carries it. */
+export function withTime<Payload = void>(
+  payload: Payload,
+): { payload: Payload; meta: { now: number } } {
+  return { payload, meta: { now: Date.now() } };
+}
+
+function leaveIdleDay(session: Session, now: number): void {
+  const idle = session.openForms === 0 && Math.abs(now - session.pastDayUsedAt) >= IDLE_MS;
+  if (session.pastDay && (idle || session.pastDay >= session.today)) session.pastDay = null;
 }
 
 export const sessionSlice = createSlice({
@@ -17,32 +33,39 @@ export const sessionSlice = createSlice({
   initialState: (): Session => ({
     today: dayOf(new Date()),
     pastDay: null,
+    pastDayUsedAt: 0,
     zones: { atStart: '', now: '' },
     openForms: 0,
   }),
-  reducers: {
-    clockRead(session, { payload: today }: PayloadAction<Day>) {
-      if (today === session.today) return;
-      session.today = today;
-      session.pastDay = null;
-    },
-    zoneRead(session, { payload }: PayloadAction<string>) {
+  reducers: (create) => ({
+    clockRead: create.preparedReducer(withTime<Day>, (session, { payload, meta }) => {
+      session.today = payload;
+      leaveIdleDay(session, meta.now);
+    }),
+    zoneRead: create.reducer<string>((session, { payload }) => {
       session.zones.now = payload;
-    },
-    dayShown(session, { payload: day }: PayloadAction<Day>) {
+    }),
+    dayShown: create.preparedReducer(withTime<Day>, (session, { payload: day, meta }) => {
       session.pastDay = day < session.today ? day : null;
-    },
-    formOpened(session) {
+      session.pastDayUsedAt = meta.now;
+    }),
+    pastDayUsed: create.preparedReducer(withTime<void>, (session, { meta }) => {
+      leaveIdleDay(session, meta.now);
+      session.pastDayUsedAt = meta.now;
+    }),
+    formOpened: create.reducer((session) => {
       session.openForms += 1;
-    },
-    formClosed(session) {
+    }),
+    formClosed: create.preparedReducer(withTime<void>, (session, { meta }) => {
       session.openForms -= 1;
-    },
-  },
+      session.pastDayUsedAt = meta.now;
+    }),
+  }),
   extraReducers: (builder) =>
     builder.addCase(diaryOpened, (session, { payload: zone }) => {
       session.zones = { atStart: zone, now: zone };
     }),
 });
 
-export const { clockRead, zoneRead, dayShown, formOpened, formClosed } = sessionSlice.actions;
+export const { clockRead, zoneRead, dayShown, pastDayUsed, formOpened, formClosed } =
+  sessionSlice.actions;

@@ -40,3 +40,20 @@ export function atClockTime(day: Day, clock: Date): Date {
   moment.setHours(clock.getHours(), clock.getMinutes(), clock.getSeconds());
   return moment;
 }
+
+/** `hour` o'clock on a local day. */
+export function atHour(day: Day, hour: number): Date {
+  const moment = startOf(day);
+  moment.setHours(hour);
+  return moment;
+}
+
+/** From 00:00 to 05:59. */
+export function isNight(moment: Date | Instant): boolean {
+  return new Date(moment).getHours() < 6;
+}
+
+/** The address of a day's own screen. */
+export function dayPath(day: Day): string {
+  return `/day/${day}`;
+}

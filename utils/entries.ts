@@ -1,5 +1,13 @@
 import isEqual from 'fast-deep-equal';
-import type { Change, DailyEntry, Entry, EntryKind, EntryOf, RecordEntry } from '@/types/entry';
+import type {
+  Change,
+  DailyEntry,
+  DailyKind,
+  Entry,
+  EntryKind,
+  EntryOf,
+  RecordEntry,
+} from '@/types/entry';
 import type { DailyAssessment, Day, DiaryRecords } from '@/types/records';
 import { dayOf } from './days';
 import { noRecords } from './records';
@@ -20,8 +28,12 @@ export function dayOfEntry(entry: Entry): Day {
   return 'date' in entry ? entry.date : dayOf(entry.occurredAt);
 }
 
-/** Names the place that an entry takes: a day has room for one daily entry of each kind. */
+/**
+ * Names the place that an entry takes. A day has room for one daily entry of each kind, and a
+ * Health sample for one weight, though two phones give it two ids.
+ */
 export function keyOf(entry: Entry): string {
+  if (entry.kind === 'weight') return `weight-${entry.externalId ?? entry.id}`;
   return `${entry.kind}-${isDaily(entry) ? entry.date : entry.id}`;
 }
 
@@ -30,6 +42,15 @@ export function findEntry<Kind extends EntryKind>(
   kind: Kind,
 ): EntryOf<Kind> | undefined {
   return entries.find((entry): entry is EntryOf<Kind> => entry.kind === kind);
+}
+
+/** A daily answer that is yet to be saved. */
+export function answerFor<Kind extends DailyKind>(
+  kind: Kind,
+  date: Day,
+  value: EntryOf<Kind>['value'],
+): EntryOf<Kind> {
+  return { kind, date, value, updatedAt: new Date().toISOString() } as EntryOf<Kind>;
 }
 
 function answersOf(assessment: DailyAssessment): DailyEntry[] {

@@ -4,15 +4,15 @@ import type { Day, DiaryRecords } from '@/types/records';
 import { previewChanges } from '@/utils/entries';
 import { pointsOf, scoreDay } from '@/utils/hbi';
 
-/** One line on what saving a change would do to a day's HBI. */
+/** One line on what saving changes would do to a day's HBI. */
 export function describeEffect(
   day: Day,
   records: DiaryRecords,
-  change: Change,
+  changes: Change[],
   t: TFunction,
 ): string {
   const before = scoreDay(day, records);
-  const after = scoreDay(day, previewChanges(day, records, [change]));
+  const after = scoreDay(day, previewChanges(day, records, changes));
   const { total } = after;
   if (total !== null) {
     if (before.total === null) return t('entry.effect.completed', { total });

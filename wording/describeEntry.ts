@@ -1,6 +1,7 @@
 import type { TFunction } from 'i18next';
-import type { BristolType, Complication, PainRegion } from '@/constants/scales';
+import type { BristolType, Complication, PainRegion, PainScore } from '@/constants/scales';
 import type { Entry } from '@/types/entry';
+import type { Check } from '@/utils/dayRows';
 import { painLevelOf } from '@/utils/hbi';
 import { formatWeight } from '@/utils/weight';
 import { listOf, type Wording } from './phrases';
@@ -9,9 +10,23 @@ export function nameRegions(regions: readonly PainRegion[], t: TFunction): strin
   return listOf(regions.map((region) => t(`scales.region.${region}.name`)));
 }
 
-export function nameComplications(codes: readonly Complication[], t: TFunction): string {
+function complicationPhrases(codes: readonly Complication[], t: TFunction): string[] {
   const names = codes.map((code) => t(`scales.complication.${code}.name`).toLowerCase());
-  return listOf(names) || t('entry.complications.none');
+  return names.length > 0 ? names : [t('entry.complications.nonePhrase')];
+}
+
+export function nameComplications(codes: readonly Complication[], t: TFunction): string {
+  return listOf(complicationPhrases(codes, t));
+}
+
+/** Lower-case phrases for an answer about a lump or complications. */
+export function phrasesOfCheck(check: Check, t: TFunction): string[] {
+  if (check.kind === 'mass') return [t(`scales.mass.${check.value}.phrase`)];
+  return complicationPhrases(check.value, t);
+}
+
+export function speakPain(score: PainScore, t: TFunction): string {
+  return t('entry.pain.scoreSpoken', { score, level: t(`scales.painLevel.${painLevelOf(score)}`) });
 }
 
 export function nameBristol(type: BristolType, t: TFunction): string {

@@ -33,6 +33,12 @@ export function nameDay(day: Day, today: Day, { t, locale }: Wording): string {
   return day === shiftDay(today, -1) ? t('common.yesterday') : shortDate(day, today, locale);
 }
 
+/** As `nameDay`, for the middle of a sentence. */
+export function dayInSentence(day: Day, today: Day, wording: Wording): string {
+  const name = nameDay(day, today, wording);
+  return day === today || day === shiftDay(today, -1) ? name.toLowerCase() : name;
+}
+
 /** What must be said wherever a day's score is shown: what it lacks, or what was not logged. */
 export function scoreCaveat(snapshot: HbiSnapshot, t: TFunction): string {
   const missing = missingParts(snapshot);

@@ -8,9 +8,10 @@ import { SubScreen } from '@/components/ui/Screen';
 import { useIsNarrow } from '@/components/ui/useIsNarrow';
 import { space } from '@/constants/tokens';
 import { useToday, useWording } from '@/store/hooks';
+import { dayPath } from '@/utils/days';
 import { formatDay } from '@/wording/dateFormats';
 import { Disclaimer } from './Disclaimer';
-import { isDiaryDay } from './openDay';
+import { isDiaryDay, openDay } from './openDay';
 
 export function DayScreen(): ReactElement {
   const { date } = useLocalSearchParams();
@@ -18,22 +19,25 @@ export function DayScreen(): ReactElement {
   const today = useToday();
   const narrow = useIsNarrow();
   const [adding, setAdding] = useState(false);
-  if (!isDiaryDay(date, today)) return <Redirect href="/calendar" />;
+  if (!isDiaryDay(date)) return <Redirect href="/calendar" />;
   return (
     <SubScreen
       title={formatDay(date, 'weekdayMedium', locale)}
+      shownPath={dayPath(date)}
       action={
-        <Button
-          testID="add"
-          look="plain"
-          icon="add-circle"
-          label={t('calendar.add')}
-          onPress={() => setAdding(true)}
-        />
+        date <= today && (
+          <Button
+            testID="add"
+            look="plain"
+            icon="add-circle"
+            label={t('calendar.add')}
+            onPress={() => setAdding(true)}
+          />
+        )
       }
     >
       <View style={narrow && styles.narrow}>
-        <DayView day={date} note={<Disclaimer />} />
+        <DayView day={date} onOpenDay={openDay} note={<Disclaimer />} />
       </View>
       {adding && <AddMenu day={date} onClose={() => setAdding(false)} />}
     </SubScreen>

@@ -1,61 +1,71 @@
+import isEqual from 'fast-deep-equal';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { ChoiceRow } from '@/components/ui/ChoiceRow';
 import { Problem } from '@/components/ui/Problem';
 import { Row } from '@/components/ui/Row';
-import type { BristolType } from '@/constants/scales';
+import { BRISTOL_TYPES, type BristolType } from '@/constants/scales';
 import { useWording } from '@/store/hooks';
 import type { EntryOf } from '@/types/entry';
 import { Refusal } from '@/utils/refusal';
 import { stampRecord } from '@/utils/stamps';
 import { BristolChoices } from './BristolChoices';
 import { EntryFrame } from './EntryFrame';
+import { HowMany } from './HowMany';
 import { useEntryForm, type FormProps } from './useEntryForm';
 import { useTimedWhen } from './useWhen';
 
 const NO_FLAGS = { urgent: false, blood: false };
 
-interface BowelFormProps extends FormProps<'bowel'> {
-  /** The picture that was tapped to open the form. */
-  tapped?: BristolType;
-}
-
-export function BowelForm({ day, original, tapped }: BowelFormProps): ReactElement {
+export function BowelForm({ day, original, tapped }: FormProps<'bowel'>): ReactElement {
   const { t } = useWording();
   const when = useTimedWhen(day, original);
-  const [type, setType] = useState(original?.bristolType ?? tapped ?? null);
-  const [{ urgent, blood }, setFlags] = useState(original ?? NO_FLAGS);
-  const flags = { urgent, blood };
-
-  const entryWith = (bristolType: BristolType): EntryOf<'bowel'> => ({
-    kind: 'bowel',
-    ...stampRecord(when.resolve(), original),
-    bristolType,
-    ...flags,
+  const [opened, setOpened] = useState({
+    type: original?.bristolType ?? null,
+    urgent: original?.urgent ?? false,
+    blood: original?.blood ?? false,
+    count: 1,
   });
-  const opened = original ?? { bristolType: null, ...NO_FLAGS };
+  const tappedType = BRISTOL_TYPES.find((type) => `${type}` === tapped);
+  const [type, setType] = useState(opened.type ?? tappedType ?? null);
+  const [flags, setFlags] = useState({ urgent: opened.urgent, blood: opened.blood });
+  const [count, setCount] = useState(1);
+  const [savedOne, setSavedOne] = useState(false);
+
+  const entriesWith = (bristolType: BristolType): EntryOf<'bowel'>[] => {
+    const moment = when.resolve();
+    return Array.from({ length: count }, () => ({
+      kind: 'bowel',
+      ...stampRecord(moment, original),
+      bristolType,
+      ...flags,
+    }));
+  };
   const form = useEntryForm({
     kind: 'bowel',
     original,
     when,
-    changed: type !== opened.bristolType || urgent !== opened.urgent || blood !== opened.blood,
+    changed: !isEqual({ type, ...flags, count }, opened),
     build() {
       if (type === null) throw new Refusal('entry.bowel.unchosen');
-      return entryWith(type);
+      return entriesWith(type);
     },
   });
 
-  // The day and time stay, because catching up goes through one night in order.
+  // The type, day and time stay, because catching up goes through one night in order.
   const startAnother = (): void => {
-    setType(null);
     setFlags(NO_FLAGS);
+    setCount(1);
+    setOpened({ type, ...NO_FLAGS, count: 1 });
+    setSavedOne(true);
     when.settle();
   };
 
   return (
     <EntryFrame
       form={form}
-      draft={type && entryWith(type)}
+      drafts={type ? entriesWith(type) : []}
+      tally={savedOne}
       also={
         original
           ? undefined
@@ -63,7 +73,7 @@ export function BowelForm({ day, original, tapped }: BowelFormProps): ReactEleme
       }
     >
       <Problem message={type === null ? form.valueProblem : undefined} />
-      <BristolChoices value={type} onChange={setType} />
+      <BristolChoices value={type} onChange={setType} showWhatFollows={tappedType !== undefined} />
       <Row>
         {(['urgent', 'blood'] as const).map((flag) => (
           <ChoiceRow
@@ -77,6 +87,7 @@ export function BowelForm({ day, original, tapped }: BowelFormProps): ReactEleme
           />
         ))}
       </Row>
+      {!original && <HowMany value={count} onChange={setCount} />}
     </EntryFrame>
   );
 }

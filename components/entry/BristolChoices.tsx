@@ -4,6 +4,7 @@ import { bristolPicture } from '@/art/bristol';
 import { ChoiceRow } from '@/components/ui/ChoiceRow';
 import { AppText } from '@/components/ui/AppText';
 import { Picture } from '@/components/ui/Picture';
+import { Revealed } from '@/components/ui/RevealingScroll';
 import { useScheme } from '@/components/ui/theme';
 import { BRISTOL_GROUPS, type BristolGroup, type BristolType } from '@/constants/scales';
 import { space } from '@/constants/tokens';
@@ -13,6 +14,8 @@ import { nameBristol } from '@/wording/describeEntry';
 interface BristolChoicesProps {
   value: BristolType | null;
   onChange: (type: BristolType) => void;
+  /** The type is already chosen, so the form opens scrolled to it. */
+  showWhatFollows: boolean;
 }
 
 export const BristolChoices = memo(function BristolChoices(
@@ -31,16 +34,17 @@ export const BristolChoices = memo(function BristolChoices(
             {group === 'loose' && `  ${t('entry.bowel.looseCounts')}`}
           </AppText>
           {BRISTOL_GROUPS[group].map((type) => (
-            <ChoiceRow
-              key={type}
-              testID={`bristol-${type}`}
-              role="radio"
-              checked={type === props.value}
-              title={nameBristol(type, t)}
-              detail={t(`scales.bristol.${type}.detail`)}
-              picture={<Picture svg={bristolPicture(type, scheme)} width={50} />}
-              onPress={() => props.onChange(type)}
-            />
+            <Revealed key={type} on={type === props.value} always={props.showWhatFollows}>
+              <ChoiceRow
+                testID={`bristol-${type}`}
+                role="radio"
+                checked={type === props.value}
+                title={nameBristol(type, t)}
+                detail={t(`scales.bristol.${type}.detail`)}
+                picture={<Picture svg={bristolPicture(type, scheme)} width={50} />}
+                onPress={() => props.onChange(type)}
+              />
+            </Revealed>
           ))}
         </View>
       ))}

@@ -6,20 +6,35 @@ import type { Change } from '@/types/entry';
 import type { Day } from '@/types/records';
 import { describeEffect } from '@/wording/describeEffect';
 
-/** What the form would do to its day's HBI. `change.after` is null until something is chosen. */
-export function EffectLine({ day, change }: { day: Day; change: Change }): ReactElement {
+interface EffectLineProps {
+  day: Day;
+  /** Empty until something is chosen. */
+  changes: Change[];
+  /** Also says how many movements the day has. */
+  tally?: boolean;
+}
+
+/** What the form would do to its day's HBI. */
+export function EffectLine({ day, changes, tally }: EffectLineProps): ReactElement {
   const { t } = useWording();
-  const records = useDayQuery(day).currentData?.records;
-  const known = records && change.after;
+  const stored = useDayQuery(day).currentData;
+  const known = stored && changes.length > 0;
   return (
-    <AppText
-      testID="hbi-effect"
-      variant="small"
-      centred
-      tone={known ? 'text' : 'muted'}
-      maxScale={1.3}
-    >
-      {known ? describeEffect(day, records, change, t) : t('entry.effect.unchosen')}
-    </AppText>
+    <>
+      {tally && stored && (
+        <AppText testID="day-tally" variant="small" centred strong maxScale={1.3}>
+          {t('entry.bowel.soFar', { count: stored.snapshot.movements })}
+        </AppText>
+      )}
+      <AppText
+        testID="hbi-effect"
+        variant="small"
+        centred
+        tone={known ? 'text' : 'muted'}
+        maxScale={1.3}
+      >
+        {known ? describeEffect(day, stored.records, changes, t) : t('entry.effect.unchosen')}
+      </AppText>
+    </>
   );
 }

@@ -7,16 +7,21 @@ import { useLargeText } from '@/components/ui/useLargeText';
 import { space } from '@/constants/tokens';
 import { useToday, useWording } from '@/store/hooks';
 import type { Entry } from '@/types/entry';
+import type { Day } from '@/types/records';
+import { dayPath, isNight, shiftDay } from '@/utils/days';
+import { isDaily } from '@/utils/entries';
 import { formatTime } from '@/wording/dateFormats';
-import { nameDay } from '@/wording/phrases';
+import { dayInSentence, nameDay, shortDate, type Wording } from '@/wording/phrases';
 import { EffectLine } from './EffectLine';
 import type { EntryForm } from './useEntryForm';
 import { WhenCard } from './WhenCard';
 
 interface EntryFrameProps {
   form: EntryForm;
-  /** For a form that counts toward the HBI: the entry so far, or null before a choice. */
-  draft?: Entry | null;
+  /** For a form that counts toward the HBI: its entries so far. */
+  drafts?: Entry[];
+  /** Says how many movements the day has. */
+  tally?: boolean;
   onSave?: () => void;
   /** Holds Save until the form knows what it would replace. */
   waiting?: boolean;
@@ -25,13 +30,27 @@ interface EntryFrameProps {
   children: ReactNode;
 }
 
+/** Which night the small hours belong to, or that a day is about to lose its answer. */
+function remarkOn({ when, original }: EntryForm, today: Day, wording: Wording): string | undefined {
+  const { t, locale } = wording;
+  if ('moment' in when && when.moment && isNight(when.moment)) {
+    const [from, to] = [shiftDay(when.day, -1), when.day].map((day) =>
+      shortDate(day, today, locale),
+    );
+    return t('entry.when.night', { from, to });
+  }
+  if (!original || !isDaily(original) || original.date === when.day) return undefined;
+  return t('entry.when.leavesDay', { day: dayInSentence(original.date, today, wording) });
+}
+
 /** The screen around a form: its day in the header, When at the end, and Save always in reach. */
 export function EntryFrame(props: EntryFrameProps): ReactElement {
-  const { form, draft, also } = props;
+  const { form, drafts, also } = props;
   const { when, problem, original } = form;
   const wording = useWording();
   const { t } = wording;
-  const day = nameDay(when.day, useToday(), wording);
+  const today = useToday();
+  const day = nameDay(when.day, today, wording);
   // With large text a second button would leave the form no room, so it scrolls with the form.
   const roomy = !useLargeText();
 
@@ -46,7 +65,8 @@ export function EntryFrame(props: EntryFrameProps): ReactElement {
   const second = also && <Button testID="save-another" look="secondary" {...also} />;
   return (
     <SubScreen
-      title={t(`entry.kind.${form.kind}`)}
+      title={t(form.kind === 'checks' ? 'entry.checks' : `entry.kind.${form.kind}`)}
+      shownPath={dayPath(when.day)}
       subtitle={time ? t('entry.when.dayAndTime', { day, time }) : day}
       scrollRef={scroll}
       action={
@@ -63,8 +83,12 @@ export function EntryFrame(props: EntryFrameProps): ReactElement {
       footer={
         <>
           {problem?.field === null && <Problem message={problem.message} />}
-          {draft !== undefined && (
-            <EffectLine day={when.day} change={{ before: original, after: draft }} />
+          {drafts && (
+            <EffectLine
+              day={when.day}
+              tally={props.tally}
+              changes={drafts.map((after) => ({ before: original, after }))}
+            />
           )}
           <View style={styles.buttons}>
             {roomy && second}
@@ -80,7 +104,12 @@ export function EntryFrame(props: EntryFrameProps): ReactElement {
       }
     >
       {props.children}
-      <WhenCard when={when} problem={problem?.field === 'when' ? problem.message : undefined} />
+      <WhenCard
+        when={when}
+        remark={remarkOn(form, today, wording)}
+        onChange={form.clearProblem}
+        problem={problem?.field === 'when' ? problem.message : undefined}
+      />
       {!roomy && second}
       {form.question}
     </SubScreen>

@@ -1,16 +1,23 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { bristolPicture } from '@/art/bristol';
-import { painFace, wellBeingFace } from '@/art/faces';
+import { painFace } from '@/art/faces';
+import { wellBeingPicture } from '@/art/weather';
 import { Icon, type IconName } from '@/components/ui/Icon';
 import { Picture } from '@/components/ui/Picture';
 import { themedStyles, useScheme } from '@/components/ui/theme';
-import { corner } from '@/constants/tokens';
-import type { Entry, EntryKind } from '@/types/entry';
+import { corner, type Scheme } from '@/constants/tokens';
+import type { Entry, EntryKind, EntryOf } from '@/types/entry';
 
 const SIZE = 40;
 
-const ICONS: Partial<Record<EntryKind, IconName>> = {
+type Drawing<Kind extends EntryKind> =
+  IconName | ((entry: EntryOf<Kind> | null, scheme: Scheme) => string);
+
+const DRAWINGS: { [Kind in EntryKind]: Drawing<Kind> } = {
+  bowel: (entry, scheme) => bristolPicture(entry?.bristolType ?? 4, scheme),
+  pain: (entry, scheme) => painFace(entry?.score ?? 6, scheme),
+  'well-being': (entry, scheme) => wellBeingPicture(entry?.value ?? 1, scheme),
   complications: 'medkit-outline',
   mass: 'hand-left-outline',
   weight: 'scale-outline',
@@ -22,21 +29,13 @@ export function EntryPicture({ of }: { of: Entry | EntryKind }): ReactElement {
   const styles = useStyles();
   const scheme = useScheme();
   const [kind, entry] = typeof of === 'string' ? [of, null] : [of.kind, of];
-  const icon = ICONS[kind];
-  if (icon) {
-    return (
-      <View style={styles.disc}>
-        <Icon name={icon} size={20} tone="accent" />
-      </View>
-    );
-  }
-  const svg =
-    kind === 'bowel'
-      ? bristolPicture(entry?.kind === kind ? entry.bristolType : 4, scheme)
-      : kind === 'pain'
-        ? painFace(entry?.kind === kind ? entry.score : 6, scheme)
-        : wellBeingFace(entry?.kind === 'well-being' ? entry.value : 0, scheme);
-  return <Picture svg={svg} width={SIZE} />;
+  const drawing = DRAWINGS[kind] as Drawing<EntryKind>;
+  if (typeof drawing === 'function') return <Picture svg={drawing(entry, scheme)} width={SIZE} />;
+  return (
+    <View style={styles.disc}>
+      <Icon name={drawing} size={20} tone="accent" />
+    </View>
+  );
 }
 
 const useStyles = themedStyles((palette) => ({

@@ -3,28 +3,25 @@ import { useState, type ComponentType, type ReactElement } from 'react';
 import { AppText } from '@/components/ui/AppText';
 import { SubScreen } from '@/components/ui/Screen';
 import { LoadingOrRetry } from '@/components/ui/LoadingOrRetry';
-import { BRISTOL_TYPES, type BristolType } from '@/constants/scales';
 import { useDayQuery } from '@/store/api';
 import { useToday, useWording } from '@/store/hooks';
 import { ENTRY_KINDS, type Entry, type EntryKind } from '@/types/entry';
 import { isDay } from '@/utils/days';
 import { entriesOf, keyOf } from '@/utils/entries';
 import { BowelForm } from './BowelForm';
-import { ComplicationsForm } from './ComplicationsForm';
-import { MassForm } from './MassForm';
+import { DailyForm } from './DailyForm';
 import { NoteForm } from './NoteForm';
 import type { EntryParams } from './openEntry';
 import { PainForm } from './PainForm';
 import type { FormProps } from './useEntryForm';
 import { WeightForm } from './WeightForm';
-import { WellBeingForm } from './WellBeingForm';
 
 const FORMS: { [Kind in EntryKind]: ComponentType<FormProps<Kind>> } = {
   bowel: BowelForm,
   pain: PainForm,
-  'well-being': WellBeingForm,
-  complications: ComplicationsForm,
-  mass: MassForm,
+  'well-being': (props) => <DailyForm kind="well-being" {...props} />,
+  complications: (props) => <DailyForm kind="complications" {...props} />,
+  mass: (props) => <DailyForm kind="mass" {...props} />,
   weight: WeightForm,
   note: NoteForm,
 };
@@ -46,6 +43,7 @@ export function EntryScreen(): ReactElement {
     );
   if (found && !original) setOriginal(found);
 
+  if (kind === 'checks') return <DailyForm kind={kind} day={day} original={null} />;
   if (!ENTRY_KINDS.includes(kind)) return <Redirect href="/" />;
   if (edit && !original) {
     return (
@@ -58,7 +56,6 @@ export function EntryScreen(): ReactElement {
       </SubScreen>
     );
   }
-  const Form = FORMS[kind] as ComponentType<FormProps<EntryKind> & { tapped?: BristolType }>;
-  const tapped = BRISTOL_TYPES.find((type) => String(type) === params.type);
-  return <Form day={day} original={original} tapped={tapped} />;
+  const Form = FORMS[kind] as ComponentType<FormProps<EntryKind>>;
+  return <Form day={day} original={original} tapped={params.tapped} show={params.show} />;
 }

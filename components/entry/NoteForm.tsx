@@ -1,20 +1,24 @@
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { Card } from '@/components/ui/Card';
 import { AppText } from '@/components/ui/AppText';
+import { DraftNotice } from '@/components/ui/DraftNotice';
 import { Problem } from '@/components/ui/Problem';
 import { TextField } from '@/components/ui/TextField';
+import { useDraft } from '@/components/ui/useDraft';
 import { useWording } from '@/store/hooks';
+import { keyOf } from '@/utils/entries';
 import { stampRecord } from '@/utils/stamps';
 import { NOTE_LIMIT, noteLength, tidyNote } from '@/utils/validation';
 import { EntryFrame } from './EntryFrame';
+import { NEW_NOTE_DRAFT } from './openEntry';
 import { useEntryForm, type FormProps } from './useEntryForm';
 import { useTimedWhen } from './useWhen';
 
 export function NoteForm({ day, original }: FormProps<'note'>): ReactElement {
   const { t } = useWording();
   const when = useTimedWhen(day, original);
-  const [typed, setTyped] = useState(original?.text ?? '');
-  const text = tidyNote(typed);
+  const draft = useDraft(original ? keyOf(original) : NEW_NOTE_DRAFT, original?.text ?? '');
+  const text = tidyNote(draft.text);
   const length = noteLength(text);
 
   const form = useEntryForm({
@@ -28,15 +32,16 @@ export function NoteForm({ day, original }: FormProps<'note'>): ReactElement {
   return (
     <EntryFrame form={form}>
       <Card>
+        <DraftNotice draft={draft} />
         <TextField
           testID="note-input"
           label={t('entry.note.field')}
           multiline
           autoFocus={!original}
           invalid={form.valueProblem !== undefined}
-          value={typed}
+          value={draft.text}
           onChangeText={(next) => {
-            setTyped(next);
+            draft.setText(next);
             form.clearProblem();
           }}
         />

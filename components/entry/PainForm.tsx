@@ -1,32 +1,34 @@
-import { useCallback, useState, type ReactElement } from 'react';
+import isEqual from 'fast-deep-equal';
+import { useState, type ReactElement } from 'react';
+import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
-import { AppText } from '@/components/ui/AppText';
 import { Problem } from '@/components/ui/Problem';
-import type { PainScore } from '@/constants/scales';
+import { Revealed } from '@/components/ui/RevealingScroll';
+import { PAIN_SCORES, type PainScore } from '@/constants/scales';
 import { useLastRegionsQuery } from '@/store/api';
 import { useWording } from '@/store/hooks';
 import type { EntryOf } from '@/types/entry';
-import { nameRegions } from '@/wording/describeEntry';
 import { Refusal } from '@/utils/refusal';
 import { stampRecord } from '@/utils/stamps';
+import { nameRegions } from '@/wording/describeEntry';
 import { BodyMap } from './BodyMap';
 import { EntryFrame } from './EntryFrame';
 import { PainScale } from './PainScale';
+import { QuestionHeading } from './Question';
 import { useEntryForm, type FormProps } from './useEntryForm';
 import { useTimedWhen } from './useWhen';
 
-export function PainForm({ day, original }: FormProps<'pain'>): ReactElement {
+export function PainForm({ day, original, tapped, show }: FormProps<'pain'>): ReactElement {
   const { t } = useWording();
   const when = useTimedWhen(day, original);
-  const [score, setScore] = useState(original?.score ?? null);
-  const [regions, setRegions] = useState(original?.regions ?? []);
-  const lastRegions = useLastRegionsQuery(undefined, { skip: original !== null }).data ?? [];
-
-  const chooseScore = useCallback((next: PainScore) => {
-    setScore(next);
-    if (next === 0) setRegions([]);
-  }, []);
+  const opened = original?.score ?? PAIN_SCORES.find((score) => `${score}` === tapped) ?? null;
+  const [score, setScore] = useState(opened);
+  // Kept through a slip to 0, and dropped only when 0 is saved.
+  const [marked, setMarked] = useState(original?.regions ?? []);
+  const regions = score === 0 ? [] : marked;
+  const lastRegions =
+    useLastRegionsQuery(undefined, { skip: !!original?.regions.length }).data ?? [];
 
   const entryWith = (chosen: PainScore): EntryOf<'pain'> => ({
     kind: 'pain',
@@ -38,8 +40,7 @@ export function PainForm({ day, original }: FormProps<'pain'>): ReactElement {
     kind: 'pain',
     original,
     when,
-    changed:
-      score !== (original?.score ?? null) || String(regions) !== String(original?.regions ?? []),
+    changed: score !== (original?.score ?? null) || !isEqual(regions, original?.regions ?? []),
     build() {
       if (score === null) throw new Refusal('entry.pain.unchosen');
       return entryWith(score);
@@ -48,32 +49,36 @@ export function PainForm({ day, original }: FormProps<'pain'>): ReactElement {
 
   const hint = t(score === 0 ? 'entry.pain.whereAtZero' : 'entry.pain.whereHint');
   return (
-    <EntryFrame form={form} draft={score === null ? null : entryWith(score)}>
+    <EntryFrame form={form} drafts={score === null ? [] : [entryWith(score)]}>
       <Problem message={score === null ? form.valueProblem : undefined} />
-      <PainScale value={score} onChange={chooseScore} />
-      <Card title={t('entry.pain.where')}>
-        <BodyMap chosen={regions} onChange={setRegions} disabled={score === 0} />
-        {regions.length > 0 ? (
-          <AppText testID="chosen-regions" strong centred tone="accent">
-            {nameRegions(regions, t)}
-          </AppText>
-        ) : (
-          <AppText variant="small" centred tone="muted">
-            {hint}
-          </AppText>
-        )}
-        {lastRegions.length > 0 && score !== 0 && (
-          <Button
-            testID="same-regions"
-            look="secondary"
-            icon="repeat"
-            label={t('entry.pain.sameAsLast', {
-              regions: nameRegions(lastRegions, t).toLowerCase(),
-            })}
-            onPress={() => setRegions(lastRegions)}
-          />
-        )}
-      </Card>
+      <QuestionHeading text={t('entry.pain.question')} hint={t('entry.pain.hint')} />
+      <PainScale value={score} onChange={setScore} reveal={opened !== null && !show} />
+      <Revealed on={show === 'places'}>
+        <Card title={t('entry.pain.where')}>
+          {lastRegions.length > 0 && (
+            <Button
+              testID="same-regions"
+              look="secondary"
+              icon="repeat"
+              disabled={score === 0}
+              label={t('entry.pain.sameAsLast', {
+                regions: nameRegions(lastRegions, t).toLowerCase(),
+              })}
+              onPress={() => setMarked(lastRegions)}
+            />
+          )}
+          <BodyMap chosen={regions} onChange={setMarked} disabled={score === 0} />
+          {regions.length > 0 ? (
+            <AppText testID="chosen-regions" strong centred tone="accent">
+              {nameRegions(regions, t)}
+            </AppText>
+          ) : (
+            <AppText variant="small" centred tone="muted">
+              {hint}
+            </AppText>
+          )}
+        </Card>
+      </Revealed>
     </EntryFrame>
   );
 }

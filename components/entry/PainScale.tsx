@@ -1,17 +1,19 @@
 import { memo, useRef, useState, type ReactElement } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { painFace } from '@/art/faces';
 import { Card } from '@/components/ui/Card';
 import { AppText } from '@/components/ui/AppText';
 import { Picture } from '@/components/ui/Picture';
-import { Tap } from '@/components/ui/Tap';
-import { themedStyles, useScheme } from '@/components/ui/theme';
+import { Revealed } from '@/components/ui/RevealingScroll';
+import { useScheme } from '@/components/ui/theme';
 import { useLargeText } from '@/components/ui/useLargeText';
 import { PAIN_SCORES, type PainScore } from '@/constants/scales';
-import { corner, space } from '@/constants/tokens';
+import { space } from '@/constants/tokens';
 import { tick } from '@/device/haptics';
 import { useWording } from '@/store/hooks';
 import { painLevelOf } from '@/utils/hbi';
+import { speakPain } from '@/wording/describeEntry';
+import { NumberKeys } from './NumberKeys';
 import { PainSlider } from './PainSlider';
 
 interface PainScaleProps {
@@ -19,46 +21,25 @@ interface PainScaleProps {
   onChange: (score: PainScore) => void;
 }
 
-const NumberButtons = memo(function NumberButtons({ value, onChange }: PainScaleProps) {
-  const styles = useStyles();
+const NumberButtons = memo(function NumberButtons(props: PainScaleProps) {
   const { t } = useWording();
   return (
-    <View role="radiogroup" aria-label={t('entry.pain.question')} style={styles.numbers}>
-      {PAIN_SCORES.map((score) => (
-        <Tap
-          key={score}
-          testID={`pain-${score}`}
-          role="radio"
-          checked={score === value}
-          label={t('entry.pain.scoreSpoken', {
-            score,
-            level: t(`scales.painLevel.${painLevelOf(score)}`),
-          })}
-          onPress={() => {
-            tick();
-            onChange(score);
-          }}
-          style={styles.number}
-        >
-          <View style={[styles.key, score === value && styles.chosenKey]}>
-            <AppText
-              variant="subheading"
-              centred
-              maxScale={1.5}
-              tone={score === value ? 'onAccent' : 'text'}
-            >
-              {score}
-            </AppText>
-          </View>
-        </Tap>
-      ))}
-    </View>
+    <NumberKeys
+      name="pain"
+      label={t('entry.pain.question')}
+      numbers={PAIN_SCORES}
+      speak={(score) => speakPain(score, t)}
+      {...props}
+    />
   );
 });
 
 /** The face, its words, the slider and the numbers. A drag stays in here until it is released. */
-export function PainScale({ value, onChange }: PainScaleProps): ReactElement {
-  const styles = useStyles();
+export function PainScale({
+  value,
+  onChange,
+  reveal,
+}: PainScaleProps & { reveal: boolean }): ReactElement {
   const { t } = useWording();
   const scheme = useScheme();
   const stacked = useLargeText();
@@ -73,7 +54,7 @@ export function PainScale({ value, onChange }: PainScaleProps): ReactElement {
         <Picture svg={painFace(score, scheme)} width={112} />
         <View style={stacked ? styles.wordsBelow : styles.words}>
           <AppText testID="pain-level" variant="heading" maxScale={1.6}>
-            {level || t('entry.pain.question')}
+            {level || t('entry.pain.blank')}
           </AppText>
           {score !== null && (
             <AppText strong tone="accent">
@@ -85,49 +66,34 @@ export function PainScale({ value, onChange }: PainScaleProps): ReactElement {
           </AppText>
         </View>
       </View>
-      <View style={styles.slider}>
-        <PainSlider
-          label={t('entry.pain.slider')}
-          spoken={level ? t('entry.pain.scoreSpoken', { score, level }) : t('hbi.notRecorded')}
-          value={score}
-          onGrab={() => (held.current = true)}
-          onStep={(step) => {
-            tick();
-            if (held.current) setDragged(step);
-            else onChange(step);
-          }}
-          onRelease={(last) => {
-            held.current = false;
-            setDragged(null);
-            onChange(last);
-          }}
-        />
-      </View>
-      <NumberButtons value={value} onChange={onChange} />
+      <PainSlider
+        label={t('entry.pain.slider')}
+        spoken={score === null ? t('entry.pain.blank') : speakPain(score, t)}
+        value={score}
+        onGrab={() => (held.current = true)}
+        onStep={(step) => {
+          tick();
+          if (held.current) setDragged(step);
+          else onChange(step);
+        }}
+        onRelease={(last) => {
+          held.current = false;
+          setDragged(null);
+          onChange(last);
+        }}
+      />
+      <Revealed on={reveal}>
+        <NumberButtons value={value} onChange={onChange} />
+      </Revealed>
     </Card>
   );
 }
 
-const useStyles = themedStyles((palette) => ({
-  card: { paddingHorizontal: space.sm, paddingVertical: space.snug, gap: space.xs },
-  reading: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: space.snug,
-    paddingHorizontal: space.xs,
-  },
+const styles = StyleSheet.create({
+  card: { paddingVertical: space.snug, gap: space.xs },
+  reading: { flexDirection: 'row', alignItems: 'center', gap: space.md },
   stacked: { flexDirection: 'column' },
   words: { flex: 1 },
   // Tall enough for the longest wording, so that the slider stays under the thumb.
   wordsBelow: { width: '100%', minHeight: 192 },
-  slider: { paddingHorizontal: space.sm },
-  numbers: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center' },
-  number: { width: '16.6%', height: 50, padding: 3 },
-  key: {
-    flex: 1,
-    justifyContent: 'center',
-    borderRadius: corner.md,
-    backgroundColor: palette.well,
-  },
-  chosenKey: { backgroundColor: palette.accent },
-}));
+});

@@ -3,28 +3,37 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/ui/AppText';
 import { space } from '@/constants/tokens';
 
-interface QuestionProps {
+interface HeadingProps {
   text: string;
   hint?: string;
+}
+
+export function QuestionHeading({ text, hint }: HeadingProps): ReactElement {
+  return (
+    <View>
+      <AppText role="heading" aria-level={2} variant="subheading">
+        {text}
+      </AppText>
+      {hint !== undefined && (
+        <AppText variant="small" tone="muted">
+          {hint}
+        </AppText>
+      )}
+    </View>
+  );
+}
+
+interface QuestionProps extends HeadingProps {
   role: 'radiogroup' | 'group';
   /** The answers. */
   children: ReactNode;
 }
 
-export function Question({ text, hint, role, children }: QuestionProps): ReactElement {
+export function Question({ role, children, ...heading }: QuestionProps): ReactElement {
   return (
     <>
-      <View>
-        <AppText role="heading" aria-level={2} variant="subheading">
-          {text}
-        </AppText>
-        {hint !== undefined && (
-          <AppText variant="small" tone="muted">
-            {hint}
-          </AppText>
-        )}
-      </View>
-      <View role={role} aria-label={text} style={styles.answers}>
+      <QuestionHeading {...heading} />
+      <View role={role} aria-label={heading.text} style={styles.answers}>
         {children}
       </View>
     </>

@@ -11,20 +11,19 @@ import { describeEntry } from '@/wording/describeEntry';
 import { EntryPicture } from './EntryPicture';
 
 interface ReplaceSheetProps {
-  stored: Entry;
-  next: Entry;
+  pairs: { stored: Entry; next: Entry }[];
   onConfirm: () => void;
   onCancel: () => void;
 }
 
 /** Shows a day's answer beside the one that would replace it. */
-export function ReplaceSheet({ stored, next, ...answers }: ReplaceSheetProps): ReactElement {
+export function ReplaceSheet({ pairs, ...answers }: ReplaceSheetProps): ReactElement {
   const styles = useStyles();
   const wording = useWording();
   const { t } = wording;
-  const side = (label: string, entry: Entry): ReactElement => (
-    <View style={[styles.side, entry === next && styles.next]}>
-      <Eyebrow>{label}</Eyebrow>
+  const side = (role: 'from' | 'to', entry: Entry): ReactElement => (
+    <View style={[styles.side, role === 'to' && styles.next]}>
+      <Eyebrow>{t(`entry.replace.${role}`)}</Eyebrow>
       <EntryPicture of={entry} />
       <AppText strong centred maxScale={1.4}>
         {describeEntry(entry, wording).title}
@@ -38,11 +37,13 @@ export function ReplaceSheet({ stored, next, ...answers }: ReplaceSheetProps): R
       cancelLabel={t('entry.replace.cancel')}
       {...answers}
     >
-      <View style={styles.sides}>
-        {side(t('entry.replace.from'), stored)}
-        <Icon name="arrow-forward" tone="muted" />
-        {side(t('entry.replace.to'), next)}
-      </View>
+      {pairs.map(({ stored, next }) => (
+        <View key={next.kind} style={styles.sides}>
+          {side('from', stored)}
+          <Icon name="arrow-forward" tone="muted" />
+          {side('to', next)}
+        </View>
+      ))}
     </ConfirmSheet>
   );
 }

@@ -1,19 +1,30 @@
 import { router } from 'expo-router';
-import type { BristolType } from '@/constants/scales';
 import type { Entry, EntryKind } from '@/types/entry';
 import type { Day } from '@/types/records';
 import { dayOfEntry, keyOf } from '@/utils/entries';
 
-export type EntryParams = { kind: EntryKind; day?: Day; edit?: string; type?: string };
+/** `checks` asks about the lump and the complications on one screen. */
+export type FormKind = EntryKind | 'checks';
+
+export type EntryParams = {
+  kind: FormKind;
+  day?: Day;
+  edit?: string;
+  /** The Bristol type or pain score that was tapped to open the form. */
+  tapped?: string;
+  show?: 'places';
+};
+
+export const NEW_NOTE_DRAFT = 'new-note';
 
 function open(params: EntryParams): void {
   router.push({ pathname: '/entry/[kind]', params });
 }
 
-export function openNewEntry(kind: EntryKind, day: Day, type?: BristolType): void {
-  open({ kind, day, ...(type && { type: String(type) }) });
+export function openNewEntry(kind: FormKind, day: Day, tapped?: number): void {
+  open({ kind, day, ...(tapped !== undefined && { tapped: String(tapped) }) });
 }
 
-export function openStoredEntry(entry: Entry): void {
-  open({ kind: entry.kind, day: dayOfEntry(entry), edit: keyOf(entry) });
+export function openStoredEntry(entry: Entry, show?: EntryParams['show']): void {
+  open({ kind: entry.kind, day: dayOfEntry(entry), edit: keyOf(entry), ...(show && { show }) });
 }

@@ -1,25 +1,26 @@
 import { useAction, type Action } from '@/components/ui/useAction';
 import { useLeaveGuard } from '@/components/ui/useLeaveGuard';
-import { deleteEntry, saveEntry } from '@/store/entries';
-import { useStoreDispatch } from '@/store/hooks';
+import { deleteEntry, saveEntries } from '@/store/entries';
+import { useStoreDispatch, useWording } from '@/store/hooks';
 import type { Entry, EntryKind, EntryOf } from '@/types/entry';
 import type { Day } from '@/types/records';
+import type { EntryParams, FormKind } from './openEntry';
 import type { TimedWhen, When } from './useWhen';
 
-export interface FormProps<Kind extends EntryKind> {
+export interface FormProps<Kind extends EntryKind> extends Pick<EntryParams, 'tapped' | 'show'> {
   day: Day;
   /** The entry being edited. */
   original: EntryOf<Kind> | null;
 }
 
 interface FormOptions {
-  kind: EntryKind;
+  kind: FormKind;
   original: Entry | null;
   when: When | TimedWhen;
   /** Whether anything but the date and time differs from how the form opened. */
   changed: boolean;
-  /** The entry as it stands. Throws a `Refusal` if it cannot be made yet. */
-  build(): Entry;
+  /** The entry or entries as they stand. Throws a `Refusal` if they cannot be made yet. */
+  build(): Entry | Entry[];
   /** Follows the commit. */
   onSaved?(entry: Entry): void;
 }
@@ -34,9 +35,10 @@ export interface EntryForm extends FormOptions, ReturnType<typeof useLeaveGuard>
   remove(): Promise<void>;
 }
 
-/** What all seven forms share: saving, deleting, their failures, and the question on leaving. */
+/** What all the forms share: saving, deleting, their failures, and the question on leaving. */
 export function useEntryForm(options: FormOptions): EntryForm {
   const dispatch = useStoreDispatch();
+  const wording = useWording();
   const { run, problem, clear } = useAction({ brief: true });
   const guard = useLeaveGuard(options.changed || options.when.changed);
   return {
@@ -47,13 +49,13 @@ export function useEntryForm(options: FormOptions): EntryForm {
     clearProblem: clear,
     save: (next = guard.leave) =>
       run(async () => {
-        const entry = options.build();
-        await dispatch(saveEntry(entry, options.original, next));
-        options.onSaved?.(entry);
+        const entries = [options.build()].flat();
+        await dispatch(saveEntries(entries, options.original, wording, next));
+        for (const entry of entries) options.onSaved?.(entry);
       }),
     remove: () =>
       run(async () => {
-        await dispatch(deleteEntry(options.original!));
+        await dispatch(deleteEntry(options.original!, wording));
         guard.leave();
       }),
   };

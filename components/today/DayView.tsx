@@ -1,38 +1,76 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { AppText } from '@/components/ui/AppText';
 import { Card } from '@/components/ui/Card';
 import { LoadingOrRetry } from '@/components/ui/LoadingOrRetry';
 import { space } from '@/constants/tokens';
-import { useDayQuery } from '@/store/api';
+import { useDayQuery, useRecentDaysQuery } from '@/store/api';
+import { useToday, useWording } from '@/store/hooks';
 import type { Day } from '@/types/records';
-import { BristolStrip } from './BristolStrip';
+import { checksOf, pointsOfRow } from '@/utils/dayRows';
+import { entriesOf } from '@/utils/entries';
+import { BowelRow } from './BowelRow';
+import { ChecksRow } from './ChecksRow';
 import { EntryList } from './EntryList';
 import { HbiCard } from './HbiCard';
-import { QuickMass, QuickWellBeing } from './QuickAnswers';
+import { PainRow } from './PainRow';
+import { WellBeingRow } from './WellBeingRow';
+import { YesterdayLink } from './YesterdayLink';
 
 interface DayViewProps {
   day: Day;
+  onOpenDay: (day: Day) => void;
   /** Goes under the score. */
   note?: ReactNode;
+  /** Goes above the entries. */
+  children?: ReactNode;
 }
 
-/** A day's score, its one-tap controls and its entries. */
-export function DayView({ day: wanted, note }: DayViewProps): ReactElement {
+/** A day's score, its four rows and its entries. */
+export function DayView({ day: wanted, onOpenDay, note, children }: DayViewProps): ReactElement {
+  const { t } = useWording();
+  const today = useToday();
   // While another day loads, the last one stays so that the screen does not blink, but takes no taps.
   const query = useDayQuery(wanted);
+  const { data: lastRead } = useRecentDaysQuery(wanted);
   if (!query.data || query.isError) return <LoadingOrRetry query={query} />;
-  const { day, records } = query.data;
-  const assessment = records.dailyAssessments.at(0);
+
+  const { day, records, snapshot } = query.data;
+  const recent = lastRead?.day === day ? lastRead : undefined;
+  const yesterday = day === today && recent?.dayBefore;
+  const entries = entriesOf(records);
   return (
     <View style={[styles.day, day !== wanted && styles.leaving]}>
-      <HbiCard day={day} records={records} />
+      <HbiCard
+        snapshot={snapshot}
+        records={records}
+        link={yesterday && <YesterdayLink snapshot={yesterday} onOpen={onOpenDay} />}
+      />
       {note}
-      <Card style={styles.quick}>
-        <BristolStrip day={day} />
-        <QuickWellBeing day={day} value={assessment?.wellBeing ?? null} />
-        <QuickMass day={day} value={assessment?.abdominalMass ?? null} />
-      </Card>
-      <EntryList records={records} />
+      {day > today ? (
+        <AppText testID="after-today" tone="muted" style={styles.remark}>
+          {t('today.afterToday')}
+        </AppText>
+      ) : (
+        <Card style={styles.rows}>
+          <BowelRow
+            day={day}
+            count={snapshot.movements}
+            lastAt={records.bowelMovements.at(-1)?.occurredAt}
+            points={pointsOfRow(snapshot, 'bowel')}
+          />
+          <PainRow day={day} peak={snapshot.peakPain} points={pointsOfRow(snapshot, 'pain')} />
+          <WellBeingRow day={day} value={snapshot.wellBeing} />
+          <ChecksRow
+            day={day}
+            answered={checksOf(entries)}
+            earlier={recent?.lastChecks ?? []}
+            points={pointsOfRow(snapshot, 'checks')}
+          />
+        </Card>
+      )}
+      {children}
+      <EntryList entries={entries} />
     </View>
   );
 }
@@ -40,5 +78,6 @@ export function DayView({ day: wanted, note }: DayViewProps): ReactElement {
 const styles = StyleSheet.create({
   day: { gap: space.sm },
   leaving: { pointerEvents: 'none' },
-  quick: { paddingHorizontal: 0, paddingVertical: space.sm },
+  rows: { paddingHorizontal: 0, paddingTop: space.xs, paddingBottom: space.sm, gap: 2 },
+  remark: { padding: space.snug },
 });

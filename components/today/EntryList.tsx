@@ -3,7 +3,6 @@ import { View } from 'react-native';
 import { EntryPicture } from '@/components/entry/EntryPicture';
 import { openStoredEntry } from '@/components/entry/openEntry';
 import { AppText, Eyebrow } from '@/components/ui/AppText';
-import { Row } from '@/components/ui/Row';
 import { SwipeToDelete } from '@/components/ui/SwipeToDelete';
 import { themedStyles } from '@/components/ui/theme';
 import { useLargeText } from '@/components/ui/useLargeText';
@@ -12,10 +11,9 @@ import { deleteEntry } from '@/store/entries';
 import { useStoreDispatch, useWording } from '@/store/hooks';
 import { orToast } from '@/store/toasts';
 import type { Entry } from '@/types/entry';
-import type { DiaryRecords } from '@/types/records';
 import { formatTime } from '@/wording/dateFormats';
 import { describeEntry } from '@/wording/describeEntry';
-import { entriesOf, saysTheSame, keyOf } from '@/utils/entries';
+import { saysTheSame, keyOf } from '@/utils/entries';
 
 const EntryRow = memo(
   function EntryRow({ entry }: { entry: Entry }): ReactElement {
@@ -36,7 +34,7 @@ const EntryRow = memo(
         label={[title, detail, time].filter(Boolean).join(', ')}
         accessibilityHint={wording.t('today.editHint')}
         onPress={() => openStoredEntry(entry)}
-        onDelete={() => dispatch(orToast(deleteEntry(entry)))}
+        onDelete={() => dispatch(orToast(deleteEntry(entry, wording)))}
         style={styles.row}
       >
         <EntryPicture of={entry} />
@@ -61,28 +59,24 @@ const EntryRow = memo(
   (previous, next) => saysTheSame(previous.entry, next.entry),
 );
 
-export function EntryList({ records }: { records: DiaryRecords }): ReactElement {
+/** Timed entries, newest first, then what belongs to the whole day. */
+export function EntryList({ entries }: { entries: Entry[] }): ReactElement {
   const styles = useStyles();
   const { t } = useWording();
-  const entries = entriesOf(records);
-  const movements = records.bowelMovements.length;
+  const timed = entries.filter((entry) => 'occurredAt' in entry).reverse();
+  const dated = entries.filter((entry) => 'date' in entry);
   return (
     <>
-      <Row style={styles.labels}>
+      <View style={styles.label}>
         <Eyebrow>{t('today.entries')}</Eyebrow>
-        {movements > 0 && (
-          <AppText variant="small" tone="muted">
-            {t('today.movementCount', { count: movements })}
-          </AppText>
-        )}
-      </Row>
+      </View>
       {entries.length === 0 ? (
         <AppText tone="muted" style={styles.empty}>
           {t('today.empty')}
         </AppText>
       ) : (
         <View style={styles.list}>
-          {entries.map((entry) => (
+          {[...timed, ...dated].map((entry) => (
             <EntryRow key={keyOf(entry)} entry={entry} />
           ))}
         </View>
@@ -92,8 +86,8 @@ export function EntryList({ records }: { records: DiaryRecords }): ReactElement 
 }
 
 const useStyles = themedStyles((palette) => ({
-  labels: { justifyContent: 'space-between', paddingHorizontal: 13, paddingTop: space.sm },
-  empty: { paddingHorizontal: 13 },
+  label: { paddingHorizontal: space.md, paddingTop: space.sm },
+  empty: { paddingHorizontal: space.md },
   list: {
     gap: 1,
     overflow: 'hidden',

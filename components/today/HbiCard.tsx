@@ -1,59 +1,43 @@
-import { memo, type ReactElement } from 'react';
-import { View } from 'react-native';
-import { openNewEntry } from '@/components/entry/openEntry';
-import { Card } from '@/components/ui/Card';
+import { router } from 'expo-router';
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { AppText, Eyebrow } from '@/components/ui/AppText';
-import { ScoreRing } from './ScoreRing';
+import { Card } from '@/components/ui/Card';
 import { Tap } from '@/components/ui/Tap';
-import { themedStyles } from '@/components/ui/theme';
 import { useLargeText } from '@/components/ui/useLargeText';
-import { corner, space, typeScale } from '@/constants/tokens';
+import { space, TOUCH_TARGET, typeScale } from '@/constants/tokens';
 import { useAnnouncement } from '@/device/announce';
 import { useTextScale } from '@/device/textSize';
 import { useToday, useWording } from '@/store/hooks';
-import type { EntryKind } from '@/types/entry';
-import type { Day, DiaryRecords, HbiSnapshot } from '@/types/records';
-import { HBI_PARTS, pointsOf, recordedPoints, scoreDay, type HbiPart } from '@/utils/hbi';
+import type { DiaryDay, HbiSnapshot } from '@/types/records';
+import { pointsOf, pointsSoFar } from '@/utils/hbi';
 import { scoreCaveat } from '@/wording/phrases';
 import { HelpLink } from './HelpLink';
+import { ScoreRing } from './ScoreRing';
 
-const FORM_OF_PART: Record<HbiPart, EntryKind> = {
-  wellBeing: 'well-being',
-  pain: 'pain',
-  liquidStools: 'bowel',
-  mass: 'mass',
-  complicationsCount: 'complications',
-};
+const { small, body, heading } = typeScale;
+/** The tallest that the words get, which is always kept so that nothing below moves after a tap. */
+const WORDS_HEIGHT = 3 * small.line + heading.line + body.line;
+const WORDS_MAX_SCALE = 1.7;
 
-function Headline({ snapshot }: { snapshot: HbiSnapshot }): ReactElement {
-  const styles = useStyles();
+const openScales = (): void => router.push('/scales');
+
+/** An unfinished day leads with its points, and names its band second. */
+function Verdict({ snapshot }: { snapshot: HbiSnapshot }): ReactElement {
   const { t } = useWording();
-  const scale = useTextScale();
-  const title = t(snapshot.date === useToday() ? 'hbi.soFar' : 'hbi.short');
+  const unfinished = snapshot.date >= useToday();
   const { total } = snapshot;
-  const points = pointsOf(snapshot);
+  const points = pointsSoFar(snapshot);
   const band = t(`hbi.band.${snapshot.band}`);
+  const standing = unfinished && total !== null ? t('today.score.forNow', { band }) : band;
   const caveat = scoreCaveat(snapshot, t);
+  const title = t(unfinished ? 'hbi.soFar' : 'hbi.short');
   const spoken =
     total === null
-      ? t('hbi.spokenIncomplete', { points: t('hbi.pointCount', { count: points }) })
-      : t('hbi.spoken', { title, total, band });
+      ? t('hbi.spokenIncomplete', { points: t('hbi.pointCount', { count: pointsOf(snapshot) }) })
+      : t('hbi.spoken', { title, total, band: standing });
   useAnnouncement(spoken);
 
-  // Room for the longest caveat is always kept, so that nothing below moves after a tap.
-  const stacked = useLargeText();
-  const { small, heading } = typeScale;
-  const room = { minHeight: (3 * small.line + (stacked ? 0 : heading.line)) * scale };
-  const caveatText = (
-    <AppText
-      testID="hbi-caveat"
-      variant="small"
-      tone="muted"
-      style={stacked && [styles.fullWidth, room]}
-    >
-      {caveat}
-    </AppText>
-  );
   return (
     <View
       accessible
@@ -61,89 +45,72 @@ function Headline({ snapshot }: { snapshot: HbiSnapshot }): ReactElement {
       aria-label={`${spoken}. ${caveat}`}
       aria-live="polite"
       aria-atomic
-      style={styles.headline}
     >
-      <ScoreRing snapshot={snapshot} testID={total === null ? 'hbi-points' : 'hbi-total'} />
-      <View style={[styles.verdict, !stacked && room]}>
-        <Eyebrow>{title}</Eyebrow>
-        <AppText
-          testID="hbi-band"
-          variant="heading"
-          tone={total === null ? 'muted' : 'text'}
-          maxScale={1.5}
-        >
-          {band}
+      {unfinished && (
+        <AppText testID="hbi-headline" variant="heading" maxScale={WORDS_MAX_SCALE}>
+          {points === null ? t('today.score.noScore') : t('today.score.soFar', { points })}
         </AppText>
-        {!stacked && caveat !== '' && caveatText}
-      </View>
-      {stacked && caveatText}
+      )}
+      <AppText
+        testID="hbi-band"
+        variant={unfinished ? 'body' : 'heading'}
+        tone={total === null ? 'muted' : 'text'}
+        maxScale={WORDS_MAX_SCALE}
+      >
+        {standing}
+      </AppText>
+      {caveat !== '' && (
+        <AppText testID="hbi-caveat" variant="small" tone="muted" maxScale={WORDS_MAX_SCALE}>
+          {caveat}
+        </AppText>
+      )}
     </View>
   );
 }
 
-const Part = memo(function Part(props: { part: HbiPart; points: number | null; day: Day }) {
-  const { part, points, day } = props;
-  const styles = useStyles();
-  const { t } = useWording();
-  const value = points === null ? t('hbi.notRecorded') : t('hbi.pointCount', { count: points });
-  return (
-    <Tap
-      testID={`part-${FORM_OF_PART[part]}`}
-      label={`${t(`hbi.part.${part}`)}: ${value}`}
-      onPress={() => openNewEntry(FORM_OF_PART[part], day)}
-      style={styles.part}
-    >
-      <AppText variant="subheading" tone={points === null ? 'muted' : 'accent'}>
-        {points ?? '–'}
-      </AppText>
-      <AppText variant="caption" tone="muted">
-        {t(`hbi.partShort.${part}`)}
-      </AppText>
-    </Tap>
-  );
-});
+interface HbiCardProps extends Pick<DiaryDay, 'snapshot' | 'records'> {
+  /** Goes under the words, in room that is kept for it. */
+  link?: ReactNode;
+}
 
-export function HbiCard({ day, records }: { day: Day; records: DiaryRecords }): ReactElement {
-  const styles = useStyles();
-  const snapshot = scoreDay(day, records);
+export function HbiCard({ snapshot, records, link }: HbiCardProps): ReactElement {
+  const { t } = useWording();
+  const stacked = useLargeText();
+  const scale = Math.min(useTextScale(), WORDS_MAX_SCALE);
+  const minHeight = WORDS_HEIGHT * scale + TOUCH_TARGET + (stacked ? space.lg : 0);
   return (
     <Card testID="hbi-card" style={styles.card}>
-      <Headline snapshot={snapshot} />
-      <View style={styles.parts}>
-        {HBI_PARTS.map((part) => (
-          <Part key={part} part={part} points={recordedPoints(snapshot, part)} day={day} />
-        ))}
+      <View style={[styles.score, stacked && styles.stacked]}>
+        <Tap testID="about-scales" role="link" label={t('today.score.about')} onPress={openScales}>
+          <ScoreRing
+            large
+            snapshot={snapshot}
+            testID={snapshot.total === null ? 'hbi-points' : 'hbi-total'}
+          />
+        </Tap>
+        <View style={[styles.words, stacked ? styles.below : styles.beside, { minHeight }]}>
+          <Eyebrow>{t('today.score.title')}</Eyebrow>
+          <Verdict snapshot={snapshot} />
+          {link}
+        </View>
       </View>
       <HelpLink records={records} />
     </Card>
   );
 }
 
-const useStyles = themedStyles((palette) => ({
+const styles = StyleSheet.create({
   card: { padding: 0, gap: 0 },
-  headline: {
+  score: {
     flexDirection: 'row',
-    flexWrap: 'wrap',
     alignItems: 'center',
-    columnGap: space.snug,
-    paddingHorizontal: space.snug,
-    paddingTop: 10,
-    paddingBottom: space.xs,
+    columnGap: space.md,
+    paddingLeft: space.md,
+    paddingRight: space.sm,
+    paddingTop: space.sm,
   },
-  verdict: { flex: 1, justifyContent: 'center' },
-  fullWidth: { width: '100%' },
-  parts: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    gap: space.xs,
-    paddingHorizontal: space.sm,
-    paddingBottom: space.xs,
-  },
-  part: {
-    flexGrow: 1,
-    alignItems: 'center',
-    paddingHorizontal: 2,
-    borderRadius: corner.sm,
-    backgroundColor: palette.well,
-  },
-}));
+  stacked: { flexDirection: 'column' },
+  words: { justifyContent: 'center' },
+  beside: { flex: 1 },
+  below: { alignSelf: 'stretch' },
+});

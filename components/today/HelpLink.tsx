@@ -4,54 +4,61 @@ import { AppText } from '@/components/ui/AppText';
 import { Icon } from '@/components/ui/Icon';
 import { Tap } from '@/components/ui/Tap';
 import { themedStyles } from '@/components/ui/theme';
+import { useLargeText } from '@/components/ui/useLargeText';
 import { corner, space } from '@/constants/tokens';
+import { useAnnouncement } from '@/device/announce';
 import { useWording } from '@/store/hooks';
 import type { DiaryRecords } from '@/types/records';
 import { warningSignsOf } from '@/utils/warningSigns';
 import { listOf } from '@/wording/phrases';
 
+const SignsLink = memo(function SignsLink({ signs }: { signs: string }): ReactElement {
+  const styles = useStyles();
+  const { t } = useWording();
+  const tone = signs ? 'danger' : 'muted';
+  const help = t('info.help.title');
+  useAnnouncement(signs);
+  return (
+    <Tap
+      testID="get-help"
+      role="link"
+      label={signs ? `${signs}. ${help}` : help}
+      onPress={() => router.push('/help')}
+      style={[styles.help, useLargeText() && styles.tall, signs !== '' && styles.warning]}
+    >
+      <Icon name={signs ? 'alert-circle' : 'help-buoy-outline'} size={18} tone={tone} />
+      <AppText variant="small" tone={tone} maxScale={1.6} style={styles.helpText}>
+        {signs !== '' && (
+          <AppText testID="warning-signs" variant="small" tone={tone} maxScale={1.6} strong>
+            {`${signs}. `}
+          </AppText>
+        )}
+        {help}
+      </AppText>
+      <Icon name="chevron-forward" size={16} tone={tone} />
+    </Tap>
+  );
+});
+
 /** Names what the HBI can miss, and leads to "When to get help". Quiet when there is nothing. */
-export const HelpLink = memo(
-  function HelpLink({ records }: { records: DiaryRecords }): ReactElement {
-    const styles = useStyles();
-    const { t } = useWording();
-    const signs = listOf(warningSignsOf(records).map((sign) => t(`hbi.sign.${sign}`)));
-    const tone = signs ? 'danger' : 'muted';
-    const help = t('info.help.title');
-    return (
-      <Tap
-        testID="get-help"
-        role="link"
-        label={signs ? `${signs}. ${help}` : help}
-        onPress={() => router.push('/help')}
-        style={[styles.help, signs !== '' && styles.warning]}
-      >
-        <Icon name={signs ? 'alert-circle' : 'help-buoy-outline'} size={18} tone={tone} />
-        <AppText variant="small" tone={tone} style={styles.helpText}>
-          {signs !== '' && (
-            <AppText testID="warning-signs" variant="small" tone={tone} strong>
-              {`${signs}. `}
-            </AppText>
-          )}
-          {help}
-        </AppText>
-        <Icon name="chevron-forward" size={16} tone={tone} />
-      </Tap>
-    );
-  },
-  (previous, next) => `${warningSignsOf(previous.records)}` === `${warningSignsOf(next.records)}`,
-);
+export function HelpLink({ records }: { records: DiaryRecords }): ReactElement {
+  const { t } = useWording();
+  return <SignsLink signs={listOf(warningSignsOf(records).map((sign) => t(`hbi.sign.${sign}`)))} />;
+}
 
 const useStyles = themedStyles((palette) => ({
   help: {
     flexDirection: 'row',
     alignItems: 'center',
     gap: space.sm,
-    paddingHorizontal: space.snug,
+    paddingLeft: space.md,
+    paddingRight: space.snug,
     paddingVertical: space.xs,
     borderBottomLeftRadius: corner.lg - 1,
     borderBottomRightRadius: corner.lg - 1,
   },
+  // Room for three lines, so that ticking Blood does not move its own box.
+  tall: { minHeight: 90 },
   warning: { backgroundColor: palette.dangerTint },
   helpText: { flex: 1 },
 }));

@@ -1,14 +1,18 @@
-import type { ReactElement } from 'react';
+import { useCallback, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import { Card } from '@/components/ui/Card';
 import { AppText } from '@/components/ui/AppText';
+import { Card } from '@/components/ui/Card';
 import { DateStepper } from '@/components/ui/DateStepper';
 import { TabScreen } from '@/components/ui/Screen';
+import { Tap } from '@/components/ui/Tap';
 import { useStoreDispatch, useStoreSelector, useToday, useWording } from '@/store/hooks';
-import { dayShown } from '@/store/session';
+import { dayShown, pastDayUsed } from '@/store/session';
+import type { Day } from '@/types/records';
+import { dayPath, shiftDay } from '@/utils/days';
 import { formatDay } from '@/wording/dateFormats';
 import { shortDate } from '@/wording/phrases';
 import { DayView } from './DayView';
+import { LooseEnds } from './LooseEnds';
 
 export function TodayScreen(): ReactElement {
   const { t, locale } = useWording();
@@ -16,9 +20,31 @@ export function TodayScreen(): ReactElement {
   const today = useToday();
   const pastDay = useStoreSelector((state) => state.session.pastDay);
   const day = pastDay ?? today;
+  const show = useCallback((next: Day) => void dispatch(dayShown(next)), [dispatch]);
+  const pastTitle = t(day === shiftDay(today, -1) ? 'common.yesterday' : 'today.pastTitle');
   return (
     <TabScreen
-      title={t(pastDay ? 'today.pastTitle' : 'common.today')}
+      pinned
+      shownPath={dayPath(day)}
+      onUse={pastDay ? () => dispatch(pastDayUsed()) : undefined}
+      title={
+        pastDay ? (
+          <Tap
+            testID="back-to-today"
+            label={`${pastTitle}. ${t('today.backToToday')}`}
+            onPress={() => show(today)}
+          >
+            <AppText variant="heading" maxScale={1.3}>
+              {pastTitle}
+            </AppText>
+            <AppText variant="small" tone="accent" strong maxScale={1.3}>
+              {t('today.backToToday')}
+            </AppText>
+          </Tap>
+        ) : (
+          t('common.today')
+        )
+      }
       action={
         <Card style={styles.stepper}>
           <DateStepper
@@ -26,16 +52,18 @@ export function TodayScreen(): ReactElement {
             value={day}
             last={today}
             spoken={formatDay(day, 'long', locale)}
-            onChange={(next) => dispatch(dayShown(next))}
+            onChange={show}
           >
-            <AppText variant="small" strong centred>
+            <AppText variant="small" strong centred maxScale={1.3}>
               {shortDate(day, today, locale)}
             </AppText>
           </DateStepper>
         </Card>
       }
     >
-      <DayView day={day} />
+      <DayView day={day} onOpenDay={show}>
+        <LooseEnds />
+      </DayView>
     </TabScreen>
   );
 }

@@ -1,5 +1,5 @@
 import { router, useIsFocused } from 'expo-router';
-import type { ReactElement, ReactNode, Ref } from 'react';
+import type { ReactElement, ReactNode, RefObject } from 'react';
 import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { COLUMN_WIDTH, DOCK_HEIGHT, space } from '@/constants/tokens';
@@ -7,13 +7,15 @@ import { useTextScale } from '@/device/textSize';
 import { useWording } from '@/store/hooks';
 import { IconButton } from './Button';
 import { AppText } from './AppText';
+import { RevealingScroll } from './RevealingScroll';
 import { Row } from './Row';
 import { themedStyles } from './theme';
 import { TOAST_SPACE, Toasts, useToasts } from './Toasts';
 import { useIsNarrow } from './useIsNarrow';
 
 interface ScreenProps {
-  title: string;
+  /** What the screen shows, so that no toast links to it. */
+  shownPath?: string;
   /** Sits at the end of the title's row. */
   action?: ReactNode;
   children: ReactNode;
@@ -25,17 +27,50 @@ function ToastClearance(): ReactElement {
   return <View style={{ height: toasts * TOAST_SPACE * useTextScale() }} />;
 }
 
-/** A tab: a large title that scrolls away with the content, which runs under the floating dock. */
-export function TabScreen({ title, action, children }: ScreenProps): ReactElement {
+interface TabScreenProps extends ScreenProps {
+  title: string | ReactElement;
+  /** Keeps the title's row in view. Otherwise it scrolls away. */
+  pinned?: boolean;
+  /** Follows each touch or scroll. */
+  onUse?: () => void;
+}
+
+/** A tab: a large title, and content that runs under the floating dock. */
+export function TabScreen(props: TabScreenProps): ReactElement {
+  const { title, action, pinned, onUse, children } = props;
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const narrow = useIsNarrow();
   const dock = insets.bottom + space.sm + DOCK_HEIGHT;
   // The web keeps a tab that was left in the page, where a keyboard could still reach it.
   const hidden = !useIsFocused() && process.env.EXPO_OS === 'web';
+  const titleRow = (
+    <Row style={[styles.titleRow, narrow && styles.narrow]}>
+      {typeof title === 'string' ? (
+        <AppText role="heading" aria-level={1} variant="title" maxScale={pinned ? 1.3 : 1.5}>
+          {title}
+        </AppText>
+      ) : (
+        title
+      )}
+      {action}
+    </Row>
+  );
   return (
-    <View role="main" style={[styles.page, { paddingTop: insets.top }, hidden && styles.hidden]}>
+    <View
+      role="main"
+      onStartShouldSetResponderCapture={() => {
+        onUse?.();
+        return false;
+      }}
+      style={[styles.page, { paddingTop: insets.top }, hidden && styles.hidden]}
+    >
+      {pinned && (
+        <View style={[styles.column, styles.pinned, narrow && styles.narrow]}>{titleRow}</View>
+      )}
       <ScrollView
+        onScroll={onUse}
+        scrollEventThrottle={1000}
         contentContainerStyle={[
           styles.column,
           styles.tab,
@@ -43,16 +78,11 @@ export function TabScreen({ title, action, children }: ScreenProps): ReactElemen
           { paddingBottom: dock },
         ]}
       >
-        <Row style={[styles.titleRow, narrow && styles.narrow]}>
-          <AppText role="heading" aria-level={1} variant="title" maxScale={1.5}>
-            {title}
-          </AppText>
-          {action}
-        </Row>
+        {!pinned && titleRow}
         {children}
         <ToastClearance />
       </ScrollView>
-      <Toasts bottom={dock} />
+      <Toasts bottom={dock} shownPath={props.shownPath} />
     </View>
   );
 }
@@ -64,10 +94,11 @@ export function leaveScreen(): void {
 }
 
 interface SubScreenProps extends ScreenProps {
+  title: string;
   subtitle?: string;
   /** Stays in reach at the bottom, above the keyboard. */
   footer?: ReactNode;
-  scrollRef?: Ref<ScrollView>;
+  scrollRef?: RefObject<ScrollView | null>;
 }
 
 /** A screen over the tabs, with a fixed header. */
@@ -75,7 +106,7 @@ export function SubScreen(props: SubScreenProps): ReactElement {
   const styles = useStyles();
   const { t } = useWording();
   const insets = useSafeAreaInsets();
-  const { scrollRef, footer } = props;
+  const { footer } = props;
   return (
     <KeyboardAvoidingView
       role="main"
@@ -106,10 +137,8 @@ export function SubScreen(props: SubScreenProps): ReactElement {
         </View>
       </View>
       <View style={styles.page}>
-        <ScrollView
-          ref={scrollRef}
-          tabIndex={process.env.EXPO_OS === 'web' ? 0 : undefined}
-          keyboardShouldPersistTaps="handled"
+        <RevealingScroll
+          scrollRef={props.scrollRef}
           contentContainerStyle={[
             styles.column,
             styles.sub,
@@ -118,8 +147,8 @@ export function SubScreen(props: SubScreenProps): ReactElement {
         >
           {props.children}
           <ToastClearance />
-        </ScrollView>
-        <Toasts bottom={footer ? 0 : insets.bottom} />
+        </RevealingScroll>
+        <Toasts bottom={footer ? 0 : insets.bottom} shownPath={props.shownPath} />
       </View>
       {footer && (
         <View style={[styles.bar, styles.footer, { paddingBottom: insets.bottom }]}>
@@ -134,9 +163,10 @@ const useStyles = themedStyles((palette) => ({
   page: { flex: 1, backgroundColor: palette.page },
   hidden: { display: 'none' },
   column: { width: '100%', maxWidth: COLUMN_WIDTH, alignSelf: 'center' },
-  tab: { paddingHorizontal: space.md, paddingTop: space.sm, gap: space.sm },
+  tab: { paddingHorizontal: space.md, gap: space.sm },
+  pinned: { paddingHorizontal: space.md, paddingBottom: space.sm },
   narrow: { paddingHorizontal: space.xs },
-  titleRow: { minHeight: 46, justifyContent: 'space-between' },
+  titleRow: { minHeight: 46, marginTop: space.sm, justifyContent: 'space-between' },
   bar: { backgroundColor: palette.surface, borderColor: palette.line },
   header: { borderBottomWidth: 1 },
   headerRow: { minHeight: 56, flexDirection: 'row', alignItems: 'center', padding: space.xs },

@@ -1,0 +1,103 @@
+import { memo, type ReactElement } from 'react';
+import { painFace } from '@/art/faces';
+import { openNewEntry, openStoredEntry } from '@/components/entry/openEntry';
+import { useScheme } from '@/components/ui/theme';
+import { PAIN_SCORES, type PainScore } from '@/constants/scales';
+import { useLastRegionsQuery } from '@/store/api';
+import { useStoreDispatch, useToday, useWording } from '@/store/hooks';
+import { logPainNow, placeLoggedPain } from '@/store/quickLog';
+import type { EntryOf } from '@/types/entry';
+import type { Day } from '@/types/records';
+import { nameRegions, speakPain } from '@/wording/describeEntry';
+import { Chip, QuickRow, useJustLogged } from './QuickRow';
+import { Tile, Tiles } from './Tiles';
+
+/** The odd scores are in the form. */
+const QUICK_SCORES = PAIN_SCORES.filter((score) => score % 2 === 0);
+
+interface PainTileProps {
+  score: PainScore;
+  /** A past day has no "now", so there a tap opens the form. */
+  pastDay: Day | null;
+  lit: boolean;
+}
+
+const PainTile = memo(function PainTile({ score, pastDay, lit }: PainTileProps) {
+  const { t } = useWording();
+  const dispatch = useStoreDispatch();
+  return (
+    <Tile
+      testID={`quick-pain-${score}`}
+      label={t(pastDay ? 'today.pain.add' : 'today.pain.log', { what: speakPain(score, t) })}
+      svg={painFace(score, useScheme())}
+      size={36}
+      caption={String(score)}
+      lit={lit}
+      onPress={() => (pastDay ? openNewEntry('pain', pastDay, score) : dispatch(logPainNow(score)))}
+    />
+  );
+});
+
+function SamePlaces(): ReactElement | null {
+  const { t } = useWording();
+  const dispatch = useStoreDispatch();
+  const regions = useLastRegionsQuery().data ?? [];
+  if (regions.length === 0) return null;
+  return (
+    <Chip
+      testID="quick-same-places"
+      text={t('today.pain.samePlaces')}
+      label={t('entry.pain.sameAsLast', { regions: nameRegions(regions, t).toLowerCase() })}
+      onPress={() => dispatch(placeLoggedPain(regions))}
+    />
+  );
+}
+
+/** "Same places" comes first, so that "Where?" stays put as it comes and goes. */
+function PlaceChips({ pain }: { pain: EntryOf<'pain'> }): ReactElement | null {
+  const { t } = useWording();
+  if (pain.score === 0) return null;
+  return (
+    <>
+      {pain.regions.length === 0 && <SamePlaces />}
+      <Chip
+        testID="quick-where"
+        text={t('today.pain.where')}
+        onPress={() => openStoredEntry(pain, 'places')}
+      />
+    </>
+  );
+}
+
+interface PainRowProps {
+  day: Day;
+  peak: PainScore | null;
+  points: number | null;
+}
+
+export const PainRow = memo(function PainRow({ day, peak, points }: PainRowProps): ReactElement {
+  const { t } = useWording();
+  const pastDay = day === useToday() ? null : day;
+  const entry = useJustLogged('pain', day);
+  const logged = entry?.kind === 'pain' ? entry : undefined;
+  const regions = nameRegions(logged?.regions ?? [], t).toLowerCase();
+  return (
+    <QuickRow
+      row="pain"
+      day={day}
+      points={points}
+      status={peak === null ? t('today.pain.hint') : t('today.pain.worst', { score: peak })}
+      logged={
+        logged &&
+        t(regions ? 'today.pain.placed' : 'today.pain.logged', { score: logged.score, regions })
+      }
+      chips={logged && <PlaceChips pain={logged} />}
+    >
+      <Tiles role="group" label={t('today.row.pain')}>
+        {QUICK_SCORES.map((score) => (
+          <PainTile key={score} score={score} pastDay={pastDay} lit={score === logged?.score} />
+        ))}
+      </Tiles>
+    </QuickRow>
+  );
+});

@@ -1,0 +1,53 @@
+import { memo, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { AppText } from '@/components/ui/AppText';
+import { Icon } from '@/components/ui/Icon';
+import { Tap } from '@/components/ui/Tap';
+import { useWording } from '@/store/hooks';
+import type { Day, HbiSnapshot } from '@/types/records';
+import { marksOf, missingParts } from '@/utils/hbi';
+import { scoreCaveat } from '@/wording/phrases';
+
+interface YesterdayLinkProps {
+  snapshot: HbiSnapshot;
+  onOpen: (day: Day) => void;
+}
+
+/** The last finished day, or what it still needs. */
+export const YesterdayLink = memo(function YesterdayLink(props: YesterdayLinkProps): ReactElement {
+  const { snapshot, onOpen } = props;
+  const { t } = useWording();
+  const { total } = snapshot;
+  const text =
+    total === null
+      ? t('today.score.yesterdayNeeds', { count: missingParts(snapshot).length })
+      : t('today.score.yesterday', { total, band: t(`hbi.band.${snapshot.band}`).toLowerCase() });
+  const marks = total === null ? [] : marksOf(snapshot);
+  const caveat = scoreCaveat(snapshot, t);
+  return (
+    <Tap
+      testID="yesterday"
+      role="link"
+      label={caveat ? `${text}. ${caveat}` : text}
+      onPress={() => onOpen(snapshot.date)}
+      style={styles.link}
+    >
+      <View style={styles.words}>
+        <AppText variant="small" tone="accent" strong maxScale={1.5}>
+          {text}
+        </AppText>
+        {marks.length > 0 && (
+          <AppText variant="caption" tone="muted" maxScale={1.5}>
+            {marks.length > 1 ? t('today.score.yesterdayMarked') : caveat}
+          </AppText>
+        )}
+      </View>
+      <Icon name="chevron-forward" size={14} tone="accent" />
+    </Tap>
+  );
+});
+
+const styles = StyleSheet.create({
+  link: { flexDirection: 'row', alignItems: 'center', justifyContent: 'flex-start', gap: 2 },
+  words: { flexShrink: 1 },
+});

@@ -1,0 +1,61 @@
+import type { BristolType, PainRegion, PainScore } from '@/constants/scales';
+import { commitChanges } from '@/storage/changes';
+import type { Entry, EntryOf } from '@/types/entry';
+import type { DayRow } from '@/utils/dayRows';
+import { createJobQueue } from '@/utils/jobQueue';
+import { stampRecord } from '@/utils/stamps';
+import type { Thunk } from '.';
+import { showCommitted, undoChanges } from './entries';
+import { loggedInRow } from './followUps';
+import { orToast } from './toasts';
+
+const queue = createJobQueue();
+
+/** Taps take turns, so that Urgent builds on a Blood that is still being written. */
+function inTurn(action: Thunk): Thunk {
+  return (dispatch) => queue(() => dispatch(orToast(action)));
+}
+
+/** Logs a row's entries in one change, and has the row offer its follow-ups. */
+export function logInRow(entries: Entry[]): Thunk {
+  return inTurn(async (dispatch) => {
+    const committed = await commitChanges(entries.map((after) => ({ before: null, after })));
+    dispatch(showCommitted(committed));
+    dispatch(loggedInRow(committed.changes));
+  });
+}
+
+export function logMovementNow(bristolType: BristolType): Thunk {
+  const stamps = stampRecord(new Date());
+  return logInRow([{ kind: 'bowel', ...stamps, bristolType, urgent: false, blood: false }]);
+}
+
+export function logPainNow(score: PainScore): Thunk {
+  return logInRow([{ kind: 'pain', ...stampRecord(new Date()), score, regions: [] }]);
+}
+
+function amendLogged<Kind extends 'bowel' | 'pain'>(
+  row: Kind,
+  amend: (logged: EntryOf<Kind>) => Entry,
+): Thunk {
+  return inTurn(async (dispatch, getState) => {
+    const before = getState().followUps[row]?.changes[0].after as EntryOf<Kind> | undefined;
+    if (before) dispatch(showCommitted(await commitChanges([{ before, after: amend(before) }])));
+  });
+}
+
+export function toggleOnLogged(flag: 'blood' | 'urgent'): Thunk {
+  return amendLogged('bowel', (movement) => ({ ...movement, [flag]: !movement[flag] }));
+}
+
+export function placeLoggedPain(regions: PainRegion[]): Thunk {
+  return amendLogged('pain', (pain) => ({ ...pain, regions }));
+}
+
+/** Takes back the whole entry, with whatever was added to it. */
+export function undoLogged(row: DayRow): Thunk {
+  return inTurn(async (dispatch, getState) => {
+    const followUp = getState().followUps[row];
+    if (followUp) await dispatch(undoChanges(followUp.changes));
+  });
+}
