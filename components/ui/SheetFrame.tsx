@@ -9,7 +9,7 @@ import {
   type ViewProps,
 } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { COLUMN_WIDTH, corner, space } from '@/constants/tokens';
+import { COLUMN_WIDTH, corner, space, TOUCH_TARGET } from '@/constants/tokens';
 import { useDialogFocus } from '@/device/dialogFocus';
 import { useWording } from '@/store/hooks';
 import { AppText } from './AppText';
@@ -20,7 +20,8 @@ import { themedStyles } from './theme';
 
 export interface SheetProps {
   title: string;
-  onClose: () => void;
+  /** Without it nothing dismisses the sheet, as suits work that must not be interrupted. */
+  onClose?: () => void;
   children: ReactNode;
 }
 
@@ -42,7 +43,7 @@ export function SheetFrame(props: SheetFrameProps): ReactElement {
   const insets = useSafeAreaInsets();
   const scrimTapCounts = useTapCounts();
   const heading = useRef<Text>(null);
-  useDialogFocus(inFront, heading, onClose);
+  useDialogFocus(inFront, heading, () => onClose?.());
   return (
     <View
       role="dialog"
@@ -63,7 +64,7 @@ export function SheetFrame(props: SheetFrameProps): ReactElement {
           testID="scrim"
           accessible={false}
           tabIndex={-1}
-          onPress={(event) => scrimTapCounts(event) && onClose()}
+          onPress={(event) => scrimTapCounts(event) && onClose?.()}
           style={StyleSheet.absoluteFill}
         />
         <Slide shown={open} style={[styles.sheet, { paddingBottom: insets.bottom }]}>
@@ -77,7 +78,9 @@ export function SheetFrame(props: SheetFrameProps): ReactElement {
             >
               {title}
             </AppText>
-            <IconButton icon="close" tone="muted" label={t('common.close')} onPress={onClose} />
+            {onClose && (
+              <IconButton icon="close" tone="muted" label={t('common.close')} onPress={onClose} />
+            )}
           </View>
           <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
             {props.children}
@@ -103,6 +106,7 @@ const useStyles = themedStyles((palette) => ({
     backgroundColor: palette.surface,
   },
   header: {
+    minHeight: TOUCH_TARGET + space.sm,
     flexDirection: 'row',
     alignItems: 'center',
     paddingLeft: space.md,

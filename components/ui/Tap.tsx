@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
-import { Pressable, StyleSheet, type ViewProps } from 'react-native';
+import { Pressable, StyleSheet, type PressableProps, type ViewProps } from 'react-native';
 import { TOUCH_TARGET } from '@/constants/tokens';
 import { useTapCounts, type TapEvent } from './doubleTap';
 
-export interface TapProps extends ViewProps {
+export interface TapProps extends ViewProps, Pick<PressableProps, 'onPressIn'> {
   /** What a screen reader says. */
   label: string;
   onPress: () => void;
