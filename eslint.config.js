@@ -23,7 +23,10 @@ module.exports = defineConfig([
       ],
     },
   },
-  { files: ['*.js', 'scripts/**', 'plugins/**'], languageOptions: { globals: globals.node } },
+  {
+    files: ['*.js', 'bundling/**', 'scripts/**', 'plugins/**'],
+    languageOptions: { globals: globals.node },
+  },
   { files: ['__tests__/**'], languageOptions: { globals: { ...globals.jest, ...globals.node } } },
   { files: ['__tests__/**', 'e2e/**'], rules: { '@typescript-eslint/no-explicit-any': 'off' } },
 

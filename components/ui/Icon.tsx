@@ -1,11 +1,14 @@
-import Ionicons from '@expo/vector-icons/Ionicons';
+import font from '@expo/vector-icons/build/vendor/react-native-vector-icons/Fonts/Ionicons.ttf';
+import glyphs from '@expo/vector-icons/build/vendor/react-native-vector-icons/glyphmaps/Ionicons.json';
 import { memo, type ReactElement } from 'react';
+import { Text } from 'react-native';
+import type { IconName } from '@/constants/icons';
 import type { Tone } from './AppText';
 import { usePalette } from './theme';
 
-export type IconName = keyof typeof Ionicons.glyphMap;
+export type { IconName };
 
-export const iconFont = Ionicons.font;
+export const iconFont = { ionicons: font };
 
 interface IconProps {
   name: IconName;
@@ -19,5 +22,10 @@ export const Icon = memo(function Icon({
   size = 22,
   tone = 'text',
 }: IconProps): ReactElement {
-  return <Ionicons aria-hidden name={name} size={size} color={usePalette()[tone]} />;
+  const style = { fontFamily: 'ionicons', fontSize: size, color: usePalette()[tone] };
+  return (
+    <Text aria-hidden selectable={false} allowFontScaling={false} style={style}>
+      {String.fromCodePoint(glyphs[name])}
+    </Text>
+  );
 });
