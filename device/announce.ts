@@ -8,9 +8,18 @@ function speak(text: string): void {
   }
 }
 
-/** Speaks `text` when it appears, when it changes, and again for each new `occasion`. */
-export function useAnnouncement(text: string, occasion?: unknown): void {
-  useEffect(() => speak(text), [text, occasion]);
+const spokenOccasions = new Set<string>();
+
+/**
+ * Speaks `text` when it appears or changes. Given the id of its `occasion`, it speaks once for
+ * each: again for the same words on a new one, and not again when another screen shows them.
+ */
+export function useAnnouncement(text: string, occasion?: string): void {
+  useEffect(() => {
+    if (!text || (occasion && spokenOccasions.has(occasion))) return;
+    if (occasion) spokenOccasions.add(occasion);
+    speak(text);
+  }, [text, occasion]);
 }
 
 /** For a standing value, such as a score, which is news only once it has changed. */

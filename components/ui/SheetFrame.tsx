@@ -6,7 +6,6 @@ import {
   StyleSheet,
   View,
   type Text,
-  type ViewProps,
 } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { COLUMN_WIDTH, corner, space, TOUCH_TARGET } from '@/constants/tokens';
@@ -16,6 +15,7 @@ import { AppText } from './AppText';
 import { IconButton } from './Button';
 import { useTapCounts } from './doubleTap';
 import { Fade, Slide } from './motion';
+import { outOfReach } from './outOfReach';
 import { themedStyles } from './theme';
 
 export interface SheetProps {
@@ -29,11 +29,6 @@ interface SheetFrameProps extends SheetProps {
   /** False while it slides away. */
   open: boolean;
   inFront: boolean;
-}
-
-/** Hides a view from screen readers, and from a browser's keyboard. */
-export function outOfReach(hidden: boolean): ViewProps & { inert: boolean } {
-  return { 'aria-hidden': hidden, inert: hidden };
 }
 
 export function SheetFrame(props: SheetFrameProps): ReactElement {

@@ -1,7 +1,8 @@
 import { createContext, useEffect, useState, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { SLIDE_MS } from './motionTimes';
-import { outOfReach, SheetFrame, type SheetProps } from './SheetFrame';
+import { outOfReach } from './outOfReach';
+import { SheetFrame, type SheetProps } from './SheetFrame';
 
 interface ShowSheet {
   show(id: string, props: SheetProps): void;

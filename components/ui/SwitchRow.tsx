@@ -1,6 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, Switch, View } from 'react-native';
 import { space } from '@/constants/tokens';
+import { outOfReach } from './outOfReach';
 import { Tap, type TapProps } from './Tap';
 import { usePalette } from './theme';
 
@@ -15,7 +16,7 @@ export function SwitchRow({ children, ...tap }: SwitchRowProps): ReactElement {
   return (
     <Tap role="switch" style={styles.row} {...tap}>
       {children && <View style={styles.words}>{children}</View>}
-      <View aria-hidden pointerEvents="none">
+      <View {...outOfReach(true)} style={styles.picture}>
         <Switch
           value={tap.checked}
           trackColor={{ true: accent, false: outline }}
@@ -28,5 +29,6 @@ export function SwitchRow({ children, ...tap }: SwitchRowProps): ReactElement {
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: space.md, paddingVertical: space.xs },
+  picture: { pointerEvents: 'none' },
   words: { flex: 1 },
 });
