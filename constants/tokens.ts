@@ -16,6 +16,8 @@ export const DOCK_HEIGHT = 56;
 export const LARGE_TEXT_SCALE = 1.3;
 
 export const MOTION_MS = 140;
+/** A form or a sheet, sliding up or away. */
+export const SLIDE_MS = 240;
 export const SWELL_SCALE = 1.1;
 
 export const fonts = { regular: 'Inter_400Regular', strong: 'Inter_600SemiBold' } as const;

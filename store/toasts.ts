@@ -25,7 +25,8 @@ const LEAVING_MS = 1000;
 
 function lifetimeMs({ kind, undo, elsewhere }: ToastContent): number {
   if (kind === 'failure') return 8000;
-  return (undo ?? elsewhere) ? 5000 : 3000;
+  if (undo) return 5000;
+  return elsewhere ? 4000 : 3000;
 }
 
 function dropEmptyPlaces(toasts: Toast[]): void {

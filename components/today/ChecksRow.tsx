@@ -59,12 +59,14 @@ export const ChecksRow = memo(function ChecksRow(props: ChecksRowProps): ReactEl
     tick();
     void dispatch(logInRow(checks));
   };
-  const status =
-    open.length === 1
-      ? t(`today.checks.needs.${open[0].kind}`)
-      : t(done ? 'today.checks.answered' : 'today.checks.hint');
   return (
-    <QuickRow row="checks" day={day} points={points} status={status} logged={logged && answer}>
+    <QuickRow
+      row="checks"
+      day={day}
+      points={points}
+      status={done ? undefined : answer}
+      logged={logged && answer}
+    >
       <View style={[styles.tiles, !useIsNarrow() && styles.inset]}>
         {!done && (
           <WordTile

@@ -6,7 +6,7 @@ import { Card } from '@/components/ui/Card';
 import { Tap } from '@/components/ui/Tap';
 import { useLargeText } from '@/components/ui/useLargeText';
 import { space, TOUCH_TARGET, typeScale } from '@/constants/tokens';
-import { useAnnouncement } from '@/device/announce';
+import { useChangeAnnouncement } from '@/device/announce';
 import { useTextScale } from '@/device/textSize';
 import { useToday, useWording } from '@/store/hooks';
 import type { DiaryDay, HbiSnapshot } from '@/types/records';
@@ -36,7 +36,7 @@ function Verdict({ snapshot }: { snapshot: HbiSnapshot }): ReactElement {
     total === null
       ? t('hbi.spokenIncomplete', { points: t('hbi.pointCount', { count: pointsOf(snapshot) }) })
       : t('hbi.spoken', { title, total, band: standing });
-  useAnnouncement(spoken);
+  useChangeAnnouncement(spoken);
 
   return (
     <View

@@ -6,7 +6,7 @@ import { Tap } from '@/components/ui/Tap';
 import { themedStyles } from '@/components/ui/theme';
 import { useLargeText } from '@/components/ui/useLargeText';
 import { corner, space } from '@/constants/tokens';
-import { useAnnouncement } from '@/device/announce';
+import { useChangeAnnouncement } from '@/device/announce';
 import { useWording } from '@/store/hooks';
 import type { DiaryRecords } from '@/types/records';
 import { warningSignsOf } from '@/utils/warningSigns';
@@ -17,7 +17,7 @@ const SignsLink = memo(function SignsLink({ signs }: { signs: string }): ReactEl
   const { t } = useWording();
   const tone = signs ? 'danger' : 'muted';
   const help = t('info.help.title');
-  useAnnouncement(signs);
+  useChangeAnnouncement(signs);
   return (
     <Tap
       testID="get-help"

@@ -86,7 +86,9 @@ export const PainRow = memo(function PainRow({ day, peak, points }: PainRowProps
       row="pain"
       day={day}
       points={points}
-      status={peak === null ? t('today.pain.hint') : t('today.pain.worst', { score: peak })}
+      status={
+        peak === null || peak === logged?.score ? undefined : t('today.pain.worst', { score: peak })
+      }
       logged={
         logged &&
         t(regions ? 'today.pain.placed' : 'today.pain.logged', { score: logged.score, regions })

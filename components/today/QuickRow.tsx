@@ -6,7 +6,7 @@ import { Icon } from '@/components/ui/Icon';
 import { Tap, type TapProps } from '@/components/ui/Tap';
 import { themedStyles } from '@/components/ui/theme';
 import { useLargeText } from '@/components/ui/useLargeText';
-import { corner, space } from '@/constants/tokens';
+import { corner, space, TOUCH_TARGET } from '@/constants/tokens';
 import { useAnnouncement } from '@/device/announce';
 import { useStoreDispatch, useStoreSelector, useWording } from '@/store/hooks';
 import { undoLogged } from '@/store/quickLog';
@@ -14,9 +14,7 @@ import type { Entry } from '@/types/entry';
 import type { Day } from '@/types/records';
 import type { DayRow } from '@/utils/dayRows';
 import { isDaily } from '@/utils/entries';
-
-/** A row's words keep to fixed lines, so that a tap moves nothing. */
-const ROW_MAX_SCALE = 1.35;
+import { RowWords } from './RowWords';
 
 /** The entry that a row has just logged, while it offers follow-ups on this day. */
 export function useJustLogged(row: DayRow, day: Day): Entry | undefined {
@@ -36,6 +34,7 @@ interface ChipProps extends Pick<TapProps, 'testID' | 'role' | 'checked' | 'onPr
 
 export function Chip({ text, label = text, plain, ...tap }: ChipProps): ReactElement {
   const styles = useStyles();
+  const maxScale = useLargeText() ? 1.4 : 1;
   return (
     <Tap label={label} {...tap}>
       <View style={[styles.chip, !plain && styles.outlined, tap.checked && styles.ticked]}>
@@ -43,7 +42,7 @@ export function Chip({ text, label = text, plain, ...tap }: ChipProps): ReactEle
           variant="small"
           strong
           tone={tap.checked ? 'onAccent' : 'accent'}
-          maxScale={ROW_MAX_SCALE}
+          maxScale={maxScale}
         >
           {text}
         </AppText>
@@ -55,7 +54,7 @@ export function Chip({ text, label = text, plain, ...tap }: ChipProps): ReactEle
 interface QuickRowProps {
   row: DayRow;
   day: Day;
-  status: string;
+  status?: string;
   points: number | null;
   /** What the row has just logged. With `chips`, it takes the place of the title. */
   logged?: string;
@@ -71,10 +70,10 @@ export function QuickRow(props: QuickRowProps): ReactElement {
   const { t } = useWording();
   const dispatch = useStoreDispatch();
   const stacked = useLargeText();
-  useAnnouncement(logged ?? '');
+  const loggedAt = useStoreSelector(({ followUps }) => followUps[row]?.loggedAt);
+  useAnnouncement(logged ?? '', loggedAt);
 
   const title = t(`today.row.${row}`);
-  const score = points === null ? '–' : t('today.points', { count: points });
   const spoken = points === null ? t('hbi.notRecorded') : t('hbi.pointCount', { count: points });
   const crowded = logged !== undefined && chips !== undefined && !stacked;
   const followUps = logged !== undefined && (
@@ -94,35 +93,22 @@ export function QuickRow(props: QuickRowProps): ReactElement {
       <View style={styles.header}>
         <Tap
           testID={`part-${row}`}
-          label={`${title}: ${spoken}. ${status}`}
+          label={[`${title}: ${spoken}`, status].filter(Boolean).join('. ')}
           accessibilityHint={t('today.openForm')}
           onPress={() => openNewEntry(row, day)}
           style={styles.heading}
         >
-          <View aria-live="polite" style={styles.words}>
-            <AppText
-              strong
-              variant={crowded ? 'small' : 'body'}
-              numberOfLines={1}
-              maxScale={ROW_MAX_SCALE}
-            >
-              {crowded ? logged : title}
-            </AppText>
-            <AppText variant="small" tone="muted" numberOfLines={1} maxScale={ROW_MAX_SCALE}>
-              {crowded ? `${status} · ${score}` : status}
-            </AppText>
-          </View>
-          {!crowded && (
-            <AppText
-              strong
-              variant="small"
-              tone={points === null ? 'muted' : 'text'}
-              maxScale={ROW_MAX_SCALE}
-            >
-              {score}
-            </AppText>
+          <RowWords
+            layout={stacked ? 'stacked' : crowded ? 'crowded' : 'oneLine'}
+            title={crowded ? logged : title}
+            status={status}
+            points={points}
+          />
+          {(stacked || !followUps) && (
+            <View style={styles.chevron}>
+              <Icon name="chevron-forward" size={16} tone="muted" />
+            </View>
           )}
-          {(stacked || !followUps) && <Icon name="chevron-forward" size={16} tone="muted" />}
         </Tap>
         {!stacked && followUps}
       </View>
@@ -133,20 +119,19 @@ export function QuickRow(props: QuickRowProps): ReactElement {
 }
 
 const useStyles = themedStyles((palette) => ({
-  header: { flexDirection: 'row', paddingLeft: space.md, paddingRight: space.sm },
+  header: { flexDirection: 'row', paddingLeft: space.md, paddingRight: space.xs },
   heading: {
     flex: 1,
     flexDirection: 'row',
     alignItems: 'center',
     gap: space.xs,
-    paddingRight: space.xs,
   },
-  words: { flex: 1 },
+  chevron: { paddingRight: space.sm },
   followUps: { flexDirection: 'row', gap: space.xs },
-  below: { minHeight: 44, alignItems: 'flex-end', paddingHorizontal: space.sm },
+  below: { minHeight: TOUCH_TARGET, alignItems: 'flex-end', paddingHorizontal: space.sm },
   chip: { alignItems: 'center', paddingHorizontal: space.xs, paddingVertical: 6 },
   outlined: {
-    paddingHorizontal: 7,
+    paddingHorizontal: 6,
     borderRadius: corner.pill,
     borderWidth: 1,
     borderColor: palette.accent,

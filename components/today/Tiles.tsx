@@ -47,7 +47,7 @@ export function Tile(props: TileProps): ReactElement {
       {...tap}
     >
       <Picture svg={svg} width={size} />
-      <AppText variant="caption" strong centred tone={lit ? 'accent' : 'text'} maxScale={1.15}>
+      <AppText variant="caption" centred tone={lit ? 'accent' : 'text'} maxScale={1.15}>
         {caption}
       </AppText>
     </Tap>

@@ -25,7 +25,7 @@ export const WellBeingRow = memo(function WellBeingRow(props: WellBeingRowProps)
   const logged = useJustLogged('well-being', day);
   const [asked, setAsked] = useState<DailyEntry | null>(null);
   const stored = value === null ? null : answerFor('well-being', day, value);
-  const status = value === null ? t('today.wellBeingHint') : t(`scales.wellBeing.${value}.name`);
+  const status = value === null ? undefined : t(`scales.wellBeing.${value}.name`);
 
   const log = (entry: DailyEntry): void => {
     setAsked(null);
