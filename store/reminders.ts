@@ -28,7 +28,7 @@ import {
 } from '@/utils/reminders';
 import type { Thunk } from '.';
 import { diaryApi, fromStorage } from './api';
-import { offerUndo, orToast } from './toasts';
+import { dismissToast, offerUndo, orToast } from './toasts';
 
 interface ReminderList {
   reminders: Reminder[];
@@ -109,9 +109,15 @@ export function rescheduleReminders(): Thunk {
     );
 }
 
-/** Reschedules, and shows a failure as a toast. */
+/** Reschedules, and shows a failure as a toast until it is no longer true. */
 export function syncReminders(): Thunk {
-  return orToast(rescheduleReminders());
+  return orToast(async (dispatch, getState) => {
+    await dispatch(rescheduleReminders());
+    const failures: string[] = [i18n.t('reminders.notScheduled'), i18n.t('reminders.notCancelled')];
+    for (const { id, message } of getState().toasts) {
+      if (failures.includes(message)) dispatch(dismissToast(id));
+    }
+  });
 }
 
 /** Asks for permission if any reminder is on, and switches off only if refused. Never rejects. */

@@ -105,7 +105,7 @@ test.each(['fails', 'hangs'] as const)(
     fireEvent.press(screen.getAllByTestId('reminder-switch')[1]);
     await wait(600);
     expect(switches()).toEqual([true, true]);
-    expect(screen.queryByTestId('problem')).toBeNull();
+    expect(screen.queryByText(/Not set|would not set/)).toBeNull();
     expect(notifier.scheduled).toHaveLength(8);
   },
 );

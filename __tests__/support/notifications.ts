@@ -1,13 +1,8 @@
 // expo-notifications, as a phone that keeps what it is given. Reset before each test.
 import type * as Library from 'expo-notifications';
+import { AndroidImportance } from 'expo-notifications/build/NotificationChannelManager.types';
+import { SchedulableTriggerInputTypes } from 'expo-notifications/build/Notifications.types';
 import { Platform } from 'react-native';
-
-const { SchedulableTriggerInputTypes } = jest.requireActual(
-  'expo-notifications/build/Notifications.types',
-);
-const { AndroidImportance } = jest.requireActual(
-  'expo-notifications/build/NotificationChannelManager.types',
-);
 
 const freshPhone = () => ({
   status: 'undetermined',

@@ -1,0 +1,1 @@
+module.exports = require('@/__tests__/support/notifications').fakeNotifications;
