@@ -3,7 +3,14 @@ import { expect, test, type Diary } from './diary';
 
 /** The taps that lead from Today to each screen, and those that lead back. */
 const TOURS: [string[], string[]][] = [
-  [['quick-well-being-2', 'quick-mass-3', 'quick-bristol-7', 'toast-blood'], []],
+  [['quick-well-being-2', 'quick-pain-8', 'quick-bristol-7', 'quick-blood'], []],
+  [['quick-choose', 'mass-3'], ['save']],
+  [['quick-neither'], []],
+  [['previous-day'], []],
+  [
+    ['quick-bristol-6', 'count-3', 'night', 'save-another'],
+    ['back', 'back-to-today'],
+  ],
   [['quick-well-being-4'], ['cancel']],
   [['add'], ['add-bowel', 'back']],
   [['part-bowel', 'save'], []],
@@ -13,8 +20,8 @@ const TOURS: [string[], string[]][] = [
   [['pain-7', 'region-RLQ'], []],
   [['pain-0'], ['save']],
   [['part-well-being'], ['back']],
-  [['part-mass'], ['back']],
-  [['part-complications', 'complication-uveitis'], ['save']],
+  [['add', 'add-mass'], ['back']],
+  [['add', 'add-complications', 'complication-uveitis'], ['save']],
   [['add', 'add-weight', 'save'], ['back']],
   [['add', 'add-note'], ['back']],
   [['tab-calendar'], []],
@@ -96,11 +103,32 @@ test.describe('320 points wide', () => {
       });
     });
   }
+
+  test('at 200% text an edit form opens with its stored choice in view', async ({
+    diary,
+    page,
+  }) => {
+    const devtools = await page.context().newCDPSession(page);
+    await devtools.send('Page.setFontSizes', { fontSizes: { standard: 32 } });
+    await diary.start();
+    for (const [kind, choice] of [
+      ['bowel', 'bristol-7'],
+      ['pain', 'pain-9'],
+      ['well-being', 'well-being-4'],
+      ['mass', 'mass-3'],
+      ['complications', 'complication-abscess'],
+    ]) {
+      await diary.tap('add', `add-${kind}`, choice, 'save', 'entry-row');
+      await expect(diary.get(choice)).toBeInViewport({ ratio: 0.6 });
+      await diary.tap('delete');
+      await expect(diary.get('entry-row')).toHaveCount(0);
+    }
+  });
 });
 
 test('nothing moves under reduced motion', async ({ diary, page }) => {
   await page.emulateMedia({ reducedMotion: 'reduce' });
   await diary.start();
-  await diary.tap('quick-well-being-1');
+  await diary.addNote('Soup');
   await expect(diary.get('toast')).toHaveCSS('animation-name', 'none');
 });

@@ -5,15 +5,21 @@ test('check 2, check 3: a day scores 10 in 12 taps, and 9 after an edit', async 
   page,
 }) => {
   await diary.start();
-  await diary.tap('quick-well-being-2', 'quick-mass-1');
+  await diary.tap('quick-well-being-2');
   await diary.tap('quick-bristol-7', 'quick-bristol-7', 'quick-bristol-7');
   await diary.tap('part-pain', 'pain-5', 'save');
-  await diary.tap('part-complications', 'complication-arthralgia', 'complication-abscess', 'save');
+  await diary.tap(
+    'quick-choose',
+    'mass-1',
+    'complication-arthralgia',
+    'complication-abscess',
+    'save',
+  );
   await expect(diary.get('hbi-total')).toHaveText('10');
-  await expect(diary.get('hbi-band')).toHaveText('Moderate');
+  await expect(diary.get('hbi-band')).toHaveText('Moderate, for now');
   expect(diary.taps).toBe(12);
 
-  await diary.row('Type 7').first().click();
+  await diary.tap(diary.row('Type 7').first());
   await diary.tap('bristol-4', 'save');
   await expect(diary.get('hbi-total')).toHaveText('9');
 
@@ -57,7 +63,7 @@ test('a short swipe neither deletes nor opens the row', async ({ diary, page }) 
   await diary.swipeAway('Keep me', 30);
   await page.waitForTimeout(600);
   await expect(diary.get('undo')).toHaveCount(0);
-  await diary.row('Keep me').click();
+  await diary.tap(diary.row('Keep me'));
   await expect(diary.get('note-input')).toHaveValue('Keep me');
 });
 
@@ -89,7 +95,7 @@ test('check 7: 20 lb is refused as below 20 kg', async ({ diary }) => {
 test('all seven kinds go to the past day that is shown, and can be edited', async ({ diary }) => {
   await diary.start(undefined, 'unit-st');
   await diary.tap('previous-day', 'quick-bristol-6');
-  await expect(diary.get('subtitle')).toHaveText('Yesterday, 14:00');
+  await expect(diary.get('subtitle')).toHaveText('Yesterday, 12:00');
   await diary.get('entry-time').fill('03:10');
   await diary.tap('save', 'add', 'add-pain', 'pain-3', 'save');
   await diary.tap(
@@ -108,25 +114,25 @@ test('all seven kinds go to the past day that is shown, and can be edited', asyn
   await diary.tap('save');
   await diary.addNote('Slept badly');
   await expect(diary.get('entry-row')).toHaveText([
+    /Slept badly/,
+    /Pain 3/,
+    /Type 6.*03:10/,
     /Slightly below par/,
     /Lump: No/,
     /Inflamed eye/,
     /10 st 7 lb/,
-    /Type 6.*03:10/,
-    /Pain 3/,
-    /Slept badly/,
   ]);
   await expect(diary.get('hbi-total')).toHaveText('4');
   await expect(diary.get('hbi-card')).not.toContainText('so far');
 
-  await diary.row('Lump').click();
+  await diary.tap(diary.row('Lump'));
   await diary.tap('mass-2', 'save');
   await expect(diary.get('hbi-total')).toHaveText('6');
-  await diary.row('Inflamed eye').click();
+  await diary.tap(diary.row('Inflamed eye'));
   await diary.get('entry-date').fill('2026-03-03');
   await diary.tap('save');
   await expect(diary.get('hbi-total')).toHaveText('5');
-  await diary.row('10 st').click();
+  await diary.tap(diary.row('10 st'));
   await diary.tap('delete');
   await expect(diary.get('entry-row')).toHaveCount(5);
   await diary.tap('next-day');
@@ -143,14 +149,14 @@ test('a note that is too long is refused, never cut', async ({ diary }) => {
   await expect(diary.get('note-input')).toHaveValue('a'.repeat(2001));
   await diary.get('note-input').fill('🙂'.repeat(2000));
   await diary.tap('save');
-  await diary.row('🙂').click();
+  await diary.tap(diary.row('🙂'));
   await expect(diary.get('note-input')).toHaveValue('🙂'.repeat(2000));
 });
 
 test('warning signs are named beside a low score, and lead to help', async ({ diary, page }) => {
   await diary.start();
-  await diary.tap('quick-well-being-0', 'quick-mass-0', 'part-pain', 'pain-10', 'save');
-  await diary.tap('part-complications', 'complication-abscess', 'save');
+  await diary.tap('quick-well-being-0', 'quick-neither', 'part-pain', 'pain-10', 'save');
+  await diary.tap('quick-choose', 'complication-abscess', 'save');
   await expect(diary.get('hbi-total')).toHaveText('4');
   await expect(diary.get('hbi-card')).toContainText('No bowel movements recorded');
   await expect(diary.get('warning-signs')).toHaveText('Severe pain, abscess.');

@@ -65,10 +65,10 @@ test('every part adds to the total', () => {
     complicationsCount: 8,
     total: 20,
     band: 'severe',
-    peakPain: 5,
-    movements: 3,
+    peakPain: 10,
+    movements: 2,
     pointsMoved: false,
-    warningSigns: ['abscess'],
+    warningSigns: ['severePain', 'tenderMass', 'uveitis', 'newFistula', 'abscess'],
   });
 });
 

@@ -1,6 +1,6 @@
 import * as fc from 'fast-check';
 import { COMPLICATIONS } from '@/constants/scales';
-import { commitChange, revertChange } from '../support/changes';
+import { commitChanges, revertChanges } from '@/storage/changes';
 import { closeDatabase } from '@/storage/database';
 import { entriesOf, isDaily } from '@/utils/entries';
 import { Refusal } from '@/utils/refusal';
@@ -44,18 +44,30 @@ function freshSnapshots({ bowelMovements, painReadings, notes, dailyAssessments,
       pain: [0, 1, 1, 1, 2, 2, 2, 3, 3, 3, 3][Math.max(0, ...on(painReadings).map((p) => p.score))],
       liquidStools: on(bowelMovements).filter((movement) => movement.bristolType >= 6).length,
       mass: daily?.abdominalMass ?? null,
-      complicationsCount: daily?.complications.length ?? 0,
+      complicationsCount: daily?.complications?.length ?? null,
     };
-    const values = Object.values(parts);
-    const total = values.includes(null) ? null : values.reduce((a, b) => a + b);
+    const complete = parts.wellBeing !== null && parts.mass !== null;
+    const total = complete ? Object.values(parts).reduce((a, b) => a + b) : null;
+    const peakPain = on(painReadings).length
+      ? Math.max(...on(painReadings).map((p) => p.score))
+      : null;
+    const signs = {
+      severePain: peakPain >= 7,
+      tenderMass: parts.mass === 3,
+      uveitis: daily?.complications?.includes('uveitis'),
+      newFistula: daily?.complications?.includes('new_fistula'),
+      abscess: daily?.complications?.includes('abscess'),
+    };
     const band = total < 5 ? 'remission' : total < 8 ? 'mild' : total < 17 ? 'moderate' : 'severe';
     return {
       date,
       ...parts,
       total,
       band: total === null ? 'incomplete' : band,
-      painRecorded: on(painReadings).length > 0,
-      movementsRecorded: on(bowelMovements).length > 0,
+      peakPain,
+      movements: on(bowelMovements).length,
+      pointsMoved: false,
+      warningSigns: Object.keys(signs).filter((sign) => signs[sign]),
     };
   });
 }
@@ -85,13 +97,12 @@ test('after any run of adds, edits, moves, deletes and undos, each snapshot is f
       const undoable = [];
       for (const next of steps) {
         if (next.action === 'undo' && undoable.length > 0) {
-          await revertChange(undoable.splice(next.n % undoable.length, 1)[0]).catch((error) => {
+          await revertChanges(undoable.splice(next.n % undoable.length, 1)[0]).catch((error) => {
             if (!(error instanceof Refusal)) throw error;
           });
         } else {
           const change = changeFor(next, entriesOf(await storedRecords()));
-          await commitChange(change);
-          if (!change.before || !change.after) undoable.push(change);
+          undoable.push((await commitChanges([change])).changes);
         }
         expect(await storedSnapshots()).toEqual(freshSnapshots(await storedRecords()));
       }

@@ -71,7 +71,7 @@ export function QuickRow(props: QuickRowProps): ReactElement {
   const dispatch = useStoreDispatch();
   const stacked = useLargeText();
   const loggedAt = useStoreSelector(({ followUps }) => followUps[row]?.loggedAt);
-  useAnnouncement(logged ?? '', loggedAt);
+  useAnnouncement(logged ? `${t(`today.row.${row}`)}: ${logged}` : '', `${row}-${loggedAt}`);
 
   const title = t(`today.row.${row}`);
   const spoken = points === null ? t('hbi.notRecorded') : t('hbi.pointCount', { count: points });

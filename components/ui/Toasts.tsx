@@ -43,7 +43,7 @@ function ToastBar({ toast, shownPath }: { toast: Toast; shownPath?: string }): R
   const { t } = useWording();
   const dispatch = useStoreDispatch();
   const { message, path } = seenFrom(shownPath, toast);
-  useAnnouncement(toast.phase === 'shown' ? message : '');
+  useAnnouncement(toast.phase === 'shown' ? message : '', toast.id);
   const passive = !toast.undo && !path;
   const [height, setHeight] = useState(0);
   const measure = ({ nativeEvent }: LayoutChangeEvent): void =>
