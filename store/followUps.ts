@@ -1,7 +1,7 @@
 import { createSlice } from '@reduxjs/toolkit';
 import type { Change } from '@/types/entry';
 import { ROW_OF_KIND, type DayRow } from '@/utils/dayRows';
-import { isDaily, keyOf } from '@/utils/entries';
+import { dayOfEntry, isDaily, keyOf } from '@/utils/entries';
 import { clockRead, withTime } from './session';
 import { toastsCleared } from './toasts';
 
@@ -14,13 +14,14 @@ export interface FollowUp {
 }
 type FollowUps = Partial<Record<DayRow, FollowUp>>;
 
-/** An edit of a logged movement or pain keeps its follow-up. The row's next entry ends it. */
+/** An edit of a logged movement or pain keeps its follow-up. A move or the next entry ends it. */
 function follow(followUps: FollowUps, { before, after }: Change): void {
   const entry = (after ?? before)!;
   const row = ROW_OF_KIND[entry.kind];
   if (!row) return;
   const own = followUps[row]?.changes.find((logged) => keyOf(logged.after!) === keyOf(entry));
-  if (own && after && !isDaily(after)) own.after = after;
+  if (own && after && !isDaily(after) && dayOfEntry(after) === dayOfEntry(own.after!))
+    own.after = after;
   else if (own ?? !before) delete followUps[row];
 }
 

@@ -22,11 +22,12 @@ export interface Toast extends ToastContent {
 }
 
 const LEAVING_MS = 1000;
+const READING_MS_PER_LETTER = 60;
 
-function lifetimeMs({ kind, undo, elsewhere }: ToastContent): number {
-  if (kind === 'failure') return 8000;
+function lifetimeMs({ message, kind, undo, elsewhere }: ToastContent): number {
   if (undo) return 5000;
-  return elsewhere ? 4000 : 3000;
+  const least = kind === 'failure' ? 8000 : elsewhere ? 4000 : 3000;
+  return Math.max(least, message.length * READING_MS_PER_LETTER);
 }
 
 function dropEmptyPlaces(toasts: Toast[]): void {

@@ -57,7 +57,7 @@ test('follow-ups stay for ten minutes, or until the next entry of their own row'
   await tap('quick-bristol-7', 'quick-pain-4');
   await wait(9 * MINUTE);
   await tap('quick-blood', 'quick-where', 'region-RLQ', 'save');
-  expect(shown('part-pain')).toHaveTextContent(/Pain 4, lower right/);
+  expect(offered('quick-where')).toBe(true);
   await tap('part-pain', 'pain-3', 'save');
   expect([offered('quick-blood'), offered('quick-where')]).toEqual([true, false]);
   await wait(MINUTE + 10_000);

@@ -74,8 +74,8 @@ test('every part adds to the total', () => {
 
 test.each([
   [{ feel: null, lump: 1 }, 2, 'Needs well-being'],
-  [{ feel: 2, lump: null }, 3, 'Needs a check for a lump (abdominal mass)'],
-  [{ feel: null, lump: null }, 1, 'Needs well-being and a check for a lump (abdominal mass)'],
+  [{ feel: 2, lump: null }, 3, 'Needs a check for a lump'],
+  [{ feel: null, lump: null }, 1, 'Needs well-being and a check for a lump'],
 ])('%j is incomplete, and keeps the points it has', (parts, points, caveat) => {
   const snapshot = score({ ...parts, stools: [7] });
   expect(snapshot).toMatchObject({ total: null, band: 'incomplete' });
@@ -109,10 +109,10 @@ test('pain 10 with an abscess totals 4, and both are named', () => {
 test.each([
   [{}, bowel(NOON, 7), 'The day’s HBI goes from 0 to 1'],
   [{ pains: [6] }, pain(NOON, 4), 'The day’s HBI stays at 2'],
-  [{ feel: null }, wellBeing(DAY, 3), 'Completes the day: HBI 3'],
+  [{ feel: null }, wellBeing(DAY, 3), 'The day’s HBI becomes 3'],
   [{ feel: null }, pain(NOON, 5), 'Adds 2 points to the day’s HBI'],
-  [{ feel: null }, bowel(NOON, 4), 'Adds no points to the day’s HBI'],
+  [{ feel: null }, bowel(NOON, 4), 'Leaves the day’s points as they are'],
   [{ feel: null, lump: 2 }, mass(DAY, 1), 'Takes 1 point off the day’s HBI'],
 ])('a form says what it does to the day %j', (parts, after, line) => {
-  expect(describeEffect(DAY, day(parts), { before: null, after }, i18n.t)).toBe(line);
+  expect(describeEffect(DAY, day(parts), [{ before: null, after }], i18n.t)).toBe(line);
 });

@@ -2,7 +2,6 @@ import { memo, type ReactElement } from 'react';
 import { bristolPicture } from '@/art/bristol';
 import { openNewEntry } from '@/components/entry/openEntry';
 import { useScheme } from '@/components/ui/theme';
-import { useLargeText } from '@/components/ui/useLargeText';
 import { BRISTOL_GROUPS, BRISTOL_TYPES, type BristolType } from '@/constants/scales';
 import { useStoreDispatch, useToday, useWording } from '@/store/hooks';
 import { logMovementNow, toggleOnLogged } from '@/store/quickLog';
@@ -56,16 +55,16 @@ export const BowelRow = memo(function BowelRow(props: BowelRowProps): ReactEleme
   const logged = entry?.kind === 'bowel' ? entry : undefined;
 
   const tally = t(pastDay ? 'today.bowel.thatDay' : 'today.bowel.today', { count });
-  const full = lastAt
+  const status = lastAt
     ? t('today.bowel.status', { tally, time: formatTime(lastAt, wording) })
     : t('today.bowel.hint');
-  const roomy = useLargeText() || !logged;
   return (
     <QuickRow
       row="bowel"
       day={day}
       points={points}
-      status={roomy ? full : tally}
+      status={status}
+      briefStatus={tally}
       logged={
         logged &&
         t('today.bowel.logged', {

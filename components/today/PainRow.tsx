@@ -80,15 +80,15 @@ export const PainRow = memo(function PainRow({ day, peak, points }: PainRowProps
   const pastDay = day === useToday() ? null : day;
   const entry = useJustLogged('pain', day);
   const logged = entry?.kind === 'pain' ? entry : undefined;
+  const status = peak === null ? undefined : t('today.pain.worst', { score: peak });
   const regions = nameRegions(logged?.regions ?? [], t).toLowerCase();
   return (
     <QuickRow
       row="pain"
       day={day}
       points={points}
-      status={
-        peak === null || peak === logged?.score ? undefined : t('today.pain.worst', { score: peak })
-      }
+      status={status}
+      briefStatus={peak === logged?.score ? undefined : status}
       logged={
         logged &&
         t(regions ? 'today.pain.placed' : 'today.pain.logged', { score: logged.score, regions })

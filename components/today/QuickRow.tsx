@@ -55,6 +55,8 @@ interface QuickRowProps {
   row: DayRow;
   day: Day;
   status?: string;
+  /** The status beside `chips`, which leave little room. */
+  briefStatus?: string;
   points: number | null;
   /** What the row has just logged. With `chips`, it takes the place of the title. */
   logged?: string;
@@ -101,7 +103,7 @@ export function QuickRow(props: QuickRowProps): ReactElement {
           <RowWords
             layout={stacked ? 'stacked' : crowded ? 'crowded' : 'oneLine'}
             title={crowded ? logged : title}
-            status={status}
+            status={crowded ? props.briefStatus : status}
             points={points}
           />
           {(stacked || !followUps) && (
