@@ -1,8 +1,8 @@
 import { Stack } from 'expo-router';
 import type { ReactElement } from 'react';
-import { SLIDE_MS } from '@/components/ui/motionTimes';
 import { SheetHost } from '@/components/ui/SheetHost';
 import { usePalette } from '@/components/ui/theme';
+import { SLIDE_MS } from '@/constants/tokens';
 import { useStoreSelector } from '@/store/hooks';
 import { useReducedMotion } from './useReducedMotion';
 

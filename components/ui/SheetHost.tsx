@@ -1,6 +1,6 @@
 import { createContext, useEffect, useState, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { SLIDE_MS } from './motionTimes';
+import { SLIDE_MS } from '@/constants/tokens';
 import { outOfReach } from './outOfReach';
 import { SheetFrame, type SheetProps } from './SheetFrame';
 

@@ -8,8 +8,7 @@ import Animated, {
   type SharedValue,
   Easing,
 } from 'react-native-reanimated';
-import { MOTION_MS, SWELL_SCALE } from '@/constants/tokens';
-import { SLIDE_MS } from './motionTimes';
+import { MOTION_MS, SLIDE_MS, SWELL_SCALE } from '@/constants/tokens';
 
 // Reanimated skips all of these when the system asks for reduced motion.
 

@@ -1,8 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View, type ViewProps, type ViewStyle } from 'react-native';
-import { MOTION_MS, SWELL_SCALE } from '@/constants/tokens';
+import { MOTION_MS, SLIDE_MS, SWELL_SCALE } from '@/constants/tokens';
 import type { PresenceProps } from './motion';
-import { SLIDE_MS } from './motionTimes';
 
 // CSS does here what Reanimated does on phones, which keeps 750 KB off the start-up path.
 // public/index.html switches it off under reduced motion.

@@ -1,2 +1,0 @@
-/** How long a form or a sheet takes to slide up, or away. */
-export const SLIDE_MS = 240;
