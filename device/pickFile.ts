@@ -6,15 +6,9 @@ export interface PickedFile {
   text(): Promise<string>;
 }
 
-/** Lets the user choose a file, and hands it to `consume`. Does nothing if they cancel. */
-export async function withPickedFile(consume: (file: PickedFile) => Promise<void>): Promise<void> {
+/** Null if the user cancels. The file is a copy, which `removeCopies` clears away. */
+export async function pickFile(): Promise<PickedFile | null> {
   // Any type: mail and cloud drives often label JSON as something else.
   const { assets } = await getDocumentAsync({ type: '*/*', copyToCacheDirectory: true });
-  if (!assets) return;
-  const copy = new File(assets[0].uri);
-  try {
-    await consume(copy);
-  } finally {
-    if (copy.exists) copy.delete();
-  }
+  return assets && new File(assets[0].uri);
 }

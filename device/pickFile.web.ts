@@ -1,7 +1,9 @@
 import { getDocumentAsync } from 'expo-document-picker';
 import type { PickedFile } from './pickFile';
 
-export async function withPickedFile(consume: (file: PickedFile) => Promise<void>): Promise<void> {
+export async function pickFile(): Promise<PickedFile | null> {
   const { assets } = await getDocumentAsync({ base64: false });
-  if (assets?.[0].file) await consume(assets[0].file);
+  if (!assets?.[0]) return null;
+  URL.revokeObjectURL(assets[0].uri);
+  return assets[0].file ?? null;
 }

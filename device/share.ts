@@ -12,7 +12,7 @@ export async function shareFile(file: File, mimeType: string): Promise<void> {
   }
 }
 
-/** The copy stays until the next one, because the receiving app may read it after the sheet closes. */
+/** The receiving app may read the copy after the sheet closes, so the caller removes it later. */
 export async function shareText(name: string, text: string, mimeType: string): Promise<void> {
   const folder = cacheFolder('shared');
   removeIfThere(folder);

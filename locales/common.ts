@@ -25,6 +25,7 @@ export const common = area({
   undoThis: 'Undo: {{what}}',
   retry: 'Try again',
   loading: 'Loading',
+  progress: '{{percent}}% done. Keep the app open.',
   failure: {
     noStorage: 'Not enough storage. Nothing was saved. Free some space and try again.',
     damaged: 'Part of the diary’s file is damaged. Go to Backup in Settings to rescue it.',
@@ -32,7 +33,8 @@ export const common = area({
     unreachable: 'The device would not read or write the diary’s file. Restart it and try again.',
     unknown: 'That did not work because of a fault in the app. Try again, or restart the app.',
   },
-  readFailed: 'The diary could not be read just now. Nothing has been lost.',
+  readFailed: 'The diary could not be read just now.',
+  tooMuchText: 'That is far too much text for this field, so none of it was added.',
   discard: {
     title: 'Discard your changes?',
     body: 'What you entered here has not been saved.',

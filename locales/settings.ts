@@ -20,7 +20,7 @@ export const settings = area({
   wipe: {
     title: 'Delete all data',
     warning:
-      'This deletes every entry, report, export, reminder and setting on this device. It cannot be undone.',
+      'This deletes every entry, draft, report, export, reminder and setting on this device, and any damaged diary that was set aside. It cannot be undone.',
     untouched: 'Weights in Health, and files that you have already shared, are not touched.',
     word: 'DELETE',
     field: 'Type {{word}} to confirm',

@@ -1,66 +1,60 @@
+import { getTableColumns, getTableName } from 'drizzle-orm';
+import type { SQLiteColumn, SQLiteTable } from 'drizzle-orm/sqlite-core';
 import { BACKUP_FORMAT, BACKUP_VERSION } from '@/constants/backup';
-import type { Backup } from './backupSchema';
+import type { Backup, BackupList } from '@/types/backup';
 import type { Settings } from '@/types/settings';
-import { mergeDiaries } from '@/utils/mergeDiaries';
-import { countRecords } from '@/utils/records';
 import type { Db } from './database';
-import { putRecords, readAllRecords } from './records';
-import { putReminders, readReminders } from './reminders';
-import { putRows } from './rows';
-import { deletions, importedSamples } from './schema';
-import { rescoreAll } from './snapshots';
+import { readReminders } from './reminders';
+import { deletions, importedSamples, RECORD_TABLES } from './schema';
 
-export async function readBackup(db: Db, settings: Settings): Promise<Backup> {
-  const { locale, weightUnit, appearance } = settings;
-  const reminders = await readReminders(db);
-  const samples = await db.select().from(importedSamples);
+function asJson({ name, dataType }: SQLiteColumn): string {
+  if (dataType === 'boolean') return `json(iif(${name}, 'true', 'false'))`;
+  return dataType === 'json' ? `json(${name})` : name;
+}
+
+/** A whole table as one JSON text, which leaves SQLite several times faster than rows do. */
+async function readTable<Table extends SQLiteTable>(
+  db: Db,
+  table: Table,
+  order: SQLiteColumn,
+): Promise<Table['$inferSelect'][]> {
+  const columns = Object.entries<SQLiteColumn>(getTableColumns(table));
+  const fields = columns.map(([field, column]) => `'${field}', ${asJson(column)}`);
+  const [[json]] = await db.connection.query(
+    `SELECT json_group_array(json_object(${fields.join()}))
+     FROM (SELECT * FROM ${getTableName(table)} ORDER BY ${order.name})`,
+  );
+  return JSON.parse(json as string);
+}
+
+export async function readLists(db: Db): Promise<Pick<Backup, BackupList>> {
+  const { bowelMovements, painReadings, dailyAssessments, weightEntries, notes } = RECORD_TABLES;
   return {
-    exportedAt: new Date().toISOString(),
-    ...(await readAllRecords(db)),
-    deletions: await db.select().from(deletions),
-    importedSampleIds: samples.map(({ externalId }) => externalId),
-    reminders: reminders.map(({ notificationIds, ...reminder }) => reminder),
-    settings: { locale, weightUnit, appearance },
+    bowelMovements: await readTable(db, bowelMovements, bowelMovements.occurredAt),
+    painReadings: await readTable(db, painReadings, painReadings.occurredAt),
+    dailyAssessments: await readTable(db, dailyAssessments, dailyAssessments.date),
+    // SQLite's JSON would round a weight to 15 digits.
+    weightEntries: await db.select().from(weightEntries).orderBy(weightEntries.date),
+    notes: await readTable(db, notes, notes.occurredAt),
+    deletions: await readTable(db, deletions, deletions.key),
+    importedSampleIds: (await db.select().from(importedSamples)).map((row) => row.externalId),
+    reminders: (await readReminders(db)).map(({ notificationIds, ...reminder }) => reminder),
   };
+}
+
+export function backupOf(lists: Pick<Backup, BackupList>, settings: Settings): Backup {
+  const { locale, weightUnit, appearance } = settings;
+  const exportedAt = new Date().toISOString();
+  return { exportedAt, ...lists, settings: { locale, weightUnit, appearance } };
+}
+
+/** Rejects if the file is damaged, since damage can read as rows that no restore would take. */
+export async function readBackup(db: Db, settings: Settings): Promise<Backup> {
+  const [[verdict]] = await db.connection.query('PRAGMA quick_check(1)');
+  if (verdict !== 'ok') throw new Error(`database disk image is malformed: ${verdict}`);
+  return backupOf(await readLists(db), settings);
 }
 
 export function backupText(backup: Backup): string {
   return JSON.stringify({ format: BACKUP_FORMAT, version: BACKUP_VERSION, ...backup });
-}
-
-/** A reminder has no age to compare, so one that is already here, by id or by schedule, stays. */
-async function addReminders(db: Db, incoming: Backup['reminders']): Promise<void> {
-  const stored = await readReminders(db);
-  const fresh = incoming.filter(
-    ({ id, time, weekdays }) =>
-      !stored.some(
-        (held) => held.id === id || (held.time === time && `${held.weekdays}` === `${weekdays}`),
-      ),
-  );
-  const rows = fresh.map((reminder) => ({ ...reminder, notificationIds: [] }));
-  await putReminders(db, rows);
-}
-
-/** Merges a backup into the diary, and returns how many records that added or changed. */
-export async function mergeBackup(
-  db: Db,
-  backup: Backup,
-  onProgress: (share: number) => void,
-): Promise<number> {
-  const changed = mergeDiaries(await readAllRecords(db), backup);
-  const total = countRecords(changed);
-  let written = 0;
-  await putRecords(db, changed, (rows) => onProgress((written += rows) / total));
-  const sampleIds = [
-    ...backup.importedSampleIds,
-    ...backup.weightEntries.flatMap(({ externalId }) => externalId ?? []),
-  ];
-  await putRows(
-    db,
-    importedSamples,
-    sampleIds.map((externalId) => ({ externalId })),
-  );
-  await addReminders(db, backup.reminders);
-  if (total > 0) await rescoreAll(db);
-  return total;
 }

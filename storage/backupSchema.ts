@@ -7,28 +7,33 @@ import {
   PAIN_SCORES,
   WELL_BEING_LEVELS,
 } from '@/constants/scales';
+import type { Backup, BackupList } from '@/types/backup';
+import type { TimedRecord } from '@/types/records';
+import { APPEARANCES, LOCALES, WEIGHT_UNITS } from '@/types/settings';
+import { dayOf } from '@/utils/days';
 import { NOTE_LIMIT, noteLength, tidyNote } from '@/utils/validation';
 import { isWeightInRange } from '@/utils/weight';
-import type { Deletion, DiaryRecords, Instant, Reminder } from '@/types/records';
-import { APPEARANCES, LOCALES, WEIGHT_UNITS, type Settings } from '@/types/settings';
 
-/** A backup file's content. Health links and notification ids belong to one phone, and stay there. */
-export interface Backup extends DiaryRecords {
-  exportedAt?: Instant;
-  deletions: Deletion[];
-  importedSampleIds: string[];
-  reminders: Omit<Reminder, 'notificationIds'>[];
-  settings: Partial<Pick<Settings, 'locale' | 'weightUnit' | 'appearance'>>;
-}
+const DAY_MS = 24 * 3_600_000;
+
+/** Dates are compared as text, so each needs a year of four digits in every time zone. */
+const inCalendar = z.refine<string>((text) => text >= '0001' && text < '9999');
 
 const id = z.string().check(z.minLength(1));
-const day = z.iso.date();
+const day = z.iso.date().check(inCalendar);
+
+/** As `toISOString` writes it, which nearly every instant already is. */
+const isCanonical = (text: string): boolean =>
+  text.length === 24 && text[10] === 'T' && text[23] === 'Z';
+
 const instant = z.string().check(
   // ISO 8601 also allows a space before the time, and an offset without its colon.
-  z.overwrite((text) => text.replace(' ', 'T').replace(/([+-]\d\d)(\d\d)$/, '$1:$2')),
+  z.overwrite((text) =>
+    isCanonical(text) ? text : text.replace(' ', 'T').replace(/([+-]\d\d)(\d\d)$/, '$1:$2'),
+  ),
   z.iso.datetime({ offset: true, abort: true }),
-  // Instants are compared as text, so all must be spelled alike.
-  z.overwrite((text) => new Date(text).toISOString()),
+  z.overwrite((text) => (isCanonical(text) ? text : new Date(text).toISOString())),
+  inCalendar,
 );
 const orNull = <Schema extends z.ZodMiniType>(schema: Schema) =>
   z._default(z.nullable(schema), null);
@@ -39,24 +44,62 @@ const codes = <const Code extends string | number>(scale: readonly Code[]) =>
     .array(z.literal(scale))
     .check(z.overwrite((list) => scale.filter((code) => list.includes(code))));
 
-const timed = { id, occurredAt: instant, loggedOn: day, createdAt: instant, updatedAt: instant };
+const timed = {
+  id,
+  occurredAt: instant,
+  loggedOn: z.optional(z.iso.date()),
+  createdAt: instant,
+  updatedAt: instant,
+};
 
-const note = z.pipe(
-  z.object({
-    ...timed,
-    createdAt: z.optional(instant),
-    updatedAt: z.optional(instant),
-    text: z.string().check(
-      z.overwrite(tidyNote),
-      z.refine((text) => text !== '' && noteLength(text) <= NOTE_LIMIT),
-    ),
-  }),
-  z.transform(({ createdAt, updatedAt, ...rest }) => ({
-    ...rest,
-    createdAt: createdAt ?? rest.occurredAt,
-    updatedAt: updatedAt ?? rest.occurredAt,
-  })),
+type Sparse = Pick<TimedRecord, 'occurredAt'> & Partial<TimedRecord>;
+
+/** In any time zone, an instant's day is within one of its day in UTC. */
+const fitsSomeZone = z.refine<Sparse>(
+  ({ occurredAt, loggedOn }) =>
+    !loggedOn ||
+    occurredAt.startsWith(loggedOn) ||
+    Math.abs(Date.parse(loggedOn) - Date.parse(occurredAt.slice(0, 10))) <= DAY_MS,
+  { path: ['loggedOn'] },
 );
+
+/** Without `loggedOn`, as in format 1, a record counts as logged in the phone's time zone. */
+const timedRecord = <Fields extends Sparse>(schema: z.ZodMiniType<Fields>) =>
+  z.pipe(
+    schema.check(fitsSomeZone),
+    z.transform((record: Fields) =>
+      Object.assign(record, {
+        loggedOn: record.loggedOn ?? dayOf(record.occurredAt),
+        createdAt: record.createdAt ?? record.occurredAt,
+        updatedAt: record.updatedAt ?? record.occurredAt,
+      }),
+    ),
+  );
+
+const note = z.object({
+  ...timed,
+  createdAt: z.optional(instant),
+  updatedAt: z.optional(instant),
+  text: z.string().check(
+    z.overwrite(tidyNote),
+    z.refine((text) => text !== '' && noteLength(text) <= NOTE_LIMIT),
+  ),
+});
+
+const answers = z.object({
+  date: day,
+  wellBeing: orNull(z.literal(WELL_BEING_LEVELS)),
+  wellBeingAt: orNull(instant),
+  abdominalMass: orNull(z.literal(MASS_LEVELS)),
+  abdominalMassAt: orNull(instant),
+  complications: orNull(codes(COMPLICATIONS)),
+  complicationsAt: orNull(instant),
+});
+
+const stamped = (answer: 'wellBeing' | 'abdominalMass' | 'complications') =>
+  z.refine<z.infer<typeof answers>>((row) => row[answer] === null || row[`${answer}At`] !== null, {
+    path: [`${answer}At`],
+  });
 
 const weight = z.pipe(
   z.object({
@@ -74,17 +117,9 @@ const weight = z.pipe(
   }),
 );
 
-const reminder = z.object({
-  id,
-  time: z.iso.time({ precision: -1 }),
-  weekdays: codes([1, 2, 3, 4, 5, 6, 7]).check(z.minLength(1)),
-  enabled: z.boolean(),
-  updatedAt: instant,
-});
-
-export const backupSchema: z.ZodMiniType<Backup> = z.object({
-  exportedAt: z.optional(instant),
-  bowelMovements: z.array(
+/** One item of each of a backup's lists. */
+export const ITEM_SCHEMAS = {
+  bowelMovements: timedRecord(
     z.object({
       ...timed,
       bristolType: z.literal(BRISTOL_TYPES),
@@ -92,25 +127,37 @@ export const backupSchema: z.ZodMiniType<Backup> = z.object({
       blood: z.boolean(),
     }),
   ),
-  painReadings: z.array(
+  painReadings: timedRecord(
     z.object({ ...timed, score: z.literal(PAIN_SCORES), regions: codes(PAIN_REGIONS) }),
   ),
-  dailyAssessments: z.array(
-    z.object({
-      date: day,
-      wellBeing: orNull(z.literal(WELL_BEING_LEVELS)),
-      wellBeingAt: orNull(instant),
-      abdominalMass: orNull(z.literal(MASS_LEVELS)),
-      abdominalMassAt: orNull(instant),
-      complications: orNull(codes(COMPLICATIONS)),
-      complicationsAt: orNull(instant),
-    }),
+  dailyAssessments: answers.check(
+    stamped('wellBeing'),
+    stamped('abdominalMass'),
+    stamped('complications'),
   ),
-  weightEntries: z.array(weight),
-  notes: z.array(note),
-  deletions: z._default(z.array(z.object({ key: id, deletedAt: instant })), []),
-  importedSampleIds: z._default(z.array(id), []),
-  reminders: z._default(z.array(reminder), []),
+  weightEntries: weight,
+  notes: timedRecord(note),
+  deletions: z.object({ key: id, deletedAt: instant }),
+  importedSampleIds: id,
+  reminders: z.object({
+    id,
+    time: z.iso.time({ precision: -1 }),
+    weekdays: codes([1, 2, 3, 4, 5, 6, 7]).check(z.minLength(1)),
+    enabled: z.boolean(),
+    updatedAt: instant,
+  }),
+} satisfies Record<BackupList, z.ZodMiniType>;
+
+export const backupSchema: z.ZodMiniType<Backup> = z.object({
+  exportedAt: z.optional(instant),
+  bowelMovements: z.array(ITEM_SCHEMAS.bowelMovements),
+  painReadings: z.array(ITEM_SCHEMAS.painReadings),
+  dailyAssessments: z.array(ITEM_SCHEMAS.dailyAssessments),
+  weightEntries: z.array(ITEM_SCHEMAS.weightEntries),
+  notes: z.array(ITEM_SCHEMAS.notes),
+  deletions: z._default(z.array(ITEM_SCHEMAS.deletions), []),
+  importedSampleIds: z._default(z.array(ITEM_SCHEMAS.importedSampleIds), []),
+  reminders: z._default(z.array(ITEM_SCHEMAS.reminders), []),
   settings: z._default(
     z.partial(
       z.object({

@@ -5,6 +5,7 @@ import {
   type SQLiteStatement,
 } from 'expo-sqlite';
 import { Refusal } from '@/utils/refusal';
+import { whileOpening } from './diaryFiles';
 import { MIGRATIONS } from './migrations';
 
 const DATABASE_NAME = 'diary.db';
@@ -19,6 +20,17 @@ const PRAGMAS = `
   PRAGMA secure_delete = ON;
   PRAGMA temp_store = MEMORY;`;
 
+// Raises an error unless the diary is up to date, so that most starts need no query for its version.
+const CHECK_VERSION = `
+  SELECT json(user_version || '?') FROM pragma_user_version
+  WHERE user_version <> ${MIGRATIONS.length};`;
+
+// With a writable schema, SQLite also reads a file that is shorter than its header says.
+const SALVAGE_PRAGMAS = `
+  PRAGMA query_only = ON;
+  PRAGMA writable_schema = ON;
+  PRAGMA cell_size_check = ON;`;
+
 export interface Connection {
   /** Runs one statement and returns its rows as lists of values. */
   query(sql: string, params?: SQLiteBindValue[]): Promise<unknown[][]>;
@@ -31,6 +43,7 @@ export interface Connection {
 const ignore = (): void => {};
 
 async function migrate(connection: Connection): Promise<void> {
+  await connection.exec(PRAGMAS);
   const [[version]] = (await connection.query('PRAGMA user_version')) as number[][];
   if (version > MIGRATIONS.length) throw new Refusal('startup.newerDiary');
   if (version === MIGRATIONS.length) return;
@@ -40,8 +53,7 @@ async function migrate(connection: Connection): Promise<void> {
   });
 }
 
-/** Opens the diary's database and brings it up to date. A failure leaves the file as it was. */
-export async function connect(): Promise<Connection> {
+async function open(prepare: (connection: Connection) => Promise<void>): Promise<Connection> {
   const database = await openDatabaseAsync(DATABASE_NAME);
   const statements = new Map<string, SQLiteStatement>();
 
@@ -77,13 +89,24 @@ export async function connect(): Promise<Connection> {
   };
 
   try {
-    await connection.exec(PRAGMAS);
-    await migrate(connection);
+    await prepare(connection);
     return connection;
   } catch (error) {
     await connection.close().catch(ignore);
     throw error;
   }
+}
+
+/** Opens the diary's database and brings it up to date. A failure leaves the file as it was. */
+export function connect(): Promise<Connection> {
+  return whileOpening(() =>
+    open((connection) => connection.exec(PRAGMAS + CHECK_VERSION).catch(() => migrate(connection))),
+  );
+}
+
+/** Opens the file as it is, for reading alone. */
+export function connectToDamaged(): Promise<Connection> {
+  return open((connection) => connection.exec(SALVAGE_PRAGMAS));
 }
 
 /** Needs no free space, and leaves no page behind. The connection must be closed. */

@@ -1,12 +1,14 @@
 import { drizzle, type SqliteRemoteDatabase } from 'drizzle-orm/sqlite-proxy';
 import { createJobQueue } from '@/utils/jobQueue';
-import { rootError } from '@/utils/refusal';
-import { connect, deleteDatabaseFile, type Connection } from './connection';
+import { causeOf, rootError } from '@/utils/refusal';
+import { connect, connectToDamaged, deleteDatabaseFile, type Connection } from './connection';
+import { forgetDiary, setFilesAside } from './diaryFiles';
 
 /** Only a job given to `read` or `write` holds one, so two jobs never interleave. */
 export type Db = SqliteRemoteDatabase & { connection: Connection };
 
 let opening: Promise<Db> | null = null;
+let onDamage = (): void => {};
 const inTurn = createJobQueue();
 
 async function openDb(): Promise<Db> {
@@ -32,12 +34,18 @@ async function opened(): Promise<Db> {
   }
 }
 
+/** Sets what to do whenever a job finds the file damaged. */
+export function watchForDamage(listener: () => void): void {
+  onDamage = listener;
+}
+
 /** Runs a job once all earlier ones are done. A job must not wait for another `read` or `write`. */
 export function read<Result>(job: (db: Db) => Promise<Result>): Promise<Result> {
   return inTurn(async () => {
     try {
       return await job(await opened());
     } catch (error) {
+      if (causeOf(error) === 'damaged') onDamage();
       throw rootError(error);
     }
   });
@@ -49,7 +57,7 @@ export function write<Result>(job: (db: Db) => Promise<Result>): Promise<Result>
 }
 
 async function close(): Promise<void> {
-  const closing = await opening;
+  const closing = await opening?.catch(() => null);
   opening = null;
   await closing?.connection.close();
 }
@@ -59,10 +67,30 @@ export function closeDatabase(): Promise<void> {
   return inTurn(close);
 }
 
-/** Waits for pending jobs. The next job starts an empty database. */
+/** Like `read`, on a connection of its own that neither migrates nor writes. */
+export function readDamaged<Result>(
+  job: (connection: Connection) => Promise<Result>,
+): Promise<Result> {
+  return inTurn(async () => {
+    await close();
+    const connection = await connectToDamaged();
+    return job(connection).finally(connection.close);
+  });
+}
+
+/** Keeps the file under another name. Once the app has restarted, it has an empty database. */
+export function setDatabaseAside(): Promise<void> {
+  return inTurn(async () => {
+    await close();
+    setFilesAside();
+  });
+}
+
+/** Waits for pending jobs, and removes what was set aside too. The next job starts afresh. */
 export function destroyDatabase(): Promise<void> {
   return read(async () => {
     await close();
     await deleteDatabaseFile();
+    await forgetDiary();
   });
 }

@@ -1,29 +1,34 @@
 import { BACKUP_FORMAT, BACKUP_VERSION } from '@/constants/backup';
-import { backupSchema, type Backup } from './backupSchema';
+import type { Backup } from '@/types/backup';
 import { Refusal } from '@/utils/refusal';
+import { backupSchema } from './backupSchema';
 import { fromFormat1 } from './upgradeBackup';
 
 function parseJson(text: string): { format?: unknown; version?: unknown } | null {
   try {
-    // Trimming also drops a byte order mark.
-    return JSON.parse(text.trim());
+    return JSON.parse(text);
   } catch {
     throw new Refusal(text.includes(BACKUP_FORMAT) ? 'backup.cutOff' : 'backup.foreign');
   }
 }
 
+/** The wording has a name for each part of a file, and for each field. */
+function refusalAt([part, index, field]: PropertyKey[]): Refusal {
+  const values = { part: String(part), number: Number(index) + 1, field: String(field) };
+  if (typeof index !== 'number') return new Refusal('backup.badPart', values);
+  return new Refusal(field === undefined ? 'backup.badItem' : 'backup.badField', values);
+}
+
 /** Validates a whole backup file, or refuses it with the cause. */
 export function parseBackup(text: string): Backup {
-  if (text.trim() === '') throw new Refusal('backup.empty');
-  const file = parseJson(text);
+  // Trimming also drops a byte order mark.
+  const trimmed = text.trim();
+  if (trimmed === '') throw new Refusal('backup.empty');
+  const file = parseJson(trimmed);
   if (file?.format !== BACKUP_FORMAT) throw new Refusal('backup.foreign');
   if (Number(file.version) > BACKUP_VERSION) throw new Refusal('backup.newer');
-  if (file.version !== 1 && file.version !== BACKUP_VERSION)
-    throw new Refusal('backup.damaged', { place: 'version' });
+  if (file.version !== 1 && file.version !== BACKUP_VERSION) throw refusalAt(['version']);
   const result = backupSchema.safeParse(file.version === 1 ? fromFormat1(file) : file);
-  if (result.success) return result.data;
-  const place = result.error.issues[0].path
-    .map((step) => (typeof step === 'number' ? `entry ${step + 1}` : String(step)))
-    .join(', ');
-  throw new Refusal('backup.damaged', { place });
+  if (!result.success) throw refusalAt(result.error.issues[0].path);
+  return result.data;
 }

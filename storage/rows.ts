@@ -1,5 +1,5 @@
 import { getTableColumns, getTableName } from 'drizzle-orm';
-import type { SQLiteTable } from 'drizzle-orm/sqlite-core';
+import type { SQLiteColumn, SQLiteTable } from 'drizzle-orm/sqlite-core';
 import type { SQLiteBindValue } from 'expo-sqlite';
 import type { Db } from './database';
 
@@ -31,4 +31,13 @@ export async function putRows<Table extends SQLiteTable>(
     );
     onProgress?.(batch.length);
   }
+}
+
+/** Deletes the rows whose `column` holds one of `keys`, however many there are. */
+export async function removeRows(db: Db, column: SQLiteColumn, keys: string[]): Promise<void> {
+  if (keys.length === 0) return;
+  await db.connection.query(
+    `DELETE FROM ${getTableName(column.table)} WHERE ${column.name} IN (SELECT value FROM json_each(?))`,
+    [JSON.stringify(keys)],
+  );
 }

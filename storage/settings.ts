@@ -1,14 +1,21 @@
+import { sql } from 'drizzle-orm';
 import type { Settings } from '@/types/settings';
 import type { Db } from './database';
 import { putRows } from './rows';
-import { ONLY_ROW, settings } from './schema';
+import { ONLY_ROW, settings, snapshotZone } from './schema';
 
-/** Null until first launch is finished. */
-export async function readSettings(db: Db): Promise<Settings | null> {
-  const [row] = await db.select().from(settings);
-  if (!row) return null;
-  const { id, ...stored } = row;
-  return stored;
+/** The settings and the zone that days are grouped in, with one statement since start-up waits. */
+export async function readSettingsAndZone(
+  db: Db,
+): Promise<{ stored: Settings | null; zone: string | null }> {
+  const [row] = await db
+    .select({ settings, zone: snapshotZone.zone })
+    .from(sql`(SELECT 1)`)
+    .leftJoin(settings, sql`1`)
+    .leftJoin(snapshotZone, sql`1`);
+  if (!row.settings) return { stored: null, zone: row.zone };
+  const { id, ...stored } = row.settings;
+  return { stored, zone: row.zone };
 }
 
 /** Applies `patch` over what is stored, or over `defaults`, and returns the result. */
@@ -17,7 +24,7 @@ export async function patchSettings(
   defaults: Settings,
   patch: Partial<Settings>,
 ): Promise<Settings> {
-  const next = { ...defaults, ...(await readSettings(db)), ...patch };
+  const next = { ...defaults, ...(await readSettingsAndZone(db)).stored, ...patch };
   await putRows(db, settings, [{ id: ONLY_ROW, ...next }]);
   return next;
 }

@@ -1,13 +1,7 @@
-import { dayOf } from '@/utils/days';
-
 type Fields = Record<string, unknown>;
 
+/** Format 1 did not stamp its reminders, so any that is already here is the later. */
 const NEVER = new Date(0).toISOString();
-
-function withLoggedOn(record: Fields): Fields {
-  const moment = new Date(`${record.occurredAt}`);
-  return { ...record, loggedOn: Number.isNaN(moment.getTime()) ? null : dayOf(moment) };
-}
 
 function withOwnStamps({ updatedAt, complications, ...rest }: Fields): Fields {
   // Format 1 could not tell "none" from "not asked", so its empty list is not an answer.
@@ -30,9 +24,6 @@ export function fromFormat1(file: Fields): Fields {
   };
   return {
     ...file,
-    ...each('bowelMovements', withLoggedOn),
-    ...each('painReadings', withLoggedOn),
-    ...each('notes', withLoggedOn),
     ...each('dailyAssessments', withOwnStamps),
     ...each('reminders', (reminder) => ({ ...reminder, updatedAt: NEVER })),
   };

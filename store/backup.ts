@@ -1,19 +1,37 @@
 import { shareText } from '@/device/share';
 import { backupText, readBackup } from '@/storage/backup';
 import { read } from '@/storage/database';
+import type { Backup } from '@/types/backup';
+import type { Instant } from '@/types/records';
 import { dayOf } from '@/utils/days';
+import { causeOf, Refusal } from '@/utils/refusal';
 import type { Thunk } from '.';
+import { damageShown } from './opening';
 import { saveSettings } from './settings';
 
-/** Makes a backup file and offers it to the share sheet. */
-export function shareBackup(): Thunk {
+/** Offers a backup to the share sheet, and returns when it was made. */
+export async function offerBackup(backup: Backup): Promise<Instant | undefined> {
+  await shareText(`diary-backup-${dayOf(new Date())}.json`, backupText(backup), 'application/json');
+  return backup.exportedAt;
+}
+
+/** Backs up the whole diary. A damaged one gets its own screen instead, and returns no time. */
+export function shareBackup(): Thunk<Promise<Instant | undefined>> {
   return async (dispatch, getState) => {
-    const backup = await read((db) => readBackup(db, getState().settings));
-    await shareText(
-      `diary-backup-${dayOf(new Date())}.json`,
-      backupText(backup),
-      'application/json',
-    );
-    await dispatch(saveSettings({ lastBackupAt: backup.exportedAt }));
+    try {
+      return await offerBackup(await read((db) => readBackup(db, getState().settings)));
+    } catch (error) {
+      if (causeOf(error) !== 'damaged') throw error;
+      dispatch(damageShown());
+      return undefined;
+    }
   };
+}
+
+/** A backup counts as made once the user says that it arrived. */
+export function noteBackup(madeAt: Instant): Thunk {
+  return (dispatch) =>
+    dispatch(saveSettings({ lastBackupAt: madeAt })).catch((error) => {
+      throw causeOf(error) === 'noStorage' ? new Refusal('backup.arrival.notNoted') : error;
+    });
 }

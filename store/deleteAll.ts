@@ -1,10 +1,13 @@
+import { removeCopies } from '@/device/copies';
 import { clearAllFiles } from '@/device/historyFolder';
+import { i18n } from '@/locales';
 import { destroyDatabase } from '@/storage/database';
-import { Refusal } from '@/utils/refusal';
 import { dayOf } from '@/utils/days';
+import { explainFailure, Refusal } from '@/utils/refusal';
 import type { Thunk } from '.';
 import { diaryApi } from './api';
-import { syncReminders } from './reminders';
+import { diaryErased } from './opening';
+import { rescheduleReminders } from './reminders';
 import { dayShown } from './session';
 import { applySettings, firstLaunchSettings } from './settings';
 import { toastsCleared } from './toasts';
@@ -15,12 +18,17 @@ export function deleteAllData(): Thunk {
     // First, so that no Undo can write an entry into the empty diary.
     dispatch(toastsCleared());
     try {
+      removeCopies();
       await clearAllFiles();
       await destroyDatabase();
     } catch {
       throw new Refusal('settings.wipe.failed');
     }
-    await dispatch(syncReminders());
+    const leftover = await dispatch(rescheduleReminders()).then(
+      () => null,
+      (error) => explainFailure(error, i18n.t),
+    );
+    dispatch(diaryErased(leftover));
     dispatch(applySettings(firstLaunchSettings()));
     dispatch(dayShown(dayOf(new Date())));
     dispatch(diaryApi.util.resetApiState());

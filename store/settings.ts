@@ -3,6 +3,7 @@ import { TOPICS } from '@/constants/scales';
 import { deviceLanguageAndUnit } from '@/device/region';
 import { i18n } from '@/locales';
 import { write } from '@/storage/database';
+import { rememberDiary } from '@/storage/diaryFiles';
 import { patchSettings } from '@/storage/settings';
 import type { Settings } from '@/types/settings';
 import type { Thunk } from '.';
@@ -29,7 +30,8 @@ export const settingsSlice = createSlice({
 
 /** Puts settings into effect without storing them. */
 export function applySettings(settings: Settings): Thunk<void> {
-  return (dispatch) => {
+  return (dispatch, getState) => {
+    if (settings.onboarded && !getState().settings.onboarded) rememberDiary();
     if (i18n.language !== settings.locale) void i18n.changeLanguage(settings.locale);
     dispatch(settingsSlice.actions.replaced(settings));
   };

@@ -1,37 +1,36 @@
 import { timeZoneFingerprint } from '@/device/region';
 import { restartApp } from '@/device/restart';
-import { i18n } from '@/locales';
-import { closeDatabase, read } from '@/storage/database';
-import { readSettings } from '@/storage/settings';
-import { alignSnapshots } from '@/storage/snapshots';
-import { Refusal } from '@/utils/refusal';
+import { closeDatabase, read, watchForDamage } from '@/storage/database';
+import { hadDiary } from '@/storage/diaryFiles';
+import { readDay } from '@/storage/records';
+import { readSettingsAndZone } from '@/storage/settings';
+import { regroupDays } from '@/storage/snapshots';
+import { causeOf, Refusal } from '@/utils/refusal';
 import type { Thunk } from '.';
 import { diaryApi } from './api';
-import { diaryFailed, diaryOpened } from './opening';
+import { damageFound, daysRegrouped, diaryFailed, diaryOpened, diaryVanished } from './opening';
 import { applySettings } from './settings';
-
-function explainOpenFailure(error: unknown): string {
-  if (error instanceof Refusal) return i18n.t(error.key);
-  // A browser lets one tab at a time hold the database's files.
-  if (/Access Handle/i.test(String(error))) return i18n.t('startup.otherTab');
-  if (/disk is full/.test(String(error))) return i18n.t('startup.diskFull');
-  return i18n.t('startup.unknown', { detail: String(error) });
-}
 
 /** Opens the database, and loads the settings and today's entries for the first paint. */
 export function openDiary(): Thunk {
   return async (dispatch, getState) => {
     try {
-      const stored = await read(readSettings);
-      dispatch(applySettings(stored ?? getState().settings));
-      const zone = timeZoneFingerprint();
-      await alignSnapshots(zone);
-      await dispatch(
-        diaryApi.endpoints.day.initiate(getState().session.today, { subscribe: false }),
+      const { today } = getState().session;
+      // Side by side, so that their round trips to SQLite overlap.
+      const [{ stored, zone: groupedIn }, value] = await read((db) =>
+        Promise.all([readSettingsAndZone(db), readDay(db, today)]),
       );
+      if (!stored && hadDiary()) dispatch(diaryVanished());
+      dispatch(applySettings(stored ?? getState().settings));
+      dispatch(diaryApi.util.upsertQueryEntries([{ endpointName: 'day', arg: today, value }]));
+
+      const zone = timeZoneFingerprint();
+      if (zone !== groupedIn) await regroupDays(zone, (share) => dispatch(daysRegrouped(share)));
+      watchForDamage(() => dispatch(damageFound()));
       dispatch(diaryOpened(zone));
     } catch (error) {
-      dispatch(diaryFailed(explainOpenFailure(error)));
+      // Opening refuses nothing but a diary from a newer release.
+      dispatch(diaryFailed(error instanceof Refusal ? 'newer' : causeOf(error)));
     }
   };
 }

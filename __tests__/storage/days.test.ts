@@ -1,9 +1,7 @@
-import { timeZoneFingerprint } from '@/device/region';
-import { alignSnapshots } from '@/storage/snapshots';
+import { regroupDays } from '@/storage/snapshots';
 import { atClockTime, countDays, dayOf, instantsOf, isDay, shiftDay } from '@/utils/days';
 import { setClock, setZone } from '../support/device';
 import { add, bowel, mass, weight, wellBeing } from '../support/entries';
-import { disk } from '../support/sqlite';
 import { storedRecords, storedSnapshots } from '../support/stored';
 
 const stoolsByDay = async () =>
@@ -45,28 +43,23 @@ describe.each([
     await add(...[from - 1, from, until - 1, until].map((ms) => bowel(iso(ms), 7)));
     const expected = { [shiftDay(day, -1)]: 1, [day]: 2, [shiftDay(day, 1)]: 1 };
     expect(await stoolsByDay()).toEqual(expected);
-    await alignSnapshots(zone);
+    await regroupDays(zone, () => {});
     expect(await stoolsByDay()).toEqual(expected);
   });
 });
 
 test('a new zone regroups timed entries, and leaves dated ones where they are', async () => {
   const day = '2026-03-03';
-  await alignSnapshots(timeZoneFingerprint());
   await add(bowel(`${day}T02:00Z`, 7), wellBeing(day, 1), mass(day, 0), weight(day, 70));
   const records = await storedRecords();
 
   setZone('America/New_York');
-  await alignSnapshots(timeZoneFingerprint());
+  await regroupDays('America/New_York', () => {});
   expect(await storedSnapshots()).toMatchObject([
     { date: '2026-03-02', liquidStools: 1, total: null },
     { date: day, liquidStools: 0, total: 1 },
   ]);
   expect(await storedRecords()).toEqual(records);
-
-  // A start in the same zone has nothing to write.
-  disk.refuseWrites();
-  await expect(alignSnapshots(timeZoneFingerprint())).resolves.toBeUndefined();
 });
 
 test('the second 01:30 of the night the clocks go back stays the second', () => {
@@ -81,4 +74,14 @@ test('only real dates are days', () => {
     false,
     false,
   ]);
+});
+
+test.each([
+  ['Asia/Tokyo', '2020-12-31T20:00Z', '2021-01-01'],
+  ['America/Los_Angeles', '2021-01-01T02:00Z', '2020-12-31'],
+])('a rebuild in %s finds an entry whose local year is not its UTC one', async (zone, at, day) => {
+  await add(bowel(at, 7), bowel('2026-06-01T12:00Z', 7));
+  setZone(zone);
+  await regroupDays(zone, () => {});
+  expect(await stoolsByDay()).toEqual({ [day]: 1, '2026-06-01': 1 });
 });

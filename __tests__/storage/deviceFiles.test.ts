@@ -1,4 +1,4 @@
-import { clearAllFiles, writeHistoryFile } from '@/device/historyFolder';
+import { removeCopies } from '@/device/copies';
 import { shareText } from '@/device/share';
 import { files } from '../support/files';
 
@@ -15,13 +15,14 @@ test('text that does not fit is not shared, and leaves no part behind', async ()
   expect([files.shared, files.uris()]).toEqual([[], []]);
 });
 
-test('clearing removes history and every cached copy, and nothing else', async () => {
-  await clearAllFiles();
-  await writeHistoryFile('a.csv', 'a');
+test('every cached copy is removed, and nothing else', async () => {
+  removeCopies();
   await shareText('a.json', '{}', 'application/json');
   files.put('file:///cache/Print/a.pdf', 'a');
   files.put('file:///cache/DocumentPicker/a.json', '{}');
-  const database = files.put('file:///documents/SQLite/diary.db', 'a');
-  await clearAllFiles();
-  expect(files.uris()).toEqual([database]);
+  files.put('file:///tmp/org.example.diary-Inbox/a.json', '{}');
+  const kept = ['file:///documents/history/a.csv', 'file:///tmp/other'];
+  for (const uri of kept) files.put(uri, 'a');
+  removeCopies();
+  expect(files.uris()).toEqual(kept);
 });

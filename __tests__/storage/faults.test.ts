@@ -1,11 +1,11 @@
+import { readFileSync } from 'node:fs';
 import { sampleDiary } from '@/scripts/sampleDiary';
-import { mergeBackup } from '@/storage/backup';
-import { commitChange, revertChange } from '../support/changes';
 import { closeDatabase, write } from '@/storage/database';
-import { MIGRATIONS } from '@/storage/migrations';
 import { patchSettings } from '@/storage/settings';
-import { alignSnapshots } from '@/storage/snapshots';
+import { regroupDays } from '@/storage/snapshots';
 import { firstLaunchSettings } from '@/store/settings';
+import { fileOf, restore } from '../support/backups';
+import { commitChange, revertChange } from '../support/changes';
 import { setClock, setZone } from '../support/device';
 import { add, bowel, complications, mass, note, pain, weight, wellBeing } from '../support/entries';
 import { disk } from '../support/sqlite';
@@ -13,12 +13,14 @@ import { storedRecords } from '../support/stored';
 
 const DAY = '2026-03-03';
 const movement = bowel(`${DAY}T02:00Z`, 7);
-const backup = {
+const backup = fileOf({
   ...sampleDiary({ seed: 3, days: 30, lastDay: DAY }),
   importedSampleIds: ['sample-1'],
-  reminders: [{ id: 'r', time: '08:00', weekdays: [1], enabled: true }],
-  settings: {},
-};
+  reminders: [
+    { id: 'r', time: '08:00', weekdays: [1], enabled: true, updatedAt: `${DAY}T08:00:00Z` },
+  ],
+  deletions: [{ key: `bowel-${movement.id}`, deletedAt: `${DAY}T15:00:00Z` }],
+});
 
 const WRITES = {
   'a movement': () => add(bowel(`${DAY}T10:00Z`, 6)),
@@ -38,10 +40,10 @@ const WRITES = {
   'a delete': () => commitChange({ before: movement, after: null }),
   'an undo': () => revertChange({ before: null, after: movement }),
   'a setting': () => write((db) => patchSettings(db, firstLaunchSettings(), { weightUnit: 'st' })),
-  'a restore': () => write((db) => mergeBackup(db, backup, () => {})),
+  'a restore': () => restore(backup),
   'a time-zone rebuild': () => {
     setZone('America/New_York');
-    return alignSnapshots('America/New_York');
+    return regroupDays('America/New_York', () => {});
   },
 };
 
@@ -63,7 +65,7 @@ async function failEachStep(job, afterFailure) {
     );
     disk.onStatement = null;
     if (!error) return expect(seen).toBe(step - 1);
-    expect(String(error.cause ?? error)).toContain('disk is full');
+    expect(String(error)).toContain('disk is full');
     await afterFailure();
   }
 }
@@ -78,25 +80,25 @@ test.each(Object.keys(WRITES))('a failure at any step of %s changes nothing', as
 });
 
 test('a failure at any step of a migration leaves the old database', async () => {
-  await add(movement);
-  await closeDatabase();
-  const old = Array.from(disk.bytes);
-  const steps = MIGRATIONS as string[];
-  steps.push('ALTER TABLE notes ADD COLUMN extra TEXT', 'CREATE TABLE later (id TEXT)');
-  try {
-    await failEachStep(storedRecords, async () => {
-      await closeDatabase();
-      const file = new globalThis.SQL.Database(disk.bytes.slice());
-      const [[version]] = file.exec('PRAGMA user_version')[0].values;
-      if (version !== steps.length) expect(Array.from(disk.bytes)).toEqual(old);
-      // The next round starts from the old file again.
-      disk.bytes = Uint8Array.from(old);
-    });
-    expect(disk.rows('SELECT count(*) FROM later')).toEqual([[0]]);
-    expect((await storedRecords()).bowelMovements).toHaveLength(1);
-  } finally {
-    steps.length -= 2;
+  const old = readFileSync(`${__dirname}/../fixtures/diary-v1.db`);
+  disk.bytes = new Uint8Array(old);
+  let failures = 0;
+  for (let step = 1; ; step++) {
+    let seen = 0;
+    // From this step on, as on a disk that stays full.
+    disk.onStatement = (sql) => {
+      if (sql !== 'ROLLBACK' && !sql.includes('UNION ALL') && ++seen >= step) {
+        throw new Error('database or disk is full');
+      }
+    };
+    const opened = await storedRecords().then(Boolean, () => false);
+    if (opened) break;
+    failures += 1;
+    // The first 100 bytes are the header, whose counters a copy resets. Byte 63 is the version.
+    expect([disk.bytes[63], old.subarray(100).equals(disk.bytes.subarray(100))]).toEqual([1, true]);
   }
+  expect(failures).toBeGreaterThan(10);
+  expect((await storedRecords()).bowelMovements).toHaveLength(4);
 });
 
 test.each([

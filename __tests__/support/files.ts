@@ -1,4 +1,5 @@
 // expo-file-system, expo-print and expo-sharing, over a disk in memory.
+import { disk } from './sqlite';
 
 const DOCUMENTS = 'file:///documents';
 const CACHE = 'file:///cache';
@@ -67,9 +68,9 @@ class File extends Item {
     insist(intermediates || files.folders.has(parentOf(this.uri)), `${this.uri} has no folder`);
     files.put(this.uri, '');
   }
-  write(text: string) {
+  write(text: string, { append = false } = {}) {
     insist(files.folders.has(parentOf(this.uri)), `${this.uri} has no folder`);
-    write(this.uri, text);
+    write(this.uri, append ? files.contents.get(this.uri) + text : text);
   }
   async text() {
     insist(this.exists, `${this.uri} does not exist`);
@@ -97,8 +98,23 @@ class Directory extends Item {
   }
   list() {
     insist(this.exists, `${this.uri} does not exist`);
-    const inside = files.uris().filter((uri) => parentOf(uri) === this.uri);
-    return inside.map((uri) => new File(uri));
+    const isInside = (uri) => parentOf(uri) === this.uri;
+    return [
+      ...[...files.folders].filter(isInside).map((uri) => new Directory(uri)),
+      ...files
+        .uris()
+        .filter(isInside)
+        .map((uri) => new File(uri)),
+    ];
+  }
+  get parentDirectory() {
+    return new Directory(parentOf(this.uri));
+  }
+  /** The app renames only the database's folder, whose file is `disk`. */
+  rename(name: string) {
+    insist(this.uri === `${DOCUMENTS}/SQLite` && !!disk.bytes, `${this.uri} does not exist`);
+    files.put(`${DOCUMENTS}/${name}/diary.db`, Buffer.from(disk.bytes).toString('latin1'));
+    disk.bytes = undefined;
   }
   delete() {
     insist(this.exists, `${this.uri} does not exist`);

@@ -61,7 +61,9 @@ class NativeDatabase {
     statement.statement = this.db.prepare(sql);
   }
   async closeAsync() {
-    disk.bytes = this.db.export();
+    // An export is a fresh copy, which an unreadable file cannot give and a read-only one does not need.
+    const [[readOnly]] = this.db.exec('PRAGMA query_only')[0].values;
+    if (!readOnly) disk.bytes = this.db.export();
     this.db.close();
   }
 }

@@ -1,13 +1,12 @@
 import type { ReactElement } from 'react';
-import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { AppText } from '@/components/ui/AppText';
-import { Problem } from '@/components/ui/Problem';
-import { useAction } from '@/components/ui/useAction';
-import { shareBackup } from '@/store/backup';
+import { noteBackup, shareBackup } from '@/store/backup';
 import { useStoreDispatch, useStoreSelector, useWording } from '@/store/hooks';
 import { formatDay, formatTime } from '@/wording/dateFormats';
 import { dayOf } from '@/utils/days';
+import { BackupButton } from './BackupButton';
+import { BackupNudge } from './BackupNudge';
 import { RestoreButton } from './RestoreButton';
 
 export function BackupCard(): ReactElement {
@@ -15,7 +14,6 @@ export function BackupCard(): ReactElement {
   const { t, locale } = wording;
   const dispatch = useStoreDispatch();
   const last = useStoreSelector((state) => state.settings.lastBackupAt);
-  const { run, busy, problem } = useAction();
   return (
     <Card title={t('backup.title')}>
       <AppText testID="last-backup" strong>
@@ -26,16 +24,16 @@ export function BackupCard(): ReactElement {
             })
           : t('backup.never')}
       </AppText>
+      <BackupNudge plain />
       <AppText variant="small" tone="muted">
         {t('backup.about')}
       </AppText>
-      <Button
+      <BackupButton
         testID="backup"
         label={t('backup.make')}
-        busy={busy}
-        onPress={() => run(() => dispatch(shareBackup()))}
+        share={() => dispatch(shareBackup())}
+        onArrived={(madeAt) => dispatch(noteBackup(madeAt))}
       />
-      <Problem message={problem?.message} />
       <RestoreButton look="secondary" />
     </Card>
   );

@@ -1,72 +1,75 @@
 import { useState, type ReactElement } from 'react';
-import { View } from 'react-native';
 import { Button } from '@/components/ui/Button';
-import { AppText } from '@/components/ui/AppText';
 import { Problem } from '@/components/ui/Problem';
-import { themedStyles } from '@/components/ui/theme';
+import { ProgressBar } from '@/components/ui/ProgressBar';
+import { Sheet } from '@/components/ui/Sheet';
 import { useAction } from '@/components/ui/useAction';
-import { corner, space } from '@/constants/tokens';
-import { withPickedFile, type PickedFile } from '@/device/pickFile';
+import { removeCopies } from '@/device/copies';
+import { pickFile } from '@/device/pickFile';
 import { useStoreDispatch, useWording } from '@/store/hooks';
+import type { Backup, RestoreCounts } from '@/types/backup';
+import { refuseAs } from '@/utils/refusal';
+import { RestorePreview } from './RestorePreview';
+
+/** Few enough that drawing the bar costs next to nothing. It is never full before the commit. */
+const PROGRESS_STEPS = 10;
+
+// Loaded on demand, to keep validation off the start-up path.
+const loadRestore = () => import('@/store/restore');
 
 export function RestoreButton({ look }: { look: 'secondary' | 'plain' }): ReactElement {
-  const styles = useStyles();
   const { t } = useWording();
   const dispatch = useStoreDispatch();
-  const { run, problem } = useAction();
-  const [percent, setPercent] = useState<number | null>(null);
+  const { run, problem } = useAction({ brief: true });
+  const [progress, setProgress] = useState<number | null>(null);
+  const [preview, setPreview] = useState<{ backup: Backup; counts: RestoreCounts } | null>(null);
 
-  const restore = async (file: PickedFile): Promise<void> => {
-    setPercent(0);
+  const onProgress = (share: number): void =>
+    setProgress(Math.floor(share * (PROGRESS_STEPS - 1)) / PROGRESS_STEPS);
+
+  const merge = async (load: () => Promise<Backup>, answer?: { bringBack: boolean }) => {
+    setPreview(null);
+    setProgress(0);
     try {
-      // Loaded on demand, to keep validation off the start-up path.
-      const { restoreBackup } = await import('@/store/restore');
-      await dispatch(restoreBackup(file, (share) => setPercent(Math.floor(share * 19) * 5)));
+      const backup = await load();
+      const counts = await dispatch((await loadRestore()).restore({ backup, answer, onProgress }));
+      setPreview(counts && { backup, counts });
     } finally {
-      setPercent(null);
+      setProgress(null);
     }
   };
 
-  if (percent !== null) {
-    const label = t('backup.restoring', { percent });
-    return (
-      <View
-        testID="restore-progress"
-        accessible
-        role="progressbar"
-        aria-label={label}
-        aria-valuenow={percent}
-        style={styles.progress}
-      >
-        <AppText strong centred tone="accent">
-          {label}
-        </AppText>
-        <View style={styles.track}>
-          <View style={[styles.done, { width: `${percent}%` }]} />
-        </View>
-      </View>
-    );
-  }
+  const choose = async (): Promise<void> => {
+    try {
+      const file = await pickFile().catch(refuseAs('backup.pickerFailed'));
+      if (file) await merge(async () => (await loadRestore()).readBackupFile(file));
+    } finally {
+      removeCopies();
+    }
+  };
+
   return (
     <>
       <Button
         testID="restore"
         look={look}
         label={t('backup.restore')}
-        onPress={() => run(() => withPickedFile(restore))}
+        onPress={() => run(choose)}
       />
       <Problem message={problem?.message} />
+      {progress !== null && (
+        // It covers the app, whose taps would only queue unseen behind the restore.
+        <Sheet title={t('backup.restoring')}>
+          <ProgressBar testID="restore-progress" label={t('backup.restoring')} share={progress} />
+        </Sheet>
+      )}
+      {preview && (
+        <RestorePreview
+          counts={preview.counts}
+          onConfirm={(bringBack) => run(() => merge(async () => preview.backup, { bringBack }))}
+          onCancel={() => setPreview(null)}
+        />
+      )}
     </>
   );
 }
-
-const useStyles = themedStyles((palette) => ({
-  progress: { minHeight: 50, justifyContent: 'center', gap: space.sm },
-  track: {
-    height: 6,
-    overflow: 'hidden',
-    borderRadius: corner.pill,
-    backgroundColor: palette.line,
-  },
-  done: { height: '100%', backgroundColor: palette.accent },
-}));

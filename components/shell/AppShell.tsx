@@ -3,15 +3,18 @@ import { Inter_600SemiBold } from '@expo-google-fonts/inter/600SemiBold';
 import { useFonts } from 'expo-font';
 import { SplashScreen } from 'expo-router';
 import { useEffect, useState, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { Provider } from 'react-redux';
 import { RootStack } from '@/components/navigation/RootStack';
 import { iconFont } from '@/components/ui/Icon';
 import { GestureRoot } from '@/components/ui/SwipeLeft';
+import { removeCopies } from '@/device/copies';
 import { createStore } from '@/store';
-import { useStoreDispatch, useStoreSelector, useWording } from '@/store/hooks';
-import { openDiary, restartWhenIdle } from '@/store/startup';
+import { useStoreDispatch, useStoreSelector } from '@/store/hooks';
+import { openDiary } from '@/store/startup';
 import { WordingProvider } from '@/store/wording';
-import { FailureScreen } from './FailureScreen';
+import { RegroupingScreen } from './RegroupingScreen';
+import { RescueScreen } from './RescueScreen';
 import { Themed } from './Themed';
 import { useClock } from './useClock';
 import { usePhoneServices } from './usePhoneServices';
@@ -25,7 +28,6 @@ function OpenDiary(): ReactElement {
 }
 
 function Startup(): ReactElement {
-  const { t } = useWording();
   const dispatch = useStoreDispatch();
   const status = useStoreSelector((state) => state.opening.status);
   const failure = useStoreSelector((state) => state.opening.failure);
@@ -35,19 +37,23 @@ function Startup(): ReactElement {
 
   useEffect(() => void dispatch(openDiary()), [dispatch]);
   useEffect(() => {
-    if (ready) void SplashScreen.hideAsync();
+    // The copies are what a kill left in the middle of a backup, a restore or a report.
+    if (ready)
+      void SplashScreen.hideAsync()
+        .then(removeCopies)
+        .catch(() => {});
   }, [ready]);
 
   return (
     <Themed appearance={appearance}>
-      {ready && status === 'open' && <OpenDiary />}
-      {ready && status === 'failed' && (
-        <FailureScreen
-          title={t('startup.failedTitle')}
-          lines={[failure, t('startup.untouched')]}
-          onRetry={restartWhenIdle}
-        />
+      {ready && status === 'regrouping' && <RegroupingScreen />}
+      {ready && status === 'open' && (
+        // It stays mounted under the screen about damage, so that a form keeps what was typed.
+        <View collapsable={false} style={failure ? styles.covered : styles.diary}>
+          <OpenDiary />
+        </View>
       )}
+      {ready && failure && <RescueScreen failure={failure} diaryIsOpen={status === 'open'} />}
     </Themed>
   );
 }
@@ -64,3 +70,5 @@ export function AppShell(): ReactElement {
     </GestureRoot>
   );
 }
+
+const styles = StyleSheet.create({ diary: { flex: 1 }, covered: { display: 'none' } });

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { AppText } from '@/components/ui/AppText';
@@ -8,10 +8,13 @@ import { useWording } from '@/store/hooks';
 interface FailureScreenProps {
   title: string;
   lines: string[];
+  retryLabel?: string;
   onRetry: () => void;
+  children?: ReactNode;
 }
 
-export function FailureScreen({ title, lines, onRetry }: FailureScreenProps): ReactElement {
+export function FailureScreen(props: FailureScreenProps): ReactElement {
+  const { title, lines, retryLabel, onRetry, children } = props;
   const { t } = useWording();
   return (
     <PlainScreen>
@@ -25,7 +28,8 @@ export function FailureScreen({ title, lines, onRetry }: FailureScreenProps): Re
           </AppText>
         ))}
       </Card>
-      <Button testID="retry" label={t('common.retry')} onPress={onRetry} />
+      <Button testID="retry" label={retryLabel ?? t('common.retry')} onPress={onRetry} />
+      {children}
     </PlainScreen>
   );
 }

@@ -19,36 +19,57 @@ export function FirstLaunchScreen(): ReactElement {
   const { t } = useWording();
   const dispatch = useStoreDispatch();
   const settings = useStoreSelector((state) => state.settings);
+  const { vanished, leftover } = useStoreSelector((state) => state.opening);
   const start = useAction();
   const preview = (patch: Partial<Settings>): void =>
     dispatch(applySettings({ ...settings, ...patch }));
   return (
     <PlainScreen>
       <View style={styles.masthead}>
-        <Picture svg={appMark('splash')} width={56} />
-        <AppText role="heading" aria-level={1} variant="title" centred maxScale={1.5}>
-          {t('common.appName')}
-        </AppText>
+        <View style={styles.name}>
+          <Picture svg={appMark('splash')} width={44} />
+          <AppText role="heading" aria-level={1} variant="title" centred maxScale={1.5}>
+            {t('common.appName')}
+          </AppText>
+        </View>
         <AppText tone="muted" centred>
           {t('startup.tagline')}
         </AppText>
       </View>
-      <Card title={t('startup.privacyTitle')}>
-        <AppText variant="small">{t('startup.privacy')}</AppText>
-      </Card>
+      {vanished ? (
+        <Card testID="vanished" title={t('startup.vanishedTitle')}>
+          <AppText role="alert" variant="small">
+            {t('startup.vanished')}
+          </AppText>
+          <RestoreButton look="secondary" />
+        </Card>
+      ) : (
+        <Card title={t('startup.privacyTitle')}>
+          <AppText variant="small">{t('startup.privacy')}</AppText>
+        </Card>
+      )}
       <Card>
         <SettingChoice name="locale" onChange={preview} />
         <SettingChoice name="weightUnit" onChange={preview} />
       </Card>
-      <Problem message={start.problem?.message} />
+      <Problem message={start.problem?.message ?? leftover} />
       <Button
         testID="start"
         label={t('startup.start')}
         onPress={() => start.run(() => dispatch(saveSettings({ ...settings, onboarded: true })))}
       />
-      <RestoreButton look="plain" />
+      {!vanished && <RestoreButton look="plain" />}
     </PlainScreen>
   );
 }
 
-const styles = StyleSheet.create({ masthead: { alignItems: 'center', gap: space.xs } });
+const styles = StyleSheet.create({
+  masthead: { gap: space.sm },
+  name: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: space.sm,
+  },
+});

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { ActivityIndicator, StyleSheet } from 'react-native';
 import { space } from '@/constants/tokens';
 import { useWording } from '@/store/hooks';
+import { explainFailure } from '@/utils/refusal';
 import { Button } from './Button';
 import { Problem } from './Problem';
 import { usePalette } from './theme';
@@ -10,7 +11,7 @@ import { usePalette } from './theme';
 export function LoadingOrRetry({
   query,
 }: {
-  query: { isError: boolean; refetch(): unknown };
+  query: { isError: boolean; error?: unknown; refetch(): unknown };
 }): ReactElement {
   const { t } = useWording();
   const { accent } = usePalette();
@@ -21,7 +22,7 @@ export function LoadingOrRetry({
   }
   return (
     <>
-      <Problem message={t('common.readFailed')} />
+      <Problem message={`${t('common.readFailed')} ${explainFailure(query.error, t)}`} />
       <Button look="secondary" label={t('common.retry')} onPress={() => query.refetch()} />
     </>
   );

@@ -24,7 +24,7 @@ const TABLES = `
   CREATE TABLE deletions (
     key TEXT PRIMARY KEY NOT NULL,
     deleted_at TEXT NOT NULL
-  ) STRICT, WITHOUT ROWID;
+  ) STRICT;
 
   CREATE TABLE drafts (key TEXT PRIMARY KEY NOT NULL, text TEXT NOT NULL) STRICT;
 
@@ -48,7 +48,8 @@ const TABLES = `
     warning_signs TEXT NOT NULL CHECK (json_type(warning_signs) = 'array')
   ) STRICT, WITHOUT ROWID;
 
-  ALTER TABLE reminders ADD updated_at TEXT NOT NULL DEFAULT '1970-01-01T00:00:00.000Z';
+  -- Just after the reminders of a format 1 backup, and before any real change.
+  ALTER TABLE reminders ADD updated_at TEXT NOT NULL DEFAULT '1970-01-01T00:00:00.001Z';
 
   ALTER TABLE generated_files ADD label TEXT;
   ALTER TABLE generated_files ADD sections TEXT CHECK (json_type(sections) = 'array');
@@ -57,6 +58,20 @@ const TABLES = `
   ALTER TABLE settings ADD report_sections TEXT NOT NULL
     DEFAULT '["hbi","bowel","pain","wellBeing","complications","weight","notes"]';
 `;
+
+/** The only deletes of which format 1 kept a trace. */
+const DELETED_SAMPLES = `
+  INSERT INTO deletions SELECT 'weight-' || external_id, ? FROM imported_samples
+  WHERE external_id NOT IN (SELECT external_id FROM weight_entries WHERE external_id NOT NULL)`;
+
+/** Format 1 could restore a time at the very edge of the calendar, which no backup can hold. */
+function bringIntoCalendar(connection: Connection, table: string): Promise<void> {
+  const edge = `iif(occurred_at GLOB '[+9]*', '9998-12-30', '0001-01-02') || 'T12:00:00.000Z'`;
+  return connection.exec(
+    `UPDATE ${table} SET occurred_at = ${edge}, created_at = ${edge}, updated_at = ${edge}
+     WHERE occurred_at < '0001' OR occurred_at >= '9999'`,
+  );
+}
 
 /** Format 1 kept no zone, so its entries count as logged in the one that the phone is in now. */
 async function addLoggedOn(connection: Connection, table: string): Promise<void> {
@@ -71,7 +86,9 @@ async function addLoggedOn(connection: Connection, table: string): Promise<void>
 
 export async function toFormat2(connection: Connection): Promise<void> {
   await connection.exec(TABLES);
+  await connection.query(DELETED_SAMPLES, [new Date().toISOString()]);
   for (const table of ['bowel_movements', 'pain_readings', 'notes']) {
+    await bringIntoCalendar(connection, table);
     await addLoggedOn(connection, table);
   }
 }

@@ -1,0 +1,123 @@
+import { readFileSync } from 'node:fs';
+import { screen } from 'expo-router/testing-library';
+import { sampleDiary } from '@/scripts/sampleDiary';
+import { closeDatabase } from '@/storage/database';
+import { parseBackup } from '@/storage/parseBackup';
+import { regroupDays } from '@/storage/snapshots';
+import { timeZoneFingerprint } from '@/device/region';
+import { launch, launchAndOnboard, relaunch, tap, type } from '../support/app';
+import { fileOf, restore } from '../support/backups';
+import { device, setClock, setZone } from '../support/device';
+import { files } from '../support/files';
+import { disk } from '../support/sqlite';
+import { storedTotals } from '../support/stored';
+
+const YEAR = sampleDiary({ seed: 5, days: 365, lastDay: '2026-03-02' });
+const shown = (testID) => expect(screen.getByTestId(testID));
+
+async function storeYear() {
+  await restore(fileOf(YEAR));
+  await regroupDays(timeZoneFingerprint(), () => {});
+  await closeDatabase();
+  return disk.bytes;
+}
+
+beforeEach(() => setClock('2026-03-03T14:00:00Z'));
+
+test('a backup of a damaged diary gives the cause, then what can be read and what is missing', async () => {
+  const bytes = await storeYear();
+  const text = Buffer.from(bytes).toString('latin1');
+  const { id, occurredAt } = YEAR.bowelMovements[900];
+  const page = Math.floor(text.indexOf(id + occurredAt) / 4096) * 4096;
+  bytes.fill(0xa5, page, page + 8192);
+  await launch();
+  await tap('tab-settings', 'backup');
+  shown('failure').toHaveTextContent(/Your diary is damaged/);
+  expect(files.shared).toEqual([]);
+
+  await tap('rescue', 'confirm');
+  const lost = YEAR.bowelMovements.length - parseBackup(files.shared[0].text).bowelMovements.length;
+  shown('rescue-report').toHaveTextContent(
+    new RegExp(`Missing: ${lost} of your bowel movements, \\d`),
+  );
+  expect(files.uris()).toEqual([]);
+
+  await tap('retry', 'tab-today', 'quick-bristol-7');
+  shown('entry-row').toHaveTextContent(/Type 7/);
+});
+
+test('damage that a save meets is shown once, and the form keeps its text', async () => {
+  await launchAndOnboard();
+  await tap('add', 'add-note');
+  await type('note-input', 'Cramps');
+  disk.onStatement = (sql) => {
+    if (/into notes/i.test(sql)) throw new Error('database disk image is malformed');
+  };
+  await tap('save');
+  shown('failure').toHaveTextContent(/Your diary is damaged/);
+  await tap('retry', 'save');
+  shown('problem').toHaveTextContent(/file is damaged/);
+  shown('note-input').toHaveDisplayValue('Cramps');
+});
+
+test.each([
+  ['cut in half', (bytes) => bytes.slice(0, bytes.length / 2)],
+  ['without its header', (bytes) => bytes.fill(1, 0, 100)],
+])('a database %s is never reset, and can be set aside', async (_, damage) => {
+  const damaged = Buffer.from(damage(await storeYear()));
+  disk.bytes = new Uint8Array(damaged);
+  await launch();
+  shown('failure').toHaveTextContent(/Your diary is damaged/);
+  shown('failure').not.toHaveTextContent(/malformed|not a database|Not enough storage/);
+  await tap('retry');
+  expect(device.restarts).toBe(1);
+
+  await tap('set-aside', 'confirm');
+  expect(device.restarts).toBe(2);
+  await relaunch();
+  shown('restore').toBeOnTheScreen();
+  await tap('start', 'quick-bristol-7');
+  expect(await storedTotals()).toEqual({ '2026-03-03': null });
+  expect([...files.contents.values()]).toEqual([damaged.toString('latin1')]);
+});
+
+test('a diary from a newer release asks for an update', async () => {
+  await launchAndOnboard();
+  disk.open.exec('PRAGMA user_version = 999');
+  await relaunch();
+  shown('failure').toHaveTextContent(/newer version/);
+  expect(screen.queryByTestId('rescue')).toBeNull();
+});
+
+test.each([
+  ['a new time zone', () => storeYear().then(() => setZone('America/New_York'))],
+  [
+    'an upgrade',
+    async () => (disk.bytes = new Uint8Array(readFileSync(`${__dirname}/../fixtures/diary-v1.db`))),
+  ],
+])(
+  'a full disk at %s says so, offers a backup, and opens once there is room',
+  async (_, prepare) => {
+    await prepare();
+    disk.onStatement = (sql) => {
+      if (/into hbi_snapshots/i.test(sql)) throw new Error('database or disk is full');
+    };
+    await launch();
+    shown('failure').toHaveTextContent(/would not openNot enough storage\. Free some space/);
+    expect(screen.queryByTestId('set-aside')).toBeNull();
+    await tap('rescue', 'confirm');
+    shown('rescue-report').toHaveTextContent(/Nothing was found to be missing/);
+
+    disk.onStatement = null;
+    await relaunch();
+    shown('hbi-card').toBeOnTheScreen();
+    expect(await storedTotals()).toHaveProperty('2026-03-02');
+  },
+);
+
+test('an ordinary start writes nothing, so it works on a full disk', async () => {
+  await storeYear();
+  disk.refuseWrites();
+  await launch();
+  shown('hbi-card').toBeOnTheScreen();
+});

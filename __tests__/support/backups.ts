@@ -1,0 +1,30 @@
+import { backupText, readBackup } from '@/storage/backup';
+import { closeDatabase, read } from '@/storage/database';
+import { parseBackup } from '@/storage/parseBackup';
+import { restoreBackup } from '@/storage/restore';
+import { firstLaunchSettings } from '@/store/settings';
+import { noRecords } from '@/utils/records';
+import { disk } from './sqlite';
+
+export const fileOf = (content, version = 2) =>
+  JSON.stringify({ format: 'crohns-diary-backup', version, ...noRecords(), ...content });
+
+export const backUp = async () =>
+  backupText(await read((db) => readBackup(db, firstLaunchSettings())));
+
+/** Restores as a user who accepts the preview does, and returns the counts. */
+export async function restore(text, { bringBack = false } = {}) {
+  const request = { backup: parseBackup(text), current: firstLaunchSettings(), onProgress() {} };
+  return (await restoreBackup({ ...request, answer: { bringBack } })).counts;
+}
+
+/** Returns a function that switches to the database of another phone, which starts empty. */
+export function phones(first = 'A') {
+  const stored = {};
+  let current = first;
+  return async (name) => {
+    await closeDatabase();
+    stored[current] = disk.bytes;
+    disk.bytes = stored[(current = name)];
+  };
+}
