@@ -20,7 +20,7 @@ import { QuickRow, useJustLogged } from './QuickRow';
 interface WordTileProps extends Pick<TapProps, 'testID' | 'onPress'> {
   text: string;
   label?: string;
-  look?: 'wide' | 'answered';
+  look?: 'wide' | 'oneAnswer' | 'answered';
 }
 
 function WordTile({ text, label = text, look, ...tap }: WordTileProps): ReactElement {
@@ -71,6 +71,7 @@ export const ChecksRow = memo(function ChecksRow(props: ChecksRowProps): ReactEl
         {!done && (
           <WordTile
             testID="quick-neither"
+            look={open.length === 1 ? 'oneAnswer' : undefined}
             text={open.length === 1 ? name(open) : t('today.checks.neither')}
             label={open.length === 1 ? undefined : `${t('today.checks.neither')}: ${name(open)}`}
             onPress={() => log(open)}
@@ -107,6 +108,12 @@ const useStyles = themedStyles((palette) => ({
     backgroundColor: palette.well,
   },
   wide: { flexGrow: 2 },
+  // "Complications" must not break.
+  oneAnswer: { minWidth: 104 },
   full: { flexBasis: '100%' },
-  answered: { backgroundColor: palette.accentTint, boxShadow: `inset 0 0 0 2px ${palette.accent}` },
+  answered: {
+    paddingHorizontal: space.snug,
+    backgroundColor: palette.accentTint,
+    boxShadow: `inset 0 0 0 2px ${palette.accent}`,
+  },
 }));

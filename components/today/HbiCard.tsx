@@ -1,6 +1,6 @@
 import { router } from 'expo-router';
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, Text, View } from 'react-native';
 import { AppText, Eyebrow } from '@/components/ui/AppText';
 import { Card } from '@/components/ui/Card';
 import { Tap } from '@/components/ui/Tap';
@@ -30,6 +30,7 @@ function Verdict({ snapshot }: { snapshot: HbiSnapshot }): ReactElement {
   const points = pointsSoFar(snapshot);
   const band = t(`hbi.band.${snapshot.band}`);
   const standing = unfinished && total !== null ? t('today.score.forNow', { band }) : band;
+  const soFar = points === null ? t('today.score.noScore') : t('today.score.soFar', { points });
   const caveat = scoreCaveat(snapshot, t);
   const title = t(unfinished ? 'hbi.soFar' : 'hbi.short');
   const spoken =
@@ -46,22 +47,28 @@ function Verdict({ snapshot }: { snapshot: HbiSnapshot }): ReactElement {
       aria-live="polite"
       aria-atomic
     >
-      {unfinished && (
-        <AppText testID="hbi-headline" variant="heading" maxScale={WORDS_MAX_SCALE}>
-          {points === null ? t('today.score.noScore') : t('today.score.soFar', { points })}
-        </AppText>
-      )}
       <AppText
-        testID="hbi-band"
-        variant={unfinished ? 'body' : 'heading'}
-        tone={total === null ? 'muted' : 'text'}
+        testID={unfinished ? 'hbi-headline' : 'hbi-band'}
+        variant="heading"
+        tone={total === null && !unfinished ? 'muted' : 'text'}
         maxScale={WORDS_MAX_SCALE}
       >
-        {standing}
+        {unfinished ? soFar : band}
       </AppText>
+      {unfinished && total !== null && (
+        <AppText testID="hbi-band" maxScale={WORDS_MAX_SCALE}>
+          {standing}
+        </AppText>
+      )}
       {caveat !== '' && (
         <AppText testID="hbi-caveat" variant="small" tone="muted" maxScale={WORDS_MAX_SCALE}>
-          {caveat}
+          {unfinished && total === null ? (
+            <>
+              <Text testID="hbi-band">{band}</Text>. {caveat}
+            </>
+          ) : (
+            caveat
+          )}
         </AppText>
       )}
     </View>
@@ -104,7 +111,7 @@ const styles = StyleSheet.create({
   score: {
     flexDirection: 'row',
     alignItems: 'center',
-    columnGap: space.md,
+    columnGap: space.snug,
     paddingLeft: space.md,
     paddingRight: space.sm,
     paddingTop: space.sm,

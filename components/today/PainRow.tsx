@@ -54,9 +54,8 @@ function SamePlaces(): ReactElement | null {
 }
 
 /** "Same places" comes first, so that "Where?" stays put as it comes and goes. */
-function PlaceChips({ pain }: { pain: EntryOf<'pain'> }): ReactElement | null {
+function PlaceChips({ pain }: { pain: EntryOf<'pain'> }): ReactElement {
   const { t } = useWording();
-  if (pain.score === 0) return null;
   return (
     <>
       {pain.regions.length === 0 && <SamePlaces />}
@@ -93,7 +92,7 @@ export const PainRow = memo(function PainRow({ day, peak, points }: PainRowProps
         logged &&
         t(regions ? 'today.pain.placed' : 'today.pain.logged', { score: logged.score, regions })
       }
-      chips={logged && <PlaceChips pain={logged} />}
+      chips={logged?.score ? <PlaceChips pain={logged} /> : undefined}
     >
       <Tiles role="group" label={t('today.row.pain')}>
         {QUICK_SCORES.map((score) => (

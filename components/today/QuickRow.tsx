@@ -79,7 +79,7 @@ export function QuickRow(props: QuickRowProps): ReactElement {
   const spoken = points === null ? t('hbi.notRecorded') : t('hbi.pointCount', { count: points });
   const crowded = logged !== undefined && chips !== undefined && !stacked;
   const followUps = logged !== undefined && (
-    <View style={styles.followUps}>
+    <View style={[styles.followUps, !chips && styles.alone]}>
       {chips}
       <Chip
         plain
@@ -130,6 +130,7 @@ const useStyles = themedStyles((palette) => ({
   },
   chevron: { paddingRight: space.sm },
   followUps: { flexDirection: 'row', gap: space.xs },
+  alone: { paddingLeft: space.sm, paddingRight: space.xs },
   below: { minHeight: TOUCH_TARGET, alignItems: 'flex-end', paddingHorizontal: space.sm },
   chip: { alignItems: 'center', paddingHorizontal: space.xs, paddingVertical: 6 },
   outlined: {

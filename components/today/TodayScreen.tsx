@@ -1,5 +1,6 @@
 import { useCallback, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
+import { BackupNudge } from '@/components/settings/BackupNudge';
 import { AppText } from '@/components/ui/AppText';
 import { Card } from '@/components/ui/Card';
 import { DateStepper } from '@/components/ui/DateStepper';
@@ -64,6 +65,7 @@ export function TodayScreen(): ReactElement {
       <DayView day={day} onOpenDay={show}>
         <LooseEnds />
       </DayView>
+      <BackupNudge />
     </TabScreen>
   );
 }
