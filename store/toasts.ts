@@ -1,6 +1,6 @@
 import { createSlice, nanoid, type PayloadAction } from '@reduxjs/toolkit';
 import { i18n } from '@/locales';
-import { explainFailure } from '@/utils/refusal';
+import { explainFailure, Refusal } from '@/utils/refusal';
 import type { Thunk } from '.';
 import { formOpened } from './session';
 
@@ -96,9 +96,15 @@ export function orToast(action: Thunk<Promise<unknown>>): Thunk {
   };
 }
 
-export function undoFromToast({ id, undo }: Toast): Thunk {
-  return async (dispatch) => {
-    dispatch(dismissToast(id));
-    if (undo) await dispatch(orToast(undo));
-  };
+/** An Undo that could not be written is offered again. One that was refused is not. */
+export function undoFromToast(toast: Toast): Thunk {
+  return orToast(async (dispatch) => {
+    dispatch(dismissToast(toast.id));
+    try {
+      await dispatch(toast.undo!);
+    } catch (error) {
+      if (!(error instanceof Refusal)) dispatch(addToast(toast));
+      throw error;
+    }
+  });
 }

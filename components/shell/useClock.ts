@@ -1,5 +1,5 @@
 import { useEffect } from 'react';
-import { AppState } from 'react-native';
+import { watchForeground } from '@/device/foreground';
 import { timeZoneFingerprint } from '@/device/region';
 import { useStoreDispatch, useStoreSelector } from '@/store/hooks';
 import { clockRead, zoneRead } from '@/store/session';
@@ -15,14 +15,13 @@ export function useClock(): void {
   useEffect(() => {
     const readClock = (): void => void dispatch(clockRead(dayOf(new Date())));
     const timer = setInterval(readClock, CHECK_EVERY_MS);
-    const subscription = AppState.addEventListener('change', (state) => {
-      if (state !== 'active') return;
+    const unwatch = watchForeground(() => {
       readClock();
       dispatch(zoneRead(timeZoneFingerprint()));
     });
     return () => {
       clearInterval(timer);
-      subscription.remove();
+      unwatch();
     };
   }, [dispatch]);
 
