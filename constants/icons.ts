@@ -18,7 +18,6 @@ export const ICON_NAMES = [
   'download-outline',
   'ellipse-outline',
   'git-compare-outline',
-  'grid',
   'grid-outline',
   'hand-left-outline',
   'heart-outline',
