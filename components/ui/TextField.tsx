@@ -1,7 +1,10 @@
-import type { ReactElement } from 'react';
-import { TextInput, View, type TextInputProps } from 'react-native';
+import { useState, type ReactElement } from 'react';
+import { View, type TextInputProps } from 'react-native';
 import { corner, space } from '@/constants/tokens';
+import { useWording } from '@/store/hooks';
 import { AppText, typeStyle } from './AppText';
+import { GuardedTextInput } from './GuardedTextInput';
+import { Problem } from './Problem';
 import { themedStyles, usePalette, useScheme } from './theme';
 
 interface TextFieldProps extends TextInputProps {
@@ -10,7 +13,13 @@ interface TextFieldProps extends TextInputProps {
   invalid?: boolean;
 }
 
-export function TextField({ label, invalid, style, ...input }: TextFieldProps): ReactElement {
+/** Far more than any field accepts, so that a little too much can still be edited down. */
+const MOST_TEXT = 20_000;
+
+export function TextField(props: TextFieldProps): ReactElement {
+  const { label, invalid, style, onChangeText, ...input } = props;
+  const { t } = useWording();
+  const [refused, setRefused] = useState(false);
   const styles = useStyles();
   const palette = usePalette();
   return (
@@ -18,7 +27,7 @@ export function TextField({ label, invalid, style, ...input }: TextFieldProps): 
       <AppText variant="small" tone="muted" strong aria-hidden>
         {label}
       </AppText>
-      <TextInput
+      <GuardedTextInput
         aria-label={label}
         aria-invalid={invalid}
         autoComplete="off"
@@ -30,8 +39,15 @@ export function TextField({ label, invalid, style, ...input }: TextFieldProps): 
           invalid && styles.invalid,
           style,
         ]}
+        // This spares the field laying out megabytes. What it cuts is over the limit, and refused whole.
+        maxLength={MOST_TEXT + 1000}
+        onChangeText={(text) => {
+          setRefused(text.length > MOST_TEXT);
+          if (text.length <= MOST_TEXT) onChangeText?.(text);
+        }}
         {...input}
       />
+      <Problem message={refused ? t('common.tooMuchText') : null} />
     </View>
   );
 }
