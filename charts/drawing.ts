@@ -1,11 +1,20 @@
 import { element, fill, solid, stroke } from '@/art/svg';
 import { fonts, palettes, type Scheme } from '@/constants/tokens';
+import type { Day } from '@/types/records';
 import type { Wording } from '@/wording/phrases';
 
 export interface ChartOptions {
   width: number;
   scheme: Scheme;
   wording: Wording;
+  /** Of the HBI's plot, which on the report's cover takes the room that is left. */
+  plotHeight?: number;
+}
+
+/** Where a tap on a chart leads: to a day, or to its month if days are too narrow to aim at. */
+export interface Target {
+  day: Day;
+  wholeMonth: boolean;
 }
 
 /** An SVG that has a view box and no size of its own. It holds none of the user's text. */
@@ -13,12 +22,14 @@ export interface Chart {
   svg: string;
   width: number;
   height: number;
+  /** A chart over time has these. `highlight` is the day to open for someone who cannot point. */
+  targets?: { at(x: number): Target; highlight: Day };
 }
 
 const LABEL_SIZE = 11;
 // react-native-svg takes the first family. The others are for print, which has no Inter.
 const FONT_FAMILY = `${fonts.regular}, Helvetica, Arial, sans-serif`;
-const KEY_LINE = 17;
+const KEY_LINE = 16;
 const SWATCH_ROOM = 16;
 
 export const tidy = (length: number): number => Math.round(length * 10) / 10;
@@ -47,8 +58,14 @@ export const dotPath = (x: number, y: number, r: number): string =>
 export const crossPath = (x: number, y: number, r: number): string =>
   `M${tidy(x - r)} ${tidy(y - r)}l${2 * r} ${2 * r}m0 ${-2 * r}l${-2 * r} ${2 * r}`;
 
-export const dotted = (d: string, colour: string): string =>
-  d && element('path', { d, stroke: colour, 'stroke-width': 1.2, 'stroke-dasharray': '1 3' });
+export const diamondPath = (x: number, y: number, r: number): string =>
+  `M${tidy(x - r)} ${tidy(y)}l${r} ${-r}l${r} ${r}l${-r} ${r}z`;
+
+export const trianglePath = (x: number, y: number, r: number): string =>
+  `M${tidy(x - r)} ${tidy(y + r * 0.75)}h${2 * r}l${-r} ${-r * 1.75}z`;
+
+export const dashed = (d: string, colour: string, dashes = '1 3'): string =>
+  d && element('path', { d, stroke: colour, 'stroke-width': 1.2, 'stroke-dasharray': dashes });
 
 export interface KeyItem {
   text: string;
@@ -57,9 +74,9 @@ export interface KeyItem {
 }
 
 export const blockSwatch =
-  (colour: string, opacity?: number): KeyItem['swatch'] =>
+  (colour: string, opacity?: number, side = 10): KeyItem['swatch'] =>
   (x, y) =>
-    fill(boxPath(x - 5, y - 5, 10, 10), colour, opacity);
+    fill(boxPath(x - side / 2, y - side / 2, side, side), colour, opacity);
 
 export const lineSwatch =
   (colour: string): KeyItem['swatch'] =>

@@ -1,83 +1,82 @@
-import { fill, stroke } from '@/art/svg';
-import { HBI_BANDS, type HbiMark } from '@/constants/scales';
+import { fill } from '@/art/svg';
+import { HBI_BANDS, type ScoredBand } from '@/constants/scales';
 import { bandColours, palettes, type Scheme } from '@/constants/tokens';
 import type { RangeSummary, ScoredDay } from '@/types/summary';
-import { nameBandRange } from '@/wording/describeSummary';
-import { capitalise } from '@/wording/phrases';
+import { blockSwatch, boxPath, type Chart, type ChartOptions } from './drawing';
+import { crowdedMarks, LANE_HEIGHT, markOverlays } from './hbiMarks';
 import {
-  blockSwatch,
-  boxPath,
-  crossPath,
-  dotPath,
-  ring,
-  type Chart,
-  type ChartOptions,
-  type KeyItem,
-} from './drawing';
-import { finish, numberTicks, plotOf, trendKey, trendLayers, valueLabels } from './plot';
-import type { Slot } from './timeAxis';
+  allDaysOf,
+  finish,
+  numberTicks,
+  plotOf,
+  todayOverlay,
+  trendOverlay,
+  valueLabels,
+  type Overlay,
+  type Plot,
+} from './plot';
 
 /** A quiet range still shows the mild and moderate bands, so that small wobbles look small. */
 const LOWEST_TOP = 12;
-const BAND_OPACITY: Record<Scheme, number> = { light: 0.24, dark: 0.28 };
+const LABEL_HEIGHT = 11;
+const EDGE_WIDTH = 3;
 
-const MARKS: Record<HbiMark, (points: [number, number][], scheme: Scheme) => string> = {
-  pointsMoved: (points, scheme) =>
-    ring(points.map(([x, y]) => dotPath(x, y, 4.6)).join(''), scheme),
-  noPain: (points, scheme) => ring(points.map(([x, y]) => dotPath(x, y, 3.2)).join(''), scheme),
-  noMovements: (points, scheme) =>
-    stroke(points.map(([x, y]) => crossPath(x, y, 3.2)).join(''), palettes[scheme].text, 1.5),
+/** On white each band is darker than the last, even in grey. On dark, more would turn to mud. */
+const BAND_OPACITY: Record<Scheme, Record<ScoredBand, number>> = {
+  light: { remission: 0.14, mild: 0.26, moderate: 0.33, severe: 0.4 },
+  dark: { remission: 0.04, mild: 0.04, moderate: 0.045, severe: 0.08 },
 };
 
-function isMarked({ points }: Slot<ScoredDay>, mark: HbiMark): boolean {
-  return points.filter(({ marks }) => marks.includes(mark)).length * 2 > points.length;
+/** A tint for each band, with its full colour along the edge. */
+function bandLayers(top: number, { left, right, y, scheme }: Plot): string[] {
+  return HBI_BANDS.filter(({ from }) => from < top).flatMap(({ name, from }, at, shown) => {
+    const upper = y(shown.at(at + 1)?.from ?? top);
+    const box = (x: number, width: number): string => boxPath(x, upper, width, y(from) - upper);
+    return [
+      fill(box(left, right - left), bandColours[name].fill, BAND_OPACITY[scheme][name]),
+      fill(box(left - EDGE_WIDTH, EDGE_WIDTH), bandColours[name].fill),
+    ];
+  });
 }
 
-export function hbiChart({ hbi, range }: RangeSummary, options: ChartOptions): Chart | null {
+/** Grey squares, off the line. Where days are averaged, the highest stands for its period. */
+function incompleteOverlay(days: ScoredDay[], plot: Plot): Overlay {
+  if (days.length === 0) return { layers: [], key: [] };
+  const { muted } = palettes[plot.scheme];
+  const side = Math.max(3, Math.min(plot.slotWidth, 6));
+  const squares = plot
+    .slotsOf(days)
+    .map(({ x, high }) => boxPath(x - side / 2, plot.y(high) - side / 2, side, side));
+  return {
+    layers: [fill(squares.join(''), muted, 0.8)],
+    key: [{ text: plot.wording.t('insights.key.incomplete'), swatch: blockSwatch(muted, 0.8, 6) }],
+  };
+}
+
+export function hbiChart({ hbi, charted }: RangeSummary, options: ChartOptions): Chart | null {
   if (!hbi) return null;
-  const { scheme } = options;
-  const { t } = options.wording;
-  const top = hbi.points.reduce((most, { value }) => Math.max(most, value + 1), LOWEST_TOP);
-  const bands = HBI_BANDS.filter(({ from }) => from < top);
-  // A tick is left out where it would touch the one under it.
-  const ticks = [...bands.map(({ from }) => from), top].filter(
-    (value, at, all) => at === 0 || (value - all[at - 1]) / top > 0.08,
-  );
-  const plot = plotOf(range, { domain: [0, top], ticks: numberTicks(ticks), height: 150 }, options);
-  const { left, right, y } = plot;
-  const slots = plot.slotsOf(hbi.points);
-
-  const grounds = bands.map(({ name, from }, at) => {
-    const upper = y(bands.at(at + 1)?.from ?? top);
-    const box = boxPath(left, upper, right - left, y(from) - upper);
-    return fill(box, bandColours[name].fill, BAND_OPACITY[scheme]);
-  });
-  const marks = (Object.keys(MARKS) as HbiMark[])
-    .map((mark) => ({ mark, marked: slots.filter((slot) => isMarked(slot, mark)) }))
-    .filter(({ marked }) => marked.length > 0);
-  const plain = slots.filter((slot) => !marks.some(({ marked }) => marked.includes(slot)));
-
-  const markKey = marks.map(({ mark }): KeyItem => {
-    const words = t(`hbi.mark.${mark}`);
-    return {
-      text: plot.grain === 'day' ? capitalise(words) : t('insights.key.mostly', { mark: words }),
-      swatch: (...point) => MARKS[mark]([point], scheme),
-    };
-  });
-  const bandKey = bands.map(({ name }) => ({
-    text: nameBandRange(name, t),
-    swatch: blockSwatch(bandColours[name].fill, 0.7),
-  }));
-  const layers = [
-    ...grounds,
-    ...trendLayers(slots, plot, plain),
-    ...marks.map(({ mark, marked }) =>
-      MARKS[mark](
-        marked.map(({ x, value }) => [x, y(value)]),
-        scheme,
-      ),
-    ),
-    ...valueLabels(slots, plot),
+  const { plotHeight: height = 150 } = options;
+  const top = Math.max(hbi.points.worst.value + 1, LOWEST_TOP);
+  const ticks: number[] = [];
+  for (const value of [...HBI_BANDS.map(({ from }) => from).filter((from) => from < top), top]) {
+    // A tick is left out where it would touch the one under it.
+    if (((value - (ticks.at(-1) ?? -top)) / top) * height >= LABEL_HEIGHT) ticks.push(value);
+  }
+  const complete = hbi.totals?.fullDays ?? [];
+  const lanes = crowdedMarks(complete);
+  const footroom = lanes.length && lanes.length * LANE_HEIGHT + 2;
+  const axis = { ticks: numberTicks(ticks), height, footroom };
+  const plot = plotOf(charted, { domain: [0, top], ...axis }, options);
+  const slots = plot.slotsOf(complete);
+  const days = allDaysOf(hbi.points);
+  const incomplete = hbi.points.fullDays.filter(({ band }) => band === 'incomplete');
+  const overlays = [
+    { layers: bandLayers(top, plot) },
+    trendOverlay(slots, plot),
+    incompleteOverlay(incomplete, plot),
+    ...markOverlays(slots, lanes, plot),
+    todayOverlay(hbi.points, plot),
+    { layers: valueLabels(days, plot) },
   ];
-  return finish(plot, layers, [...bandKey, ...trendKey(plot), ...markKey]);
+  return finish(plot, overlays, days);
 }

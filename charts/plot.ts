@@ -1,12 +1,15 @@
 import { scaleLinear } from 'd3-scale';
 import { line } from 'd3-shape';
-import { fill, picture, stroke } from '@/art/svg';
+import { fill, picture, solid, stroke } from '@/art/svg';
 import { palettes } from '@/constants/tokens';
 import type { DayRange } from '@/types/records';
+import type { DayValue, Trend } from '@/types/summary';
+import { highestOf } from '@/utils/trends';
 import { formatFigure } from '@/wording/describeSummary';
 import {
   blockSwatch,
   boxPath,
+  diamondPath,
   dotPath,
   drawKey,
   label,
@@ -16,17 +19,20 @@ import {
   type Chart,
   type ChartOptions,
   type KeyItem,
+  type Target,
 } from './drawing';
 import { timeAxis, type Slot, type TimeAxis } from './timeAxis';
 
-const TOP = 18;
-const DATE_ROW = 26;
+const TOP = 19;
+const DATE_ROW = 24;
 const SPREAD_OPACITY = 0.25;
 
 interface ValueAxis {
   domain: [number, number];
   ticks: { value: number; text: string }[];
   height: number;
+  /** Room between the plot and its dates. */
+  footroom?: number;
 }
 
 /** The frame that every chart over time is drawn in. */
@@ -34,6 +40,8 @@ export interface Plot extends ChartOptions, TimeAxis {
   left: number;
   right: number;
   bottom: number;
+  /** Where the dates start. */
+  foot: number;
   y: (value: number) => number;
   grid: string[];
 }
@@ -46,18 +54,17 @@ export function plotOf(range: DayRange, values: ValueAxis, options: ChartOptions
   const { muted, outline } = palettes[scheme];
   const left = Math.max(...values.ticks.map(({ text }) => widthOf(text))) + 6;
   const [right, bottom] = [width - 4, TOP + values.height];
+  const foot = bottom + (values.footroom ?? 0);
   const y = scaleLinear(values.domain, [bottom, TOP]);
   const axis = timeAxis(range, left, right, wording.locale);
   const rules = values.ticks.map(({ value }) => `M${tidy(left)} ${tidy(y(value))}H${right}`);
   const grid = [
     stroke(rules.join(''), outline, 0.6, 0.5),
-    stroke(axis.ticks.map(({ x }) => `M${tidy(x)} ${bottom}v5`).join(''), outline, 1),
+    stroke(axis.ticks.map(({ x }) => `M${tidy(x)} ${foot}v5`).join(''), outline, 1),
     ...values.ticks.map(({ value, text }) => label(text, [left - 6, y(value)], muted, 'end')),
-    ...axis.ticks.map(({ x, text }) =>
-      label(text, [keptInside(x, text, width), bottom + 14], muted),
-    ),
+    ...axis.ticks.map(({ x, text }) => label(text, [keptInside(x, text, width), foot + 14], muted)),
   ];
-  return { ...options, ...axis, left, right, bottom, y, grid };
+  return { ...options, ...axis, left, right, bottom, foot, y, grid };
 }
 
 function keptInside(x: number, text: string, width: number): number {
@@ -83,20 +90,46 @@ export function runsOf(slots: Slot[]): Slot[][] {
   return runs;
 }
 
-/** Writes every value where there is room, and otherwise the highest alone. */
-export function valueLabels(slots: Slot[], plot: Plot, format = formatFigure): string[] {
-  if (plot.grain !== 'day') return [];
-  const highest = slots.reduce((best, slot) => (slot.value >= best.value ? slot : best));
-  const roomy = slots.every(({ value }) => widthOf(format(value)) + 2 <= plot.slotWidth);
-  return (roomy ? slots : [highest]).map(({ x, value }) => {
+/** Writes every value where there is room, and otherwise the one that stands out. */
+export function valueLabels(
+  points: DayValue[],
+  plot: Plot,
+  format = formatFigure,
+  standout = highestOf(points),
+): string[] {
+  const roomy =
+    plot.grain === 'day' &&
+    points.every(({ value }) => widthOf(format(value)) + 2 <= plot.slotWidth);
+  return (roomy ? points : [standout]).map(({ day, value }) => {
     const text = format(value);
-    const place = keptInside(x, text, plot.width);
-    return label(text, [place, plot.y(value) - 11], palettes[plot.scheme].text);
+    const place = keptInside(plot.xOf(day), text, plot.width);
+    return label(text, [place, plot.y(value) - 12], palettes[plot.scheme].text);
   });
 }
 
+export const allDaysOf = <Point extends DayValue>({ fullDays, today }: Trend<Point>): Point[] =>
+  today ? [...fullDays, today] : fullDays;
+
+/** Something drawn on a plot, with what the key says of it. */
+export interface Overlay {
+  layers: string[];
+  key: KeyItem[];
+}
+
+/** Today stands alone, off the line, so that a morning does not look like a recovery. */
+export function todayOverlay({ today }: Trend, plot: Plot): Overlay {
+  if (!today) return { layers: [], key: [] };
+  const { accent, surface } = palettes[plot.scheme];
+  const swatch = (x: number, y: number): string =>
+    solid(diamondPath(x, y, 4.5), surface, accent, 1.5);
+  return {
+    layers: [swatch(plot.xOf(today.day), plot.y(today.value))],
+    key: [{ text: plot.wording.t('insights.period.today'), swatch }],
+  };
+}
+
 /** A line with its points, over each slot's spread when days are averaged. */
-export function trendLayers(slots: Slot[], plot: Plot, dots: Slot[] = slots): string[] {
+function trendLayers(slots: Slot[], plot: Plot): string[] {
   const { y, slotWidth, grain } = plot;
   const { accent } = palettes[plot.scheme];
   const room = Math.min(slotWidth * 2, (plot.right - plot.left) / slots.length);
@@ -108,22 +141,41 @@ export function trendLayers(slots: Slot[], plot: Plot, dots: Slot[] = slots): st
   return [
     fill(spreads.join(''), accent, SPREAD_OPACITY),
     stroke(lines.join(''), accent, slotWidth > 5 ? 2 : 1.4),
-    fill(dots.map(({ x, value }) => dotPath(x, y(value), radius)).join(''), accent),
+    fill(slots.map(({ x, value }) => dotPath(x, y(value), radius)).join(''), accent),
   ];
 }
 
-/** Says what the line is when it is not one point a day. */
-export function trendKey({ grain, scheme, wording: { t } }: Plot): KeyItem[] {
-  if (grain === 'day') return [];
+/** The key says what the line is when it is not one point a day. */
+export function trendOverlay(slots: Slot[], plot: Plot): Overlay {
+  const { grain, scheme, wording } = plot;
   const { accent } = palettes[scheme];
-  return [
-    { text: t(`insights.key.${grain}`), swatch: lineSwatch(accent) },
-    { text: t('insights.key.spread'), swatch: blockSwatch(accent, SPREAD_OPACITY) },
+  const layers = trendLayers(slots, plot);
+  if (grain === 'day') return { layers, key: [] };
+  const key = [
+    { text: wording.t(`insights.key.${grain}`), swatch: lineSwatch(accent) },
+    { text: wording.t('insights.key.spread'), swatch: blockSwatch(accent, SPREAD_OPACITY) },
   ];
+  return { layers, key };
 }
 
-export function finish(plot: Plot, layers: string[], keyItems: KeyItem[]): Chart {
-  const key = drawKey(keyItems, plot.bottom + DATE_ROW, plot);
-  const svg = picture(plot.width, key.bottom, [...plot.grid, ...layers, ...key.layers]);
-  return { svg, width: plot.width, height: key.bottom };
+/** Paints the overlays in order. A tap leads to the nearest of `points`. */
+export function finish(
+  plot: Plot,
+  overlays: Partial<Overlay>[],
+  points: DayValue[],
+  standout = highestOf(points),
+): Chart {
+  const items = overlays.flatMap((overlay) => overlay.key ?? []);
+  const key = drawKey(items, plot.foot + DATE_ROW, plot);
+  const layers = overlays.flatMap((overlay) => overlay.layers ?? []);
+  const at = (x: number): Target => {
+    const closeness = points.map(({ day }) => ({ day, value: -Math.abs(plot.xOf(day) - x) }));
+    return { day: highestOf(closeness).day, wholeMonth: plot.grain !== 'day' };
+  };
+  return {
+    svg: picture(plot.width, key.bottom, [...plot.grid, ...layers, ...key.layers]),
+    width: plot.width,
+    height: key.bottom,
+    targets: { at, highlight: standout.day },
+  };
 }

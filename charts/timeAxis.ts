@@ -3,7 +3,7 @@ import type { Day, DayRange } from '@/types/records';
 import type { Locale } from '@/types/settings';
 import type { DayValue } from '@/types/summary';
 import { formatDay } from '@/wording/dateFormats';
-import { meanOf } from '@/utils/summary';
+import { meanOf } from '@/utils/trends';
 
 // Days are laid out in UTC, where all have the same length.
 const DAY_MS = 86_400_000;
@@ -42,6 +42,8 @@ export interface TimeAxis {
   grain: Grain;
   slotWidth: number;
   ticks: { x: number; text: string }[];
+  /** The middle of a day. */
+  xOf(day: Day): number;
   slotsOf<Point extends DayValue>(points: Point[]): Slot<Point>[];
 }
 
@@ -51,16 +53,18 @@ function grainFor(dayWidth: number): Grain {
   return grains.find((grain) => dayWidth * DAYS_IN[grain] >= NARROWEST_AVERAGE) ?? 'year';
 }
 
-/** A slot's index, its first moment and the first one after it. Weeks count from `origin`. */
-function periodOf(day: Day, grain: Grain, origin: number): [number, number, number] {
+/** A day's slot. Weeks count from `origin`. */
+function indexOf(day: Day, grain: Grain, origin: number): number {
   if (grain === 'day' || grain === 'week') {
-    const length = DAYS_IN[grain] * DAY_MS;
-    const index = Math.floor((timeOf(day) - origin) / length);
-    return [index, origin + index * length, origin + (index + 1) * length];
+    return Math.floor((timeOf(day) - origin) / (DAYS_IN[grain] * DAY_MS));
   }
-  const months = MONTHS_IN[grain];
-  const index = Math.floor(monthNumberOf(day) / months);
-  return [index, timeOfMonth(index * months), timeOfMonth((index + 1) * months)];
+  return Math.floor(monthNumberOf(day) / MONTHS_IN[grain]);
+}
+
+/** A slot's first moment. */
+function startOfSlot(index: number, grain: Grain, origin: number): number {
+  if (grain === 'day' || grain === 'week') return origin + index * DAYS_IN[grain] * DAY_MS;
+  return timeOfMonth(index * MONTHS_IN[grain]);
 }
 
 type DayTick = { day: Day; text: string };
@@ -99,17 +103,20 @@ export function timeAxis(range: DayRange, left: number, right: number, locale: L
   const grain = grainFor(dayWidth);
   const ticksOf = until - from > LONGEST_DATED * DAY_MS ? monthTicks : dateTicks;
   const ticks = ticksOf(range, dayWidth, locale);
+  const xOf = (day: Day): number => x(timeOf(day) + DAY_MS / 2);
 
   return {
     grain,
     slotWidth: dayWidth * DAYS_IN[grain],
-    ticks: ticks.map(({ day, text }) => ({ x: x(timeOf(day) + DAY_MS / 2), text })),
+    ticks: ticks.map(({ day, text }) => ({ x: xOf(day), text })),
+    xOf,
     slotsOf<Point extends DayValue>(all: Point[]) {
       const groups: Pick<Slot<Point>, 'index' | 'x' | 'points'>[] = [];
       for (const point of all) {
-        const [index, start, end] = periodOf(point.day, grain, from);
+        const index = indexOf(point.day, grain, from);
         if (groups.at(-1)?.index !== index) {
-          groups.push({ index, x: (x(start) + x(end)) / 2, points: [] });
+          const [start, end] = [index, index + 1].map((at) => x(startOfSlot(at, grain, from)));
+          groups.push({ index, x: (start + end) / 2, points: [] });
         }
         groups[groups.length - 1].points.push(point);
       }
@@ -117,7 +124,7 @@ export function timeAxis(range: DayRange, left: number, right: number, locale: L
         const values = group.points.map(({ value }) => value);
         return {
           ...group,
-          value: meanOf(values),
+          value: meanOf(group.points),
           low: Math.min(...values),
           high: Math.max(...values),
         };

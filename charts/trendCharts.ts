@@ -1,29 +1,40 @@
 import { scaleLinear } from 'd3-scale';
 import { WELL_BEING_LEVELS } from '@/constants/scales';
 import { palettes } from '@/constants/tokens';
+import type { WeightUnit } from '@/types/settings';
 import type { RangeSummary, Trend } from '@/types/summary';
-import { fineUnitOf, formatFigure } from '@/wording/describeSummary';
-import { formatWeight } from '@/utils/weight';
-import { dotted, type Chart, type ChartOptions, type KeyItem } from './drawing';
+import { formatWeight, KG_PER_LB } from '@/utils/weight';
+import { formatFigure } from '@/wording/describeSummary';
+import { dashed, type Chart, type ChartOptions } from './drawing';
 import {
+  allDaysOf,
   finish,
   numberTicks,
   pathThrough,
   plotOf,
   runsOf,
-  trendKey,
-  trendLayers,
+  todayOverlay,
+  trendOverlay,
   valueLabels,
+  type Overlay,
   type Plot,
 } from './plot';
+import type { Slot } from './timeAxis';
+
+const KG_PER_UNIT: Record<WeightUnit, number> = { kg: 1, lb: KG_PER_LB, st: 14 * KG_PER_LB };
+
+function dailyOverlays(trend: Trend, plot: Plot): Overlay[] {
+  return [trendOverlay(plot.slotsOf(trend.fullDays), plot), todayOverlay(trend, plot)];
+}
 
 /** The highest pain score of each day. */
-export function painChart({ pain, range }: RangeSummary, options: ChartOptions): Chart | null {
+export function painChart({ pain, charted }: RangeSummary, options: ChartOptions): Chart | null {
   if (!pain) return null;
   const ticks = numberTicks([0, 2, 4, 6, 8, 10]);
-  const plot = plotOf(range, { domain: [0, 10], ticks, height: 100 }, options);
-  const slots = plot.slotsOf(pain.dailyPeaks.points);
-  return finish(plot, [...trendLayers(slots, plot), ...valueLabels(slots, plot)], trendKey(plot));
+  const plot = plotOf(charted, { domain: [0, 10], ticks, height: 100 }, options);
+  const days = allDaysOf(pain.dailyPeaks);
+  const figures = { layers: valueLabels(days, plot) };
+  return finish(plot, [...dailyOverlays(pain.dailyPeaks, plot), figures], days);
 }
 
 /** Higher is worse, as in the other charts of symptoms. */
@@ -33,42 +44,42 @@ export function wellBeingChart(summary: RangeSummary, options: ChartOptions): Ch
     value,
     text: `${options.wording.t(`insights.wellBeingTick.${value}`)} ${value}`,
   }));
-  const plot = plotOf(summary.range, { domain: [0, 4], ticks, height: 100 }, options);
-  return finish(plot, trendLayers(plot.slotsOf(summary.wellBeing.points), plot), trendKey(plot));
+  const plot = plotOf(summary.charted, { domain: [0, 4], ticks, height: 100 }, options);
+  return finish(plot, dailyOverlays(summary.wellBeing, plot), allDaysOf(summary.wellBeing));
 }
 
 /** Few people weigh themselves daily, so a dotted line leads the eye over the gaps. */
-function bridgesOf({ points }: Trend, plot: Plot): { layer: string; key: KeyItem[] } {
+function bridgeOverlay(slots: Slot[], plot: Plot): Overlay {
   const { muted } = palettes[plot.scheme];
-  const runs = runsOf(plot.slotsOf(points));
+  const runs = runsOf(slots);
   const paths = runs.slice(1).map((run, at) => pathThrough([...runs[at].slice(-1), run[0]], plot));
-  const item: KeyItem = {
-    text: plot.wording.t('insights.key.bridge'),
-    swatch: (x, y) => dotted(`M${x - 5} ${y}h10`, muted),
+  const text = plot.wording.t('insights.key.bridge');
+  const swatch = (x: number, y: number): string => dashed(`M${x - 5} ${y}h10`, muted);
+  return {
+    layers: [dashed(paths.join(''), muted)],
+    key: paths.length > 0 ? [{ text, swatch }] : [],
   };
-  return { layer: dotted(paths.join(''), muted), key: paths.length > 0 ? [item] : [] };
 }
 
-export function weightChart({ weight, range }: RangeSummary, options: ChartOptions): Chart | null {
-  if (!weight) return null;
+export function weightChart(summary: RangeSummary, options: ChartOptions): Chart | null {
+  if (!summary.weight) return null;
+  const { points, lowest } = summary.weight;
   const unit = options.wording.weightUnit;
-  const fine = fineUnitOf(unit);
-  const kgs = weight.points.map(({ value }) => value);
+  const unitKg = KG_PER_UNIT[unit];
+  const highestKg = points.reduce((most, { value }) => Math.max(most, value), 0);
   // A kilogram of margin keeps everyday wobbles from filling the chart.
-  const limits = [Math.min(...kgs) - 1, Math.max(...kgs) + 1];
-  const scale = scaleLinear(
-    limits.map((kg) => kg / fine.kg),
-    [0, 1],
-  ).nice(4);
-  const [low, high] = scale.domain().map((amount) => amount * fine.kg);
+  const limits = [Math.floor((lowest.value - 1) / unitKg), Math.ceil((highestKg + 1) / unitKg)];
+  const scale = scaleLinear(limits, [0, 1]).nice(4);
+  const [low, high] = scale.domain().map((amount) => amount * unitKg);
   const ticks = scale
     .ticks(4)
-    .map((amount) => ({ value: amount * fine.kg, text: formatWeight(amount * fine.kg, unit) }));
-  const plot = plotOf(range, { domain: [low, high], ticks, height: 110 }, options);
-  const slots = plot.slotsOf(weight.points);
-  const bridges = bridgesOf(weight, plot);
+    .filter(Number.isInteger)
+    .map((amount) => ({ value: amount * unitKg, text: `${amount} ${unit}` }));
+  const plot = plotOf(summary.charted, { domain: [low, high], ticks, height: 110 }, options);
+  const slots = plot.slotsOf(points);
   const inUnit = (kg: number): string =>
-    unit === 'st' ? formatWeight(kg, unit) : formatFigure(kg / fine.kg);
-  const layers = [bridges.layer, ...trendLayers(slots, plot), ...valueLabels(slots, plot, inUnit)];
-  return finish(plot, layers, [...trendKey(plot), ...bridges.key]);
+    unit === 'st' ? formatWeight(kg, unit) : formatFigure(kg / unitKg);
+  const figures = { layers: valueLabels(points, plot, inUnit, lowest) };
+  const overlays = [bridgeOverlay(slots, plot), trendOverlay(slots, plot), figures];
+  return finish(plot, overlays, points, lowest);
 }

@@ -13,3 +13,12 @@ export const PAPERS: Record<Locale, Paper> = {
 };
 
 export const PAGE_MARGIN = 42;
+
+/** WebKit prints 1.25 CSS pixels to the point and Chromium 1.33, so WebKit's page is the smaller. */
+const inPixels = (points: number): number => Math.floor((points - 2 * PAGE_MARGIN) * 1.25);
+
+export const pageHeightOf = ({ height }: Paper): number => inPixels(height);
+
+/** The narrower paper's width and the shorter one's height, so that one cover fits both. */
+export const PAGE_WIDTH = inPixels(PAPERS['en-GB'].width);
+export const COVER_HEIGHT = pageHeightOf(PAPERS['en-US']);

@@ -1,5 +1,5 @@
 import { Directory, File, Paths } from 'expo-file-system';
-import { cacheFolder, removeIfThere } from './cacheFolders';
+import { removeIfThere } from './cacheFolders';
 import { shareFile } from './share';
 
 const folder = (): Directory => new Directory(Paths.document, 'history');
@@ -15,12 +15,22 @@ export async function moveToHistory(draft: File, name: string): Promise<number> 
   return historyFile(name).size;
 }
 
-/** Returns the size in bytes. The file gets its name only once it is whole. */
-export async function writeHistoryFile(name: string, text: string): Promise<number> {
+/** Adds text to the end of the file that is being written. */
+export type Append = (text: string) => Promise<void>;
+
+/** Writes a file piece by piece, and returns its size in bytes. It is named only once it is whole. */
+export async function streamHistoryFile(
+  name: string,
+  fill: (append: Append) => Promise<void>,
+): Promise<number> {
   const draft = historyFile(`${name}.part`);
   draft.create({ intermediates: true, overwrite: true });
-  draft.write(text);
+  await fill(async (text) => draft.write(text, { append: true }));
   return moveToHistory(draft, name);
+}
+
+export function writeHistoryFile(name: string, text: string): Promise<number> {
+  return streamHistoryFile(name, (append) => append(text));
 }
 
 export function readHistoryFile(name: string): Promise<string> {
@@ -42,8 +52,6 @@ export async function removeHistoryFile(name: string): Promise<void> {
   removeIfThere(historyFile(name));
 }
 
-/** Removes every file that holds diary data, apart from the database. */
 export async function clearAllFiles(): Promise<void> {
-  const copies = (['print', 'shared', 'picked'] as const).map(cacheFolder);
-  [folder(), ...copies].forEach(removeIfThere);
+  removeIfThere(folder());
 }

@@ -1,3 +1,4 @@
+import type { Append } from './historyFolder';
 import { download } from './share.web';
 
 /** In the browser's private file system, beside expo-sqlite's own folder. */
@@ -15,11 +16,25 @@ function ignoreMissing(error: unknown): void {
   if (!(error instanceof DOMException && error.name === 'NotFoundError')) throw error;
 }
 
-export async function writeHistoryFile(name: string, text: string): Promise<number> {
-  const content = new Blob([text]);
+export async function streamHistoryFile(
+  name: string,
+  fill: (append: Append) => Promise<void>,
+): Promise<number> {
   const file = await (await folder()).getFileHandle(name, { create: true });
-  await content.stream().pipeTo(await file.createWritable());
-  return content.size;
+  const stream = await file.createWritable();
+  try {
+    await fill((text) => stream.write(text));
+  } catch (error) {
+    // An open stream would keep the file from being removed.
+    await stream.abort();
+    throw error;
+  }
+  await stream.close();
+  return (await file.getFile()).size;
+}
+
+export function writeHistoryFile(name: string, text: string): Promise<number> {
+  return streamHistoryFile(name, (append) => append(text));
 }
 
 export async function readHistoryFile(name: string): Promise<string> {

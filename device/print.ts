@@ -1,11 +1,17 @@
 import { File } from 'expo-file-system';
 import { printAsync, printToFileAsync } from 'expo-print';
+import { Platform } from 'react-native';
 import { PAGE_MARGIN, type Paper } from '@/constants/paper';
-import { Refusal } from '@/utils/refusal';
+import { Refusal, refuseAs } from '@/utils/refusal';
 import { cacheFolder, removeIfThere } from './cacheFolders';
 import { historyFile, moveToHistory } from './historyFolder';
 
-export const REPORT_FORMAT = { extension: 'pdf', mimeType: 'application/pdf' };
+export const REPORT_FORMAT = {
+  extension: 'pdf',
+  mimeType: 'application/pdf',
+  // Android takes only the stylesheet's margin. iOS is given its own, and from 18.2 would add both.
+  pageMargin: Platform.OS === 'ios' ? 0 : PAGE_MARGIN,
+};
 
 /** Prints a report into the history folder, and returns its size in bytes. */
 export async function writeReport(name: string, html: string, paper: Paper): Promise<number> {
@@ -14,10 +20,9 @@ export async function writeReport(name: string, html: string, paper: Paper): Pro
       html,
       width: paper.width,
       height: paper.height,
-      // For iOS. Android takes them from the report's own @page rule.
       margins: { top: PAGE_MARGIN, right: PAGE_MARGIN, bottom: PAGE_MARGIN, left: PAGE_MARGIN },
       textZoom: 100,
-    });
+    }).catch(refuseAs('reports.printFailed'));
     return await moveToHistory(new File(uri), name);
   } finally {
     removeIfThere(cacheFolder('print'));

@@ -1,7 +1,8 @@
+import { PAGE_MARGIN } from '@/constants/paper';
 import { writeHistoryFile } from './historyFolder';
 
 /** A page cannot make a PDF, so it keeps the report itself and the browser prints that. */
-export const REPORT_FORMAT = { extension: 'html', mimeType: 'text/html' };
+export const REPORT_FORMAT = { extension: 'html', mimeType: 'text/html', pageMargin: PAGE_MARGIN };
 
 export const writeReport = writeHistoryFile;
 

@@ -1,14 +1,17 @@
 import { area } from './area';
 
 export const calendar = area({
-  day: {
-    scored: '{{date}}, {{title}} {{total}}, {{band}}',
-    incomplete: '{{date}}, HBI incomplete',
-    blank: '{{date}}, no entries',
-  },
+  noEntries: 'no entries',
+  warning: 'Warning sign:',
+  ahead: 'Show the entries in {{month}}, after today',
   legend: 'HBI of each day',
-  marked: '* Pain or bowel movements not recorded, so the score may be too low.',
-  blank: 'Days with no entries are blank.',
+  symbol: {
+    warning: 'A warning sign, such as blood or severe pain',
+    marked:
+      'May be too low: pain or bowel movements not recorded, or entries moved by a time zone change',
+    incomplete: 'The points that an incomplete day already has',
+  },
+  outlined: 'Today is only outlined, because its score can still rise.',
   add: 'Add',
   compare: 'Compare',
   pickFirst: 'Tap the first of two days to compare.',

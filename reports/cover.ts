@@ -1,126 +1,160 @@
-import { HBI_BANDS, type WellBeingLevel } from '@/constants/scales';
-import type { RangeSummary } from '@/types/summary';
+import { bandChart } from '@/charts/barCharts';
+import { hbiChart } from '@/charts/hbiChart';
+import { COVER_HEIGHT, PAGE_WIDTH } from '@/constants/paper';
+import { TOPICS } from '@/constants/scales';
+import { countDays } from '@/utils/days';
 import { formatDay, formatRange } from '@/wording/dateFormats';
-import { formatFigure, formatWeightChange, nameBandRange } from '@/wording/describeSummary';
-import { bandOf } from '@/utils/hbi';
-import { formatWeight } from '@/utils/weight';
-import { listOf } from '@/wording/phrases';
-import { signsShown, type Report } from './context';
-import { tag, type Content, type Html } from './html';
-import { hbiFigure } from './sections';
+import { dateIn } from '@/wording/describeSummary';
+import { describeIncomplete, describeMarks } from '@/wording/hbiReadings';
+import { capitalise, listOf } from '@/wording/phrases';
+import {
+  BOX_EXTRA,
+  chartBlock,
+  GAP,
+  heading,
+  heightOfAll,
+  paragraph,
+  smallPrint,
+  type Block,
+} from './blocks';
+import { isSignShown, SYMPTOM_SECTIONS, type Report } from './context';
+import { measureTable, todayLine, verdictLine } from './coverTable';
+import { hbiTiles } from './coverTiles';
+import { tag, typed } from './html';
+import { heightOf, splitText, TEXT } from './lines';
+import { heightAfter, roomUnder } from './pages';
+import { chartOptions } from './sections';
 
-function tile(name: string, value: Content, detail: string): Html {
-  return tag('div.tile', tag('div.name', name), tag('div.value', value), tag('div.muted', detail));
-}
+/** The HBI's plot takes the room that is left, and goes overleaf if that is too little. */
+const PLOT = { lowest: 56, usual: 96, highest: 170 };
+const COMMENT_WIDTH = PAGE_WIDTH - BOX_EXTRA.width;
+const COMMENT_EXTRA = GAP + BOX_EXTRA.height + TEXT.small.line;
+/** A comment has at least this much of the cover, and its parts overleaf are at most this high. */
+const COMMENT_HEIGHTS = { least: 2 * TEXT.body.line, later: 40 * TEXT.body.line };
 
-function outOf(days: number, { t, summary }: Report): string {
-  return t('insights.daysOutOf', { days, count: summary.daysInRange });
-}
-
-function hbiSummary(hbi: RangeSummary['hbi'], report: Report): Content {
-  const { t, locale } = report;
-  if (!hbi) return tag('p.muted', t('reports.page.noScore'));
-  const { latest } = hbi;
-  const band = bandOf(latest.value);
-  const about = [
-    formatDay(latest.day, 'short', locale),
-    ...(latest.day === report.today ? [t('reports.page.soFar')] : []),
-    ...latest.marks.map((mark) => t(`hbi.mark.${mark}`)),
-  ];
-  const scored = outOf(hbi.points.length, report);
-  const badge = tag(`span.band.${band}`, t(`hbi.band.${band}`));
+function titleBlocks({ t, title, summary, locale }: Report): Block[] {
+  const count = countDays(summary.range);
+  const recorded = t('reports.page.recorded', { days: summary.daysRecorded, count });
   return [
-    tag(
-      'div.tiles',
-      tile(t('reports.page.latest'), [latest.value, ' ', badge], listOf(about)),
-      tile(t('reports.page.median'), formatFigure(hbi.median), scored),
-      tile(t('reports.page.scored'), hbi.points.length, scored),
-    ),
-    tag(
-      'div.bands',
-      HBI_BANDS.map(({ name }) =>
-        tag(
-          `div.${name}`,
-          nameBandRange(name, t),
-          tag('b', t('insights.dayCount', { count: hbi.daysByBand[name] })),
-        ),
-      ),
-    ),
-    hbiFigure(report),
+    { html: typed('h1', title), height: heightOf(title, PAGE_WIDTH, TEXT.title) },
+    paragraph(recorded, {
+      lead: `${formatRange(summary.range, locale)}.`,
+      selector: 'p.verdict',
+      style: TEXT.verdict,
+    }),
   ];
 }
 
-function symptomTiles(report: Report): Html[] {
-  const { t, weightUnit } = report;
-  const { bowel, pain, wellBeing, weight } = report.summary;
-  const over = ({ points }: { points: unknown[] }): string =>
-    t('reports.page.basedOn', { days: outOf(points.length, report) });
-  const tiles: Html[] = [];
-  if (bowel) {
-    const { stools, liquidStools, blood } = bowel;
-    tiles.push(
-      tile(t('reports.page.stools'), formatFigure(stools.average), over(stools)),
-      tile(t('reports.page.liquid'), formatFigure(liquidStools.average), over(stools)),
-      tile(t('reports.page.bloodDays'), blood.days, over(stools)),
+function warningSigns(report: Report): Block[] {
+  const { t, sections, summary } = report;
+  if (!SYMPTOM_SECTIONS.some((section) => sections.includes(section))) return [];
+  const phrases = summary.warningSigns
+    .filter(({ sign }) => isSignShown(sign, sections))
+    .map(({ sign, days, last }) =>
+      t('reports.page.signDays', {
+        sign: t(`reports.page.sign.${sign}`),
+        count: days,
+        last: dateIn(report, last!),
+      }),
     );
-  }
-  if (pain) {
-    const peak = t('reports.page.outOfTen', { score: pain.peak });
-    tiles.push(tile(t('reports.page.peakPain'), peak, over(pain.dailyPeaks)));
-  }
-  if (wellBeing) {
-    const level = t(`scales.wellBeing.${Math.round(wellBeing.average) as WellBeingLevel}.name`);
-    const value = [formatFigure(wellBeing.average), ' ', tag('small', level)];
-    tiles.push(tile(t('reports.page.wellBeing'), value, over(wellBeing)));
-  }
-  if (weight) {
-    const [first, latest] = [weight.first, weight.latest].map(({ value }) =>
-      formatWeight(value, weightUnit),
-    );
-    const change = formatWeightChange(weight, weightUnit);
-    tiles.push(
-      weight.points.length > 1
-        ? tile(t('reports.page.weightChange'), change, t('reports.page.fromTo', { first, latest }))
-        : tile(t('reports.section.weight'), latest, over(weight)),
-    );
-  }
-  return tiles;
+  const lead = t('reports.page.signs');
+  if (phrases.length === 0) return [paragraph(t('reports.page.noSigns'), { lead, boxed: true })];
+  const text = `${capitalise(phrases.join('; '))}.`;
+  return [paragraph(text, { lead, selector: 'p.signs', style: TEXT.verdict, boxed: true })];
 }
 
-function warningSigns(report: Report): Content {
-  const { t } = report;
-  const signs = report.days.flatMap((day) => signsShown(day, report));
-  const phrases = [...new Set(signs)].map((sign) =>
-    t('insights.line.marked', {
-      mark: t(`hbi.sign.${sign}`),
-      count: signs.filter((other) => other === sign).length,
+function complicationsLine({ t, summary }: Report): Block[] {
+  const names = (summary.complications?.frequency ?? []).map(({ code, days }) =>
+    t('insights.onDays', {
+      what: t(`scales.complication.${code}.term`).toLowerCase(),
+      count: days,
     }),
   );
-  if (phrases.length === 0) return null;
-  return tag('p.signs', tag('b', t('reports.page.signs')), ' ', `${listOf(phrases)}.`);
+  const lead = `${t('reports.section.complications')}:`;
+  return names.length > 0 ? [paragraph(`${listOf(names)}.`, { lead })] : [];
 }
 
-/** The first page: all that a doctor with one minute needs. */
-export function cover(report: Report): Html {
-  const { t, locale, label, comment, sections } = report;
-  const tiles = symptomTiles(report);
-  const names = sections.map((section) => t(`reports.section.${section}`)).join(', ');
-  return tag(
-    'section.cover',
-    tag(
-      'header',
-      tag('div.name', t('reports.page.kind')),
-      tag('h1.typed', label || t('common.appName')),
-      tag('div.range', formatRange(report.range, locale)),
-      tag(
-        'div.muted',
-        t('reports.page.generated', { day: formatDay(report.today, 'medium', locale) }),
-      ),
-    ),
-    comment && [tag('h2', t('reports.page.comment')), tag('p.comment.typed', comment)],
-    sections.includes('hbi') && [tag('h2', t('hbi.name')), hbiSummary(report.summary.hbi, report)],
-    tiles.length > 0 && [tag('h2', t('reports.page.symptoms')), tag('div.tiles', tiles)],
-    warningSigns(report),
-    tag('p.smallprint', t('hbi.disclaimer'), ' ', t('reports.page.included', { names })),
+function hbiCaveats(report: Report): Block[] {
+  const marks = describeMarks(report.summary, report);
+  const incomplete = describeIncomplete(report.summary, report);
+  const sentences = [
+    incomplete && report.t('reports.page.incomplete', { incomplete }),
+    marks && report.t('reports.page.marked', { marks }),
+  ].filter(Boolean);
+  return sentences.length > 0 ? [smallPrint(sentences.join(' '))] : [];
+}
+
+function hbiCharts(report: Report, plotHeight: number): Block[] {
+  if (!report.summary.hbi?.points.fullDays.length) return [];
+  const options = { ...chartOptions(report), plotHeight };
+  const [days, bands] = [hbiChart, bandChart].map((draw) => draw(report.summary, options));
+  const blocks = [days, bands].flatMap((chart) => (chart ? chartBlock(chart) : []));
+  const html = tag(
+    'div.gap',
+    blocks.map((block) => block.html),
   );
+  return [{ html, height: GAP + heightOfAll(blocks) }];
+}
+
+function closingLine({ t, sections, summary, locale, timeZone }: Report): Block {
+  const day = formatDay(summary.today, 'medium', locale);
+  const names = sections.map((section) => t(`reports.section.${section}`)).join(', ');
+  const chosen = sections.length < TOPICS.length ? [t('reports.page.included', { names })] : [];
+  const sentences = [
+    t('reports.page.generated', { day, timeZone }),
+    t('hbi.disclaimer'),
+    ...chosen,
+  ];
+  return smallPrint(sentences.join(' '));
+}
+
+/** As much of the comment as `room` holds, and then the rest of it. */
+function commentBlocks({ t, comment }: Report, room: number): Block[] {
+  if (comment === '') return [];
+  const heights = { first: room - COMMENT_EXTRA, later: COMMENT_HEIGHTS.later };
+  return splitText(comment, COMMENT_WIDTH, TEXT.body, heights).map((part, at, parts) => {
+    const stage = at > 0 ? 'rest' : parts.length > 1 ? 'start' : 'whole';
+    const name = tag('div.name.small.muted', t(`reports.page.comment.${stage}`));
+    return {
+      html: tag('div.box.comment', name, typed('div', part)),
+      height: COMMENT_EXTRA + heightOf(part, COMMENT_WIDTH, TEXT.body),
+    };
+  });
+}
+
+/** The first page, with all that a doctor with one minute needs, and what it had no room for. */
+export function cover(report: Report): { page: Block[]; overleaf: Block[] } {
+  const { t, comment, sections } = report;
+  const top = [
+    ...titleBlocks(report),
+    ...warningSigns(report),
+    ...verdictLine(report),
+    ...(sections.includes('hbi') ? [hbiTiles(report)] : []),
+    ...todayLine(report),
+  ];
+  const figures = [...measureTable(report), ...complicationsLine(report), ...hbiCaveats(report)];
+  const closing = closingLine(report);
+  const room = [...top, ...figures, closing].reduce(
+    (left, block, at, all) => left - heightAfter(all[at - 1], block),
+    roomUnder(t('reports.page.kind'), COVER_HEIGHT),
+  );
+
+  const usualCharts = hbiCharts(report, PLOT.usual);
+  const leastForComment = comment === '' ? 0 : COMMENT_EXTRA + COMMENT_HEIGHTS.least;
+  const forComment = Math.max(leastForComment, room - heightOfAll(usualCharts));
+  const [start, ...rest] = commentBlocks(report, forComment);
+  const opening = start ? [start] : [];
+  const spare = room - heightOfAll(opening) - heightOfAll(usualCharts);
+  const plotHeight = Math.min(PLOT.usual + spare, PLOT.highest);
+  const chartFits = usualCharts.length === 0 || plotHeight >= PLOT.lowest;
+  return {
+    page: [
+      ...top,
+      ...(chartFits ? hbiCharts(report, plotHeight) : []),
+      ...figures,
+      ...opening,
+      closing,
+    ],
+    overleaf: [...rest, ...(chartFits ? [] : [heading(t('hbi.name')), ...usualCharts])],
+  };
 }

@@ -10,21 +10,26 @@ const BYTE_ORDER_MARK = '\uFEFF';
 /** What a spreadsheet would run as a formula, and the guard itself so that it can be undone. */
 const NEEDS_GUARD = /^[=+\-@\t\r']/;
 
-function csvOf(header: string[], rows: Cell[][]): string {
+const headerOf = (names: string[]): string => `${BYTE_ORDER_MARK}${names.join()}\r\n`;
+
+function linesOf(rows: Cell[][]): string {
   const body = unparse(rows, {
     quotes: (cell) => typeof cell === 'string',
     escapeFormulae: NEEDS_GUARD,
   });
-  return `${BYTE_ORDER_MARK}${header.join()}\r\n${body}\r\n`;
+  return body && `${body}\r\n`;
 }
 
-/** One row for each entry, in the order of the diary. */
-export function diaryCsv(days: DiaryDay[]): string {
+export const CSV_HEADER = headerOf(CSV_COLUMN_NAMES);
+
+/** One row for each entry, in the order of the diary. A file is the header and any run of these. */
+export function csvRows(days: DiaryDay[]): string {
   const columns = Object.values(CSV_COLUMNS);
-  const rows = days.flatMap((day) =>
-    entriesOf(day.records).map((entry) => columns.map(({ cell }) => cell(entry, day.snapshot))),
+  return linesOf(
+    days.flatMap((day) =>
+      entriesOf(day.records).map((entry) => columns.map(({ cell }) => cell(entry, day.snapshot))),
+    ),
   );
-  return csvOf(CSV_COLUMN_NAMES, rows);
 }
 
 /** Explains each column, then each of its codes, and ends with the scales. */
@@ -41,7 +46,7 @@ export function csvKey(zone: string, t: TFunction): string {
     const body = lines.map(({ text, bullet }) => (bullet ? `• ${text}` : text));
     return [null, null, [heading, ...body].join('\n')];
   });
-  return csvOf(['column', 'code', 'meaning'], [...columns, ...scales]);
+  return headerOf(['column', 'code', 'meaning']) + linesOf([...columns, ...scales]);
 }
 
 /** The header and the first rows of a file made here. */

@@ -44,6 +44,8 @@ function each<Code extends Cell>(
   return (t) => codes.map((code) => [code, meaning(code, t)]);
 }
 
+const NONE = 'none';
+
 const FLAG_CODES = each([true, false], (flag, t) => t(flag ? 'reports.key.yes' : 'reports.key.no'));
 
 /** The data file and its key are both made from this, in this order. */
@@ -89,11 +91,11 @@ export const CSV_COLUMNS = {
     codes: each(MASS_LEVELS, (level, t) => t(`scales.mass.${level}.term`)),
   },
   complications: {
-    cell: only('complications', ({ value }) => value.join(';')),
-    codes: each(
-      COMPLICATIONS,
-      (code, t) =>
-        `${t(`scales.complication.${code}.term`)}. ${t(`scales.complication.${code}.detail`)}`,
+    cell: only('complications', ({ value }) => value.join(';') || NONE),
+    codes: each([NONE, ...COMPLICATIONS], (code, t) =>
+      code === NONE
+        ? t('reports.key.none')
+        : `${t(`scales.complication.${code}.term`)}. ${t(`scales.complication.${code}.detail`)}`,
     ),
   },
   weight_kg: { cell: only('weight', ({ kg }) => Number(kg.toFixed(3))) },

@@ -8,31 +8,32 @@ export type Content = Html | string | number | null | undefined | false | Conten
 
 function render(content: Content): string {
   if (content === null || content === undefined || content === false) return '';
+  if (typeof content === 'number') return String(content);
   if (Array.isArray(content)) return content.map(render).join('');
   if (typeof content === 'object') return content.markup;
-  return String(content).replace(/[&<>]/g, (sign) => `&#${sign.charCodeAt(0)};`);
+  return content.replace(/[&<>]/g, (sign) => `&#${sign.charCodeAt(0)};`);
 }
 
 /** An element, named as in CSS: `td.figure.muted`. */
 export function tag(selector: string, ...content: Content[]): Html {
+  return tagWith('', selector, content);
+}
+
+/** The attributes are markup, so they never hold the user's text. */
+export function tagWith(attributes: string, selector: string, content: Content): Html {
   const [name, ...classes] = selector.split('.');
-  // HTML has no self-closing cells, so an empty one holds a space.
-  const inside = render(content) || ' ';
-  return { markup: element(name, { class: classes.join(' ') || undefined }, inside) };
+  const named = classes.length > 0 ? ` class="${classes.join(' ')}"` : '';
+  return {
+    markup: `<${name}${named}${attributes && ` ${attributes}`}>${render(content)}</${name}>`,
+  };
+}
+
+/** What the user typed, with its own line breaks and writing direction. */
+export function typed(selector: string, text: string): Html {
+  return tagWith('dir="auto"', `${selector}.typed`, text);
 }
 
 /** One of the app's own drawings. The words around it say what it shows. */
-export function drawing(svg: string | undefined, kind = 'chart'): Content {
-  return svg && { markup: element('div', { class: kind, 'aria-hidden': 'true' }, svg) };
-}
-
-/** A table whose first column names its rows, and whose others are figures. */
-export function figureTable(header: string[], rows: Content[][]): Html {
-  const row = (name: string, cells: Content[]): Html =>
-    tag('tr', ...cells.map((cell, at) => tag(at === 0 ? name : `${name}.figure`, cell)));
-  return tag(
-    'table',
-    tag('thead', row('th', header)),
-    tag('tbody', ...rows.map((cells) => row('td', cells))),
-  );
+export function drawing(svg: string, kind = 'chart'): Html {
+  return { markup: element('div', { class: kind, 'aria-hidden': 'true' }, svg) };
 }

@@ -1,5 +1,10 @@
-import { PAGE_MARGIN, type Paper } from '@/constants/paper';
+import { PAGE_WIDTH, type Paper } from '@/constants/paper';
 import { bandColours, palettes } from '@/constants/tokens';
+import { CELL_PADDING, GAP, HEADING_HEIGHT, SUBHEADING_HEIGHT } from './blocks';
+import { FIGURE_HEIGHT } from './coverTiles';
+import { TEXT, type TextStyle } from './lines';
+import { FOLIO_WIDTH } from './pages';
+import { STOOLS_HEIGHT, TORSO_HEIGHT } from './sections';
 
 const { accent, accentTint, danger, line, muted, outline, page, surface, text } = palettes.light;
 
@@ -7,69 +12,71 @@ const BANDS = Object.entries(bandColours)
   .map(([band, { fill, ink }]) => `.${band} { background: ${fill}; color: ${ink}; }`)
   .join('\n');
 
-/** System fonts only: a phone prints without the app's own. */
-export function reportStyles(paper: Paper): string {
+const sized = (style: TextStyle): string =>
+  `font-size: ${style.size}px; line-height: ${style.line}px;`;
+
+/** System fonts only: a phone prints without the app's own. Heights must agree with `blocks.ts`. */
+export function reportStyles(paper: Paper, pageMargin: number): string {
   return `
-@page {
-  size: ${paper.name};
-  margin: ${PAGE_MARGIN}pt;
-  @bottom-right { content: counter(page) ' / ' counter(pages); font: 10px sans-serif; color: ${muted}; }
-}
-* { box-sizing: border-box; -webkit-print-color-adjust: exact; print-color-adjust: exact; }
+@page { size: ${paper.name}; margin: ${pageMargin}pt; }
+* { box-sizing: border-box; margin: 0; -webkit-print-color-adjust: exact; print-color-adjust: exact; }
 body {
-  margin: 0; background: ${surface}; color: ${text}; -webkit-text-size-adjust: 100%;
-  font: 12px/1.4 -apple-system, Roboto, Helvetica, Arial, sans-serif;
+  background: ${surface}; color: ${text}; -webkit-text-size-adjust: 100%;
+  font-family: Helvetica, Arial, Roboto, sans-serif; ${sized(TEXT.body)}
 }
-@media screen { body { max-width: 800px; margin: auto; padding: 40px; } }
-h1 { margin: 2px 0; font-size: 28px; line-height: 1.2; }
+section { width: ${PAGE_WIDTH}px; margin: auto; }
+section + section { break-before: page; }
+@media screen {
+  section { box-sizing: content-box; padding: 32px 0; content-visibility: auto; contain-intrinsic-height: auto 880px; }
+  section + section { border-top: 8px solid ${line}; }
+}
+.head { display: flex; margin-bottom: ${GAP}px; padding-bottom: 2px; border-bottom: 1px solid ${outline}; }
+.head > div:first-child { flex: 1; text-align: left; }
+.folio { width: ${FOLIO_WIDTH}px; text-align: right; white-space: nowrap; }
+h1 { ${sized(TEXT.title)} }
 h2 {
-  margin: 20px 0 8px; padding-bottom: 3px; border-bottom: 1px solid ${accent};
-  color: ${accent}; font-size: 15px; break-after: avoid;
+  height: ${HEADING_HEIGHT}px; padding-top: 18px; border-bottom: 1px solid ${accent};
+  color: ${accent}; font-size: 15px; line-height: 18px;
 }
-h3 { margin: 10px 0 2px; font-size: 12px; break-after: avoid; }
-p { margin: 0 0 4px; }
+h3 { height: ${SUBHEADING_HEIGHT}px; padding-top: 9px; font-size: 11px; }
+p, table, .tiles, .comment, .gap { margin-top: ${GAP}px; }
 svg { display: block; width: 100%; }
-.whole, .tiles, .bands, .chart, .note, .signs, tr { break-inside: avoid; }
-.lead { break-after: avoid; }
+.small { ${sized(TEXT.small)} }
+.verdict, .signs { ${sized(TEXT.verdict)} }
+.alert { color: ${danger}; font-weight: 600; ${sized(TEXT.alert)} }
 .muted { color: ${muted}; }
-.typed { white-space: pre-wrap; overflow-wrap: anywhere; }
-.name { color: ${muted}; font-size: 10px; font-weight: 600; text-transform: uppercase; }
+.lines, th { white-space: pre-line; }
+.typed { white-space: pre-wrap; overflow-wrap: anywhere; unicode-bidi: plaintext; text-align: start; tab-size: 3; }
+.name { font-weight: 600; text-transform: uppercase; white-space: nowrap; }
 
-.cover { break-after: page; }
-@media print { .cover + section > h2 { margin-top: 0; } }
-header { padding: 2px 0 2px 16px; border-left: 5px solid ${accent}; }
-.range { font-size: 17px; }
-.comment { padding: 8px 12px; border-radius: 6px; background: ${accentTint}; }
-.tiles { display: grid; grid-template-columns: repeat(3, 1fr); gap: 8px; }
-.tile { padding: 7px 12px; border: 1px solid ${line}; border-radius: 6px; background: ${page}; font-size: 11px; }
-.value { font-size: 24px; font-weight: 600; line-height: 1.25; }
-.value small { font-size: 12px; font-weight: 400; }
-.band { padding: 2px 8px; border-radius: 10px; font-size: 12px; vertical-align: 4px; }
-.bands { display: flex; margin-top: 8px; overflow: hidden; border-radius: 6px; }
-.bands div { display: flex; flex: 1; justify-content: space-between; padding: 5px 10px; font-size: 11px; }
-.signs { margin-top: 12px; padding: 7px 12px; border: 1px solid ${danger}; border-left-width: 5px; border-radius: 6px; }
-.smallprint { margin-top: 12px; color: ${muted}; font-size: 10px; }
+.box { padding: 5px 9px; border: 1px solid ${line}; border-radius: 6px; background: ${page}; }
+.signs { border-color: ${danger}; border-left-width: 5px; background: none; }
+.comment { background: ${accentTint}; }
+.tiles { display: flex; gap: ${GAP}px; }
+.tiles > div { flex: 1; min-width: 0; }
+.value { display: flex; align-items: center; gap: 8px; height: ${FIGURE_HEIGHT}px; font-size: 26px; font-weight: 600; white-space: nowrap; }
+.band { padding: 2px 8px; border: 1px solid ${outline}; border-radius: 10px; font-size: 12px; }
 
-.columns { display: flex; gap: 28px; }
-.columns > div { flex: 1; }
-.columns > .wide { flex: 0 0 440px; }
-.columns > .torso { flex: 0 0 170px; }
-.sides { display: flex; justify-content: space-between; color: ${muted}; font-size: 10px; }
-table { width: 100%; border-collapse: collapse; line-height: 1.25; }
-th, td { padding: 2px 4px; border-bottom: 1px solid ${line}; text-align: left; }
-th { border-color: ${outline}; color: ${muted}; font-size: 10px; vertical-align: bottom; }
-.figure { text-align: right; }
-.days { margin-bottom: 8px; table-layout: fixed; font-size: 10px; }
+table { width: 100%; border-collapse: collapse; table-layout: fixed; }
+th, td { padding: 2px ${CELL_PADDING}px; border-bottom: 1px solid ${line}; text-align: left; vertical-align: top; }
+th { border-color: ${outline}; color: ${muted}; ${sized(TEXT.small)} vertical-align: bottom; }
+.aside { display: inline-block; }
+.worse { color: ${danger}; font-weight: 600; }
+.same { color: ${muted}; }
+.weights { width: auto; white-space: nowrap; }
 .days th { font-size: 9px; }
-.day { width: 102px; white-space: nowrap; }
-.score { width: 92px; white-space: nowrap; }
-.days .part { width: 40px; padding: 2px 0; text-align: center; }
-.total { display: inline-block; min-width: 24px; border-radius: 3px; font-weight: 600; text-align: center; }
-.note { display: grid; grid-template-columns: 150px 1fr; padding: 3px 0; border-top: 1px solid ${line}; }
+.days tr > :not(:first-child):not(:last-child) { padding: 2px 0; border-right: 1px solid ${line}; text-align: center; }
+.days td:not(:last-child) { white-space: nowrap; }
+.days.scored tr > :nth-child(2):not(:last-child) { text-align: left; }
+.total { display: inline-block; min-width: 26px; border-radius: 3px; font-weight: 600; text-align: center; }
 
-.scales { font-size: 11px; }
-.bullet { display: list-item; margin: 0 0 2px 18px; }
-.stools { display: grid; grid-template-columns: repeat(7, 1fr); font-size: 10px; text-align: center; }
+.columns { display: flex; gap: 48px; height: ${TORSO_HEIGHT}px; }
+.columns > div { flex: 0 0 280px; }
+.columns > .torso { flex-basis: 170px; }
+.torso svg { height: ${TORSO_HEIGHT - TEXT.small.line}px; }
+.sides { display: flex; justify-content: space-between; }
+.stools { display: flex; height: ${STOOLS_HEIGHT}px; padding-top: ${GAP}px; text-align: center; }
+.stools > div { flex: 1; }
 .stool { width: 56px; margin: auto; }
 ${BANDS}`;
 }

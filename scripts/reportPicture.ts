@@ -9,6 +9,7 @@ import { i18n } from '@/locales';
 import { reportHtml } from '@/reports/report';
 import { chromiumPath } from '@/scripts/chromium';
 import { sampleDiary } from '@/scripts/sampleDiary';
+import { PAGE_MARGIN } from '@/constants/paper';
 import { TOPICS } from '@/constants/scales';
 import { scoreDays } from '@/utils/hbi';
 import { lastDays } from '@/utils/ranges';
@@ -25,7 +26,7 @@ async function drawCover() {
       comment: 'I would like to talk about my last flare, and what to do when the next one starts.',
     },
     scoreDays(sampleDiary({ seed: 1, days: DAYS, lastDay: LAST_DAY })),
-    '2026-03-04',
+    { today: LAST_DAY, timeZone: 'Europe/London', pageMargin: PAGE_MARGIN },
     { t: i18n.t, locale: 'en-GB', weightUnit: 'kg', uses24HourClock: true, firstWeekday: 1 },
   );
   const browser = await chromium.launch({ executablePath: chromiumPath() });

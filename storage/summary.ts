@@ -1,9 +1,9 @@
-import { between } from 'drizzle-orm';
-import type { DayRange, DiaryDay } from '@/types/records';
+import { between, gt, max, min } from 'drizzle-orm';
+import type { Day, DayRange, DiaryDay } from '@/types/records';
 import type { RangeSummary } from '@/types/summary';
 import { countDays } from '@/utils/days';
 import { summariseDays } from '@/utils/summary';
-import { read } from './database';
+import { read, type Db } from './database';
 import { readDays } from './records';
 import { hbiSnapshots } from './schema';
 
@@ -28,14 +28,39 @@ async function slicesOf(range: DayRange): Promise<DayRange[]> {
 }
 
 /**
- * Each slice takes its own turn at the database, so that taps and saves get in between.
- * Stops early, with an error, once it is aborted.
+ * Hands over a range's days a slice at a time, with the share that is done. Each slice takes its
+ * own turn at the database, so that taps and saves get in between.
  */
-export async function readSummary(range: DayRange, signal: AbortSignal): Promise<RangeSummary> {
-  const days: DiaryDay[] = [];
-  for (const slice of await slicesOf(range)) {
-    if (signal.aborted) throw new Error('The summary is no longer wanted.');
-    days.push(...(await read((db) => readDays(db, slice))));
+export async function readInSlices(
+  range: DayRange,
+  take: (days: DiaryDay[], done: number) => void | Promise<void>,
+): Promise<void> {
+  const slices = await slicesOf(range);
+  for (const [at, slice] of slices.entries()) {
+    await take(await read((db) => readDays(db, slice)), (at + 1) / slices.length);
   }
-  return summariseDays(days, range);
+}
+
+/** Stops early, with an error, once it is aborted. */
+export async function readSummary(
+  range: DayRange,
+  today: Day,
+  signal: AbortSignal,
+): Promise<RangeSummary> {
+  const days: DiaryDay[] = [];
+  await readInSlices(range, (slice) => {
+    if (signal.aborted) throw new Error('The summary is no longer wanted.');
+    days.push(...slice);
+  });
+  return summariseDays(days, range, today);
+}
+
+/** From the first to the last day after today that has an entry, if there is one. */
+export async function readDaysAhead(db: Db, today: Day): Promise<DayRange | null> {
+  const { date } = hbiSnapshots;
+  const [{ start, end }] = await db
+    .select({ start: min(date), end: max(date) })
+    .from(hbiSnapshots)
+    .where(gt(date, today));
+  return start && end ? { start, end } : null;
 }

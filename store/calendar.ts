@@ -1,5 +1,6 @@
 import { readSnapshots } from '@/storage/snapshots';
-import type { Day, HbiSnapshot } from '@/types/records';
+import { readDaysAhead } from '@/storage/summary';
+import type { Day, DayRange, HbiSnapshot } from '@/types/records';
 import { rangeOfMonth, shiftMonth } from '@/utils/months';
 import type { Thunk } from '.';
 import { diaryApi, fromStorage } from './api';
@@ -19,10 +20,14 @@ const calendarApi = diaryApi.injectEndpoints({
         })),
       providesTags: ['Derived'],
     }),
+    daysAhead: build.query<DayRange | null, Day>({
+      queryFn: (today) => fromStorage((db) => readDaysAhead(db, today)),
+      providesTags: ['Derived'],
+    }),
   }),
 });
 
-export const { useMonthQuery } = calendarApi;
+export const { useMonthQuery, useDaysAheadQuery } = calendarApi;
 
 /** Reads the months on either side, so that a turn is one render with no wait. */
 export function readAroundMonth(month: Day): Thunk<void> {

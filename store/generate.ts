@@ -1,15 +1,18 @@
+import isEqual from 'fast-deep-equal';
 import { PAPERS } from '@/constants/paper';
-import { writeHistoryFile } from '@/device/historyFolder';
+import { streamHistoryFile, writeHistoryFile } from '@/device/historyFolder';
 import { REPORT_FORMAT, writeReport } from '@/device/print';
 import { timeZoneName } from '@/device/region';
-import { csvKey, diaryCsv } from '@/reports/csv';
+import { daysShown } from '@/reports/context';
+import { CSV_HEADER, csvKey, csvRows } from '@/reports/csv';
 import { freshStem } from '@/reports/fileNames';
 import { reportHtml } from '@/reports/report';
 import { checkRequest, type ReportRequest } from '@/reports/request';
 import { read, write } from '@/storage/database';
 import { addFiles, readFiles } from '@/storage/generatedFiles';
 import { readDays } from '@/storage/records';
-import type { DayRange, DiaryDay, GeneratedFile } from '@/types/records';
+import { readInSlices } from '@/storage/summary';
+import type { DayRange, GeneratedFile } from '@/types/records';
 import { dayOf } from '@/utils/days';
 import { newId } from '@/utils/ids';
 import { checkRange } from '@/utils/ranges';
@@ -17,75 +20,87 @@ import { Refusal } from '@/utils/refusal';
 import type { Wording } from '@/wording/phrases';
 import type { Thunk } from '.';
 import { changeHistory } from './history';
+import { saveSettings } from './settings';
 
-export const STAGES = ['reading', 'writing'] as const;
-export type Stage = (typeof STAGES)[number];
 export type Generation = Thunk<Promise<GeneratedFile[]>>;
+/** Told the share of the work that is done, from 0 to 1. */
+export type OnProgress = (done: number) => void;
 
-interface Draft {
-  kind: GeneratedFile['kind'];
+interface Draft
+  extends Pick<GeneratedFile, 'kind'>, Partial<Pick<GeneratedFile, 'label' | 'sections'>> {
   ending: string;
   /** Writes the file, and returns its size in bytes. */
   save(name: string): Promise<number>;
 }
 
 /** Makes all of a range's files and their records, or none of them. */
-function generate(
-  what: 'report' | 'data',
-  range: DayRange,
-  onStage: (stage: Stage) => void,
-  draft: (days: DiaryDay[]) => Draft[],
-): Generation {
+function generate(what: 'report' | 'data', range: DayRange, drafts: Draft[]): Generation {
   return changeHistory(async () => {
-    checkRange(range, dayOf(new Date()));
-    onStage('reading');
-    const days = await read((db) => readDays(db, range));
-    if (days.length === 0) throw new Refusal('reports.noEntries');
-    onStage('writing');
     const taken = (await read(readFiles)).map(({ path }) => path);
     const stem = freshStem(what, range, taken);
     const createdAt = new Date().toISOString();
-    const common = {
-      rangeStart: range.start,
-      rangeEnd: range.end,
-      label: null,
-      sections: null,
-      createdAt,
-    };
+    const common = { rangeStart: range.start, rangeEnd: range.end, createdAt };
     const files: GeneratedFile[] = [];
-    for (const { kind, ending, save } of draft(days)) {
+    for (const { kind, ending, save, label = null, sections = null } of drafts) {
       const path = stem + ending;
-      files.push({ id: newId(), kind, path, sizeBytes: await save(path), ...common });
+      const sizeBytes = await save(path);
+      files.push({ id: newId(), kind, path, sizeBytes, label, sections, ...common });
     }
     await write((db) => addFiles(db, files));
     return files;
   });
 }
 
+/** Also remembers the label and sections for the next report. */
 export function generateReport(
   request: ReportRequest,
   wording: Wording,
-  onStage: (stage: Stage) => void,
+  onProgress: OnProgress,
 ): Generation {
-  checkRequest(request);
-  return generate('report', request.range, onStage, (days) => {
-    const html = reportHtml(request, days, dayOf(new Date()), wording);
+  return async (dispatch, getState) => {
+    const { range, label } = request;
+    const sections = [...request.sections];
+    const today = dayOf(new Date());
+    checkRange(range, today);
+    checkRequest(request);
+    const days = await read((db) => readDays(db, range));
+    if (daysShown(days, sections).length === 0) throw new Refusal('reports.noEntries');
+    onProgress(0.5);
+    const { reportLabel, reportSections } = getState().settings;
+    if (!isEqual([reportLabel, reportSections], [label, sections])) {
+      await dispatch(saveSettings({ reportLabel: label, reportSections: sections }));
+    }
+    const { extension, pageMargin } = REPORT_FORMAT;
+    const html = reportHtml(
+      request,
+      days,
+      { today, timeZone: timeZoneName(), pageMargin },
+      wording,
+    );
     const save = (name: string): Promise<number> => writeReport(name, html, PAPERS[wording.locale]);
-    return [{ kind: 'pdf', ending: `.${REPORT_FORMAT.extension}`, save }];
-  });
+    const draft = { kind: 'pdf', ending: `.${extension}`, label, sections, save } as const;
+    return dispatch(generate('report', range, [draft]));
+  };
 }
 
-export function generateCsv(
-  range: DayRange,
-  { t }: Wording,
-  onStage: (stage: Stage) => void,
-): Generation {
-  return generate('data', range, onStage, (days) => [
-    { kind: 'csv', ending: '.csv', save: (name) => writeHistoryFile(name, diaryCsv(days)) },
-    {
-      kind: 'csv_key',
-      ending: '-key.csv',
-      save: (name) => writeHistoryFile(name, csvKey(timeZoneName(), t)),
-    },
+/** Only one slice of the diary is ever in memory. The range may reach entries dated after today. */
+export function generateCsv(range: DayRange, { t }: Wording, onProgress: OnProgress): Generation {
+  checkRange(range);
+  const saveData = (name: string): Promise<number> =>
+    streamHistoryFile(name, async (append) => {
+      let header = CSV_HEADER;
+      await readInSlices(range, async (days, done) => {
+        if (days.length === 0) return;
+        await append(header + csvRows(days));
+        header = '';
+        onProgress(done);
+      });
+      if (header !== '') throw new Refusal('reports.noEntries');
+    });
+  const saveKey = (name: string): Promise<number> =>
+    writeHistoryFile(name, csvKey(timeZoneName(), t));
+  return generate('data', range, [
+    { kind: 'csv', ending: '.csv', save: saveData },
+    { kind: 'csv_key', ending: '-key.csv', save: saveKey },
   ]);
 }

@@ -1,14 +1,15 @@
 import { readSummary } from '@/storage/summary';
-import type { DayRange } from '@/types/records';
+import type { Day, DayRange } from '@/types/records';
 import type { RangeSummary } from '@/types/summary';
 import { diaryApi } from './api';
 
 export const { useSummaryQuery } = diaryApi.injectEndpoints({
   endpoints: (build) => ({
-    summary: build.query<RangeSummary, DayRange>({
-      queryFn: (range, { signal }) =>
-        readSummary(range, signal).then(
-          (data) => ({ data }),
+    summary: build.query<RangeSummary, { range: DayRange; today: Day }>({
+      queryFn: ({ range, today }, { signal }) =>
+        readSummary(range, today, signal).then(
+          // Frozen at the top, the store does not walk its thousands of points to freeze each.
+          (summary) => ({ data: Object.freeze(summary) }),
           (error) => ({ error: String(error) }),
         ),
       // Leaving a range drops it, which also stops a long read that is under way.

@@ -1,9 +1,10 @@
 import type {
   BristolType,
   Complication,
+  HbiBand,
   HbiMark,
   PainRegion,
-  ScoredBand,
+  WarningSign,
 } from '@/constants/scales';
 import type { Day, DayRange, Note } from './records';
 
@@ -12,70 +13,116 @@ export interface DayValue {
   value: number;
 }
 
+/** A day's HBI total, or the points that it has if it is incomplete. */
 export interface ScoredDay extends DayValue {
+  band: HbiBand;
   marks: HbiMark[];
 }
 
-/** One value for each day that has one, in date order, and never empty. */
+/** One value for each day that has one. Today is kept apart, because it is unfinished. */
 export interface Trend<Point extends DayValue = DayValue> {
-  points: Point[];
-  first: Point;
-  latest: Point;
-  average: number;
+  /** In date order, without today. */
+  fullDays: Point[];
+  today: Point | null;
+  /** Of the full days, and null without one. */
+  average: number | null;
+  /** The latest of the highest full days, or today if it is higher still. */
+  worst: Point;
 }
 
-export interface HbiSummary extends Trend<ScoredDay> {
-  median: number;
-  daysByBand: Record<ScoredBand, number>;
+/** How often something happened, today included. */
+export interface Tally {
+  days: number;
+  last: Day | null;
+}
+
+export interface MovementTally extends Tally {
+  movements: number;
+}
+
+/** The counts are of full days. */
+export interface HbiSummary {
+  /** Complete and incomplete days alike, so the true average is at least this one. */
+  points: Trend<ScoredDay>;
+  /** Complete days alone. */
+  totals: Trend<ScoredDay> | null;
+  daysByBand: Record<HbiBand, number>;
   daysByMark: Record<HbiMark, number>;
+  /** Incomplete days that already have too many points for remission. */
+  activeIncompleteDays: number;
 }
 
 /** Of the days with at least one movement. */
 export interface BowelSummary {
-  stools: Trend;
-  liquidStools: Trend;
+  days: number;
   movements: number;
+  stools: Trend;
+  liquid: Trend;
   byType: Record<BristolType, number>;
-  blood: { movements: number; days: number };
-  urgent: { movements: number; days: number };
+  night: MovementTally;
+  urgency: MovementTally;
+  blood: MovementTally;
 }
 
 export interface PainSummary {
   /** The highest score of each day. */
   dailyPeaks: Trend;
   readings: number;
-  /** Of all readings. */
-  average: number;
-  peak: number;
   /** The readings that name each region. */
   byRegion: Record<PainRegion, number>;
 }
 
 export interface ComplicationsSummary {
-  /** Days with well-being, mass or a complication answered. */
-  daysAssessed: number;
-  daysWithAny: number;
+  /** Days on which the question was answered, with "none" or otherwise. */
+  daysAnswered: number;
+  any: Tally;
   /** Those that occurred, the most frequent first. */
-  frequency: { code: Complication; days: number }[];
+  frequency: (Tally & { code: Complication })[];
 }
 
-export interface NotesSummary {
-  count: number;
-  days: number;
-  /** The last few, newest first. */
-  recent: Note[];
+/** In kilograms: the last one recorded on each day. A weighing is whole, so today's counts. */
+export interface WeightSummary {
+  points: DayValue[];
+  first: DayValue;
+  latest: DayValue;
+  lowest: DayValue;
 }
 
 /** A topic is null when nothing was recorded for it. */
-export interface RangeSummary {
+export interface Period {
   range: DayRange;
-  daysInRange: number;
+  /** The days of the range that are over. */
+  fullDayCount: number;
   hbi: HbiSummary | null;
   bowel: BowelSummary | null;
   pain: PainSummary | null;
   wellBeing: Trend | null;
   complications: ComplicationsSummary | null;
-  /** In kilograms: the last one recorded on each day. */
-  weight: Trend | null;
-  notes: NotesSummary | null;
+  weight: WeightSummary | null;
+  /** Newest first. */
+  notes: Note[] | null;
 }
+
+export interface RangeSummary extends Period {
+  today: Day;
+  /** The last 7 full days, or as many as the range has. Null for today alone. */
+  week: Period | null;
+  /** The range without the blank time before its first entry. */
+  charted: DayRange;
+  daysRecorded: number;
+  /** Those that occurred. */
+  warningSigns: (Tally & { sign: WarningSign })[];
+}
+
+/** What the last week and the whole range are set side by side on. */
+export type Measure =
+  | 'hbi'
+  | 'stools'
+  | 'liquid'
+  | 'night'
+  | 'urgency'
+  | 'blood'
+  | 'pain'
+  | 'wellBeing'
+  | 'complications'
+  | 'weight';

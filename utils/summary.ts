@@ -4,162 +4,183 @@ import {
   HBI_BANDS,
   HBI_MARKS,
   PAIN_REGIONS,
+  WARNING_SIGNS,
   type Topic,
 } from '@/constants/scales';
-import type { DayRange, DiaryDay, DiaryRecords } from '@/types/records';
+import type { BowelMovement, Day, DayRange, DiaryDay } from '@/types/records';
 import type {
   BowelSummary,
   ComplicationsSummary,
   DayValue,
   HbiSummary,
-  NotesSummary,
+  MovementTally,
   PainSummary,
+  Period,
   RangeSummary,
+  ScoredDay,
   Trend,
+  WeightSummary,
 } from '@/types/summary';
-import { countDays } from './days';
-import { bandOf, marksOf, scoreDays } from './hbi';
+import { countDays, isNight, shiftDay } from './days';
+import { bandOf, marksOf, pointsSoFar } from './hbi';
+import { lastDays } from './ranges';
+import { countEach, tallyOf, trendOf } from './trends';
 
-const RECENT_NOTES = 5;
+const WEEK = 7;
 const FEWEST_POINTS = 2;
 
-export function meanOf(values: number[]): number {
-  return values.reduce((sum, value) => sum + value, 0) / values.length;
-}
-
-function medianOf(values: number[]): number {
-  const sorted = [...values].sort((a, b) => a - b);
-  const middle = (sorted.length - 1) / 2;
-  return (sorted[Math.floor(middle)] + sorted[Math.ceil(middle)]) / 2;
-}
-
-function countEach<Key extends string | number>(keys: readonly Key[], found: Key[]) {
-  const counts = Object.fromEntries(keys.map((key) => [key, 0])) as Record<Key, number>;
-  for (const key of found) counts[key] += 1;
-  return counts;
-}
-
-function trendOf<Point extends DayValue>(points: Point[]): Trend<Point> | null {
-  if (points.length === 0) return null;
-  const average = meanOf(points.map(({ value }) => value));
-  return { points, first: points[0], latest: points[points.length - 1], average };
-}
+export const ALL_BANDS = [...HBI_BANDS.map(({ name }) => name), 'incomplete' as const];
 
 /** Zero is a value. Only null and undefined leave a day out. */
-function dailyTrend(
+function valuesOf(
   days: DiaryDay[],
   valueOf: (day: DiaryDay) => number | null | undefined,
-): Trend | null {
+): DayValue[] {
   const points = days.map((entry) => ({ day: entry.day, value: valueOf(entry) }));
-  return trendOf(points.filter((point): point is DayValue => typeof point.value === 'number'));
+  return points.filter((point): point is DayValue => typeof point.value === 'number');
 }
 
-function summariseHbi(days: DiaryDay[]): HbiSummary | null {
-  const trend = trendOf(
-    days.flatMap(({ day, snapshot }) =>
-      snapshot.total === null ? [] : { day, value: snapshot.total, marks: marksOf(snapshot) },
-    ),
-  );
-  if (!trend) return null;
-  const totals = trend.points.map(({ value }) => value);
-  const bands = HBI_BANDS.map(({ name }) => name);
-  const marks = trend.points.flatMap((point) => point.marks);
-  return {
-    ...trend,
-    median: medianOf(totals),
-    daysByBand: countEach(bands, totals.map(bandOf)),
-    daysByMark: countEach(HBI_MARKS, marks),
-  };
-}
-
-function summariseBowel(allDays: DiaryDay[]): BowelSummary | null {
-  const days = allDays.filter(({ snapshot }) => snapshot.movements > 0);
-  const stools = dailyTrend(days, ({ records }) => records.bowelMovements.length);
-  const liquidStools = dailyTrend(days, ({ snapshot }) => snapshot.liquidStools);
-  if (!stools || !liquidStools) return null;
-  const movements = days.flatMap(({ records }) => records.bowelMovements);
-  const types = movements.map(({ bristolType }) => bristolType);
-  const flagged = (flag: 'blood' | 'urgent') => ({
-    movements: movements.filter((movement) => movement[flag]).length,
-    days: days.filter(({ records }) => records.bowelMovements.some((one) => one[flag])).length,
+function summariseHbi(days: DiaryDay[], today: Day): HbiSummary | null {
+  const scored = days.flatMap(({ day, snapshot }): ScoredDay | [] => {
+    const value = pointsSoFar(snapshot);
+    return value === null ? [] : { day, value, band: snapshot.band, marks: marksOf(snapshot) };
   });
+  const points = trendOf(scored, today);
+  if (!points) return null;
+  const isComplete = ({ band }: ScoredDay): boolean => band !== 'incomplete';
+  const totals = trendOf(scored.filter(isComplete), today);
+  const bands = points.fullDays.map(({ band }) => band);
   return {
-    stools,
-    liquidStools,
-    movements: movements.length,
-    byType: countEach(BRISTOL_TYPES, types),
-    blood: flagged('blood'),
-    urgent: flagged('urgent'),
+    points,
+    totals,
+    daysByBand: countEach(ALL_BANDS, bands),
+    daysByMark: countEach(HBI_MARKS, totals?.fullDays.flatMap(({ marks }) => marks) ?? []),
+    activeIncompleteDays: points.fullDays.filter(
+      (point) => !isComplete(point) && bandOf(point.value) !== 'remission',
+    ).length,
   };
 }
 
-function summarisePain(allDays: DiaryDay[]): PainSummary | null {
-  const days = allDays.filter(({ snapshot }) => snapshot.peakPain !== null);
-  const dailyPeaks = dailyTrend(days, ({ snapshot }) => snapshot.peakPain);
+/** A day's movements are in time order, so its night ones come first. */
+export function countAtNight(movements: BowelMovement[]): number {
+  const firstByDay = movements.findIndex(({ occurredAt }) => !isNight(occurredAt));
+  return firstByDay < 0 ? movements.length : firstByDay;
+}
+
+function summariseBowel(allDays: DiaryDay[], today: Day): BowelSummary | null {
+  const days = allDays.filter(({ snapshot }) => snapshot.movements > 0);
+  const perDay = (count: 'movements' | 'liquidStools'): Trend | null =>
+    trendOf(
+      valuesOf(days, ({ snapshot }) => snapshot[count]),
+      today,
+    );
+  const [stools, liquid] = [perDay('movements'), perDay('liquidStools')];
+  if (!stools || !liquid) return null;
+  const types = days.flatMap(({ records }) => records.bowelMovements.map((one) => one.bristolType));
+  const tally = (count: (movements: BowelMovement[]) => number): MovementTally => {
+    const found = valuesOf(days, ({ records }) => count(records.bowelMovements) || null);
+    return { ...tallyOf(found), movements: found.reduce((sum, { value }) => sum + value, 0) };
+  };
+  return {
+    days: days.length,
+    movements: types.length,
+    stools,
+    liquid,
+    byType: countEach(BRISTOL_TYPES, types),
+    night: tally(countAtNight),
+    urgency: tally((movements) => movements.filter(({ urgent }) => urgent).length),
+    blood: tally((movements) => movements.filter(({ blood }) => blood).length),
+  };
+}
+
+function summarisePain(days: DiaryDay[], today: Day): PainSummary | null {
+  const peaks = valuesOf(days, ({ snapshot }) => snapshot.peakPain);
+  const dailyPeaks = trendOf(peaks, today);
   if (!dailyPeaks) return null;
   const readings = days.flatMap(({ records }) => records.painReadings);
   const regions = readings.flatMap((reading) => reading.regions);
-  return {
-    dailyPeaks,
-    readings: readings.length,
-    average: meanOf(readings.map(({ score }) => score)),
-    peak: dailyPeaks.points.reduce((peak, { value }) => Math.max(peak, value), 0),
-    byRegion: countEach(PAIN_REGIONS, regions),
-  };
+  return { dailyPeaks, readings: readings.length, byRegion: countEach(PAIN_REGIONS, regions) };
 }
 
 function summariseComplications(days: DiaryDay[]): ComplicationsSummary | null {
-  const ticked = days.flatMap(({ records }) =>
-    records.dailyAssessments.flatMap(({ complications }) => (complications ? [complications] : [])),
-  );
-  if (ticked.length === 0) return null;
-  const counts = countEach(COMPLICATIONS, ticked.flat());
+  const answers = days.flatMap(({ day, records }) => {
+    const codes = records.dailyAssessments.at(0)?.complications;
+    return codes ? { day, codes } : [];
+  });
+  if (answers.length === 0) return null;
+  const withAny = answers.filter(({ codes }) => codes.length > 0);
   return {
-    daysAssessed: ticked.length,
-    daysWithAny: ticked.filter((codes) => codes.length > 0).length,
-    frequency: COMPLICATIONS.map((code) => ({ code, days: counts[code] }))
+    daysAnswered: answers.length,
+    any: tallyOf(withAny),
+    frequency: COMPLICATIONS.map((code) => ({
+      code,
+      ...tallyOf(withAny.filter(({ codes }) => codes.includes(code))),
+    }))
       .filter((row) => row.days > 0)
       .sort((a, b) => b.days - a.days),
   };
 }
 
-function summariseNotes(allDays: DiaryDay[]): NotesSummary | null {
-  const days = allDays.filter(({ records }) => records.notes.length > 0);
-  if (days.length === 0) return null;
-  const notes = days.flatMap(({ records }) => records.notes);
-  return { count: notes.length, days: days.length, recent: notes.slice(-RECENT_NOTES).reverse() };
+function summariseWeight(days: DiaryDay[]): WeightSummary | null {
+  const points = valuesOf(days, ({ records }) => records.weightEntries.at(-1)?.kg);
+  if (points.length === 0) return null;
+  const lowest = points.reduce((low, point) => (point.value <= low.value ? point : low));
+  return { points, first: points[0], latest: points[points.length - 1], lowest };
 }
 
-/** Sums up days that are in date order. Those outside the range are ignored. */
-export function summariseDays(scored: DiaryDay[], range: DayRange): RangeSummary {
-  const days = scored.filter(({ day }) => day >= range.start && day <= range.end);
+/** The days of a range that are over. It is reversed if there are none. */
+function fullDaysOf({ start, end }: DayRange, today: Day): DayRange {
+  return { start, end: end < today ? end : shiftDay(today, -1) };
+}
+
+function summarisePeriod(days: DiaryDay[], range: DayRange, today: Day): Period {
+  const notes = days.flatMap(({ records }) => records.notes).reverse();
+  const wellBeing = valuesOf(days, ({ snapshot }) => snapshot.wellBeing);
   return {
     range,
-    daysInRange: countDays(range),
-    hbi: summariseHbi(days),
-    bowel: summariseBowel(days),
-    pain: summarisePain(days),
-    wellBeing: dailyTrend(days, ({ snapshot }) => snapshot.wellBeing),
+    fullDayCount: Math.max(0, countDays(fullDaysOf(range, today))),
+    hbi: summariseHbi(days, today),
+    bowel: summariseBowel(days, today),
+    pain: summarisePain(days, today),
+    wellBeing: trendOf(wellBeing, today),
     complications: summariseComplications(days),
-    weight: dailyTrend(days, ({ records }) => records.weightEntries.at(-1)?.kg),
-    notes: summariseNotes(days),
+    weight: summariseWeight(days),
+    notes: notes.length > 0 ? notes : null,
   };
 }
 
-export function summariseRange(records: DiaryRecords, range: DayRange): RangeSummary {
-  return summariseDays(scoreDays(records), range);
+/** Sums up days that are in date order. Those outside the range, or after today, are ignored. */
+export function summariseDays(allDays: DiaryDay[], range: DayRange, today: Day): RangeSummary {
+  const within = ({ start, end }: DayRange): DiaryDay[] =>
+    allDays.filter(({ day }) => day >= start && day <= end && day <= today);
+  const days = within(range);
+  const whole = summarisePeriod(days, range, today);
+  const week = lastDays(Math.min(WEEK, whole.fullDayCount), fullDaysOf(range, today).end);
+  return {
+    ...whole,
+    today,
+    week: whole.fullDayCount > 0 ? summarisePeriod(within(week), week, today) : null,
+    charted: { start: days.at(0)?.day ?? range.start, end: range.end },
+    daysRecorded: days.length,
+    warningSigns: WARNING_SIGNS.map((sign) => ({
+      sign,
+      ...tallyOf(days.filter(({ snapshot }) => snapshot.warningSigns.includes(sign))),
+    })).filter((tally) => tally.days > 0),
+  };
 }
 
 /** Whether a topic has the two points that it takes to show more than "Not enough data". */
 export function hasEnough(summary: RangeSummary, topic: Topic): boolean {
+  const daysOf = (trend?: Trend | null): number =>
+    trend ? trend.fullDays.length + (trend.today ? 1 : 0) : 0;
   const points: Record<Topic, number | undefined> = {
-    hbi: summary.hbi?.points.length,
+    hbi: daysOf(summary.hbi?.points),
     bowel: summary.bowel?.movements,
     pain: summary.pain?.readings,
-    wellBeing: summary.wellBeing?.points.length,
-    complications: summary.complications?.daysAssessed,
+    wellBeing: daysOf(summary.wellBeing),
+    complications: summary.complications?.daysAnswered,
     weight: summary.weight?.points.length,
-    notes: summary.notes?.count,
+    notes: summary.notes?.length,
   };
   return (points[topic] ?? 0) >= FEWEST_POINTS;
 }

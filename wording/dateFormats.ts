@@ -1,30 +1,57 @@
-import { format } from 'date-fns/format';
+import type { Day as Weekday, Month } from 'date-fns';
+import { lightFormat } from 'date-fns/lightFormat';
+import { enUS } from 'date-fns/locale/en-US';
 import type { Day, DayRange, Instant } from '@/types/records';
 import type { Locale, TimeHabits } from '@/types/settings';
 import { startOf } from '@/utils/days';
 
-const PATTERNS = {
-  dayMonth: { 'en-GB': 'd MMMM', 'en-US': 'MMMM d' },
-  short: { 'en-GB': 'd MMM', 'en-US': 'MMM d' },
-  medium: { 'en-GB': 'd MMM yyyy', 'en-US': 'MMM d, yyyy' },
-  weekdayShort: { 'en-GB': 'EEE d MMM', 'en-US': 'EEE, MMM d' },
-  weekdayMedium: { 'en-GB': 'EEE d MMM yyyy', 'en-US': 'EEE, MMM d, yyyy' },
-  long: { 'en-GB': 'EEEE d MMMM yyyy', 'en-US': 'EEEE, MMMM d, yyyy' },
-  month: { 'en-GB': 'MMMM yyyy', 'en-US': 'MMMM yyyy' },
-  shortMonth: { 'en-GB': 'MMM', 'en-US': 'MMM' },
-  weekday: { 'en-GB': 'EEE', 'en-US': 'EEE' },
-} satisfies Record<string, Record<Locale, string>>;
-export type DayStyle = keyof typeof PATTERNS;
+type Width = 'wide' | 'abbreviated';
+
+// A month or a report names hundreds of days, and parsing a pattern for each is most of its time.
+const monthOf = (day: Day, width: Width): string =>
+  enUS.localize.month((Number(day.slice(5, 7)) - 1) as Month, { width });
+
+const weekdayOf = (day: Day, width: Width): string =>
+  enUS.localize.day(startOf(day).getDay() as Weekday, { width });
+
+function dateOf(day: Day, locale: Locale, width: Width): string {
+  const [date, month] = [Number(day.slice(8)), monthOf(day, width)];
+  return locale === 'en-US' ? `${month} ${date}` : `${date} ${month}`;
+}
+
+const join = (locale: Locale, ...parts: string[]): string =>
+  parts.join(locale === 'en-US' ? ', ' : ' ');
+
+const STYLES = {
+  dayMonth: (day, locale) => dateOf(day, locale, 'wide'),
+  short: (day, locale) => dateOf(day, locale, 'abbreviated'),
+  medium: (day, locale) => join(locale, dateOf(day, locale, 'abbreviated'), day.slice(0, 4)),
+  weekdayShort: (day, locale) =>
+    join(locale, weekdayOf(day, 'abbreviated'), dateOf(day, locale, 'abbreviated')),
+  weekdayMedium: (day, locale) =>
+    join(
+      locale,
+      weekdayOf(day, 'abbreviated'),
+      dateOf(day, locale, 'abbreviated'),
+      day.slice(0, 4),
+    ),
+  long: (day, locale) =>
+    join(locale, weekdayOf(day, 'wide'), dateOf(day, locale, 'wide'), day.slice(0, 4)),
+  month: (day) => `${monthOf(day, 'wide')} ${day.slice(0, 4)}`,
+  shortMonth: (day) => monthOf(day, 'abbreviated'),
+  weekday: (day) => weekdayOf(day, 'abbreviated'),
+} satisfies Record<string, (day: Day, locale: Locale) => string>;
+export type DayStyle = keyof typeof STYLES;
 
 export function formatDay(day: Day, style: DayStyle, locale: Locale): string {
-  return format(startOf(day), PATTERNS[style][locale]);
+  return STYLES[style](day, locale);
 }
 
 export function formatTime(
   moment: Date | Instant,
   { uses24HourClock }: Pick<TimeHabits, 'uses24HourClock'>,
 ): string {
-  return format(new Date(moment), uses24HourClock ? 'HH:mm' : 'h:mm a');
+  return lightFormat(new Date(moment), uses24HourClock ? 'HH:mm' : 'h:mm a');
 }
 
 export function formatRange({ start, end }: DayRange, locale: Locale): string {

@@ -1,14 +1,18 @@
+import { getTableColumns } from 'drizzle-orm';
 import * as fc from 'fast-check';
 import { parse } from 'papaparse';
 import { BRISTOL_TYPES, COMPLICATIONS, PAIN_REGIONS, PAIN_SCORES } from '@/constants/scales';
 import { i18n } from '@/locales';
-import { csvKey, diaryCsv, firstRows } from '@/reports/csv';
+import { CSV_HEADER, csvKey, csvRows, firstRows } from '@/reports/csv';
 import { scoreDays } from '@/utils/hbi';
+import { diaryOf } from '@/scripts/exampleDiaries';
 import { sampleDiary } from '@/scripts/sampleDiary';
+import { RECORD_TABLES } from '@/storage/schema';
+import { ENTRY_KINDS } from '@/types/entry';
 import { noRecords } from '@/utils/records';
 import { bowel, note, pain, weight } from '../support/entries';
 
-const csvOf = (records) => diaryCsv(scoreDays(records));
+const csvOf = (records) => CSV_HEADER + csvRows(scoreDays(records));
 
 const HEADER =
   'type,date,time,bristol_type,urgent,blood,pain_score,pain_regions,well_being,abdominal_mass,complications,weight_kg,note,hbi_total,hbi_band';
@@ -53,7 +57,7 @@ test('a parser gets every entry and note back, and no cell is a formula', () => 
     regions: fc.subarray([...PAIN_REGIONS]),
     wellBeing: fc.nat(4),
     abdominalMass: fc.nat(3),
-    complications: fc.subarray([...COMPLICATIONS], { minLength: 1 }),
+    complications: fc.subarray([...COMPLICATIONS]),
     kg: fc.integer({ min: 2000, max: 30000 }).map((hundredths) => hundredths / 100),
   });
   const property = fc.property(fc.array(day, { minLength: 1, maxLength: 9 }), (drawn) => {
@@ -85,12 +89,53 @@ test('a parser gets every entry and note back, and no cell is a formula', () => 
         regions: listIn(of('pain').pain_regions),
         wellBeing: JSON.parse(of('well_being').well_being),
         abdominalMass: JSON.parse(of('abdominal_mass').abdominal_mass),
-        complications: listIn(of('complications').complications),
+        complications: listIn(of('complications').complications.replace(/^none$/, '')),
         kg: Number(of('weight').weight_kg),
       }).toEqual(written);
     }
   });
   fc.assert(property, { seed: 5, numRuns: 150 });
+});
+
+test('"none" is written out, and a day that was not answered has no row', () => {
+  const rows = rowsOf(csvOf(diaryOf([{ complications: [] }, { wellBeing: 1 }], '2026-03-03')));
+  expect(rows.map(({ type, complications }) => [type, complications])).toEqual([
+    ['complications', 'none'],
+    ['well_being', ''],
+  ]);
+});
+
+describe('nothing is forgotten', () => {
+  const diary = sampleDiary({ seed: 1, days: 20, lastDay: '2026-03-03' });
+  const BOOKKEEPING = [
+    ...['id', 'loggedOn', 'createdAt', 'updatedAt', 'recordedAt', 'source', 'externalId'],
+    ...['wellBeingAt', 'abdominalMassAt', 'complicationsAt'],
+  ];
+  const fields = Object.entries(RECORD_TABLES).flatMap(([list, table]) =>
+    Object.keys(getTableColumns(table))
+      .filter((field) => !BOOKKEEPING.includes(field))
+      .map((field) => [list, field]),
+  );
+  const altered = (value) => {
+    if (typeof value === 'boolean') return !value;
+    if (typeof value === 'number') return value + 1;
+    return Array.isArray(value) ? [...value, 'other'] : `${value}`.replace(/^2026|$/, '2025');
+  };
+
+  test.each(fields)('%s.%s reaches its own row', (list, field) => {
+    const [record] = diary[list];
+    // The last two cells are the day's, and could change without the entry's own.
+    const ownCells = (one) =>
+      rowsOf(csvOf({ ...noRecords(), [list]: [one] })).map((row) =>
+        Object.values(row).slice(0, -2),
+      );
+    expect(ownCells({ ...record, [field]: altered(record[field]) })).not.toEqual(ownCells(record));
+  });
+
+  test('each kind of entry has rows of its own type', () => {
+    const types = new Set(rowsOf(csvOf(diary)).map(({ type }) => type));
+    expect([...types].filter(Boolean)).toHaveLength(ENTRY_KINDS.length);
+  });
 });
 
 test('the key explains every column, and every code in a year of data', () => {
@@ -103,6 +148,8 @@ test('the key explains every column, and every code in a year of data', () => {
     const codes = uncoded.includes(column) ? [] : rows.flatMap((row) => listIn(row[column]));
     for (const code of new Set(['', ...codes])) expect(meaning(column, code)).toMatch(/^[A-Z]/);
   }
+  expect(meaning('complications', 'none')).toContain('no complications');
+  expect(meaning('complications')).toContain('not answered');
   expect(meaning('time')).toContain('Europe/London');
   expect(meaning('note')).toContain("an extra '");
   expect(meaning('hbi_total')).toContain('per day');

@@ -1,9 +1,9 @@
 import { sampleDiary } from '@/scripts/sampleDiary';
 import { dayOf } from '@/utils/days';
-import { rangeOfMonth, shiftMonth, weeksOf } from '@/utils/months';
-import { checkRange, lastDays } from '@/utils/ranges';
-import { formatRange } from '@/wording/dateFormats';
-import { summariseRange } from '@/utils/summary';
+import { daysOfMonth, placeInWeek, rangeOfMonth, shiftMonth, weekFrom } from '@/utils/months';
+import { checkRange, lastDays, lastMonths } from '@/utils/ranges';
+import { formatDay, formatRange } from '@/wording/dateFormats';
+import { summaryOf } from '../support/summaries';
 
 const TODAY = '2026-03-03';
 
@@ -25,18 +25,30 @@ test('a range names its first year only when it differs', () => {
 });
 
 test('weeks start on the day that is asked for', () => {
-  const outline = (month, firstWeekday) => {
-    const weeks = weeksOf(month, firstWeekday);
-    return [weeks.length, weeks[0][0], weeks.at(-1)[6]];
-  };
-  expect(outline('2026-03-01', 1)).toEqual([6, '2026-02-23', '2026-04-05']);
-  expect(outline('2026-03-01', 0)).toEqual([5, '2026-03-01', '2026-04-04']);
-  expect(outline('2026-02-01', 0)).toEqual([4, '2026-02-01', '2026-02-28']);
+  expect([1, 0, 6].map((first) => placeInWeek('2026-03-01', first))).toEqual([6, 0, 1]);
+  const names = weekFrom(6).map((day) => formatDay(day, 'weekday', 'en-GB'));
+  expect(names.join(' ')).toBe('Sat Sun Mon Tue Wed Thu Fri');
+});
+
+test('"3 months" ends today, and starts the day after the same date', () => {
+  expect(lastMonths(3, TODAY)).toEqual({ start: '2025-12-04', end: TODAY });
+  expect(lastMonths(6, '2026-08-31').start).toBe('2026-03-01');
+});
+
+test.each([
+  ['long', 'Tuesday 3 March 2026', 'Tuesday, March 3, 2026'],
+  ['weekdayMedium', 'Tue 3 Mar 2026', 'Tue, Mar 3, 2026'],
+  ['weekdayShort', 'Tue 3 Mar', 'Tue, Mar 3'],
+  ['dayMonth', '3 March', 'March 3'],
+  ['month', 'March 2026', 'March 2026'],
+])('the %s style of date is "%s" and "%s"', (style, uk, us) => {
+  expect([formatDay(TODAY, style, 'en-GB'), formatDay(TODAY, style, 'en-US')]).toEqual([uk, us]);
 });
 
 test('months turn over a year’s end and know a leap day', () => {
   expect(shiftMonth('2026-01-01', -1)).toBe('2025-12-01');
   expect(rangeOfMonth('2024-02-01').end).toBe('2024-02-29');
+  expect(daysOfMonth('2024-02-01').slice(-1)).toEqual(['2024-02-29']);
 });
 
 test('the sample diary repeats for a seed, and has every band and missed days', () => {
@@ -46,7 +58,7 @@ test('the sample diary repeats for a seed, and has every band and missed days', 
   const times = diary.bowelMovements.map(({ occurredAt }) => occurredAt);
   expect(times).toEqual([...times].sort());
   expect(dayOf(times.at(-1)) <= options.lastDay).toBe(true);
-  const { hbi } = summariseRange(diary, lastDays(730, options.lastDay));
+  const { hbi } = summaryOf(diary, 730, options.lastDay);
   expect(Math.min(...Object.values(hbi.daysByBand))).toBeGreaterThan(0);
-  expect(hbi.points.length).toBeLessThan(700);
+  expect(hbi.totals.fullDays.length).toBeLessThan(700);
 });

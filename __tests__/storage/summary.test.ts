@@ -1,120 +1,92 @@
 import { i18n } from '@/locales';
 import { sampleDiary } from '@/scripts/sampleDiary';
-import { write } from '@/storage/database';
-import { putRows } from '@/storage/rows';
-import {
-  bowelMovements,
-  dailyAssessments,
-  notes,
-  painReadings,
-  weightEntries,
-} from '@/storage/schema';
-import { rescoreAll } from '@/storage/snapshots';
-import { readSummary } from '@/storage/summary';
+import { read } from '@/storage/database';
+import { readDaysAhead, readSummary } from '@/storage/summary';
 import { TOPICS } from '@/constants/scales';
-import { describePainRegions, describeTopic } from '@/wording/describeSummary';
-import { hasEnough, summariseRange } from '@/utils/summary';
+import { describePainRegions } from '@/wording/describeSummary';
+import { scoreDays } from '@/utils/hbi';
+import { hasEnough, summariseDays } from '@/utils/summary';
+import { fileOf, restore } from '../support/backups';
 import { setClock } from '../support/device';
-import { add, bowel, mass, pain, wellBeing } from '../support/entries';
+import { add, bowel } from '../support/entries';
 import { addSmallDiary, SMALL_RANGE } from '../support/smallDiary';
 import { storedRecords } from '../support/stored';
 
-const tables = { bowelMovements, dailyAssessments, notes, painReadings, weightEntries };
-const wording = { t: i18n.t, locale: 'en-GB', weightUnit: 'kg' };
-const summaryOf = (range) => readSummary(range, new AbortController().signal);
-const valuesOf = ({ points }) => points.map(({ day, value }) => [day.slice(5), value]);
+const TODAY = '2026-03-05';
+const summaryOf = (range, today = TODAY) => readSummary(range, today, new AbortController().signal);
+const valuesOf = (points) => points.map(({ day, value }) => [day.slice(5), value]);
 
 beforeEach(() => setClock('2026-03-05T14:00:00Z'));
 
 describe('a week worked out on paper', () => {
   let summary;
-  const line = (topic, weightUnit = 'kg') =>
-    describeTopic(summary, topic, { ...wording, weightUnit });
   beforeEach(async () => {
     await addSmallDiary();
     summary = await summaryOf(SMALL_RANGE);
   });
 
-  test('the HBI leaves out incomplete days, keeps the 0 and counts its marks', () => {
-    expect(valuesOf(summary.hbi)).toEqual([
+  test('the HBI keeps the 0, counts its marks, and holds today and incomplete days apart', () => {
+    expect(valuesOf(summary.hbi.totals.fullDays)).toEqual([
       ['02-27', 9],
       ['03-01', 0],
       ['03-03', 2],
-      ['03-05', 6],
     ]);
     expect(summary.hbi).toMatchObject({
-      average: 17 / 4,
-      median: 4,
-      latest: { value: 6, marks: ['noPain'] },
-      daysByBand: { remission: 2, mild: 1, moderate: 1, severe: 0 },
+      totals: { average: 11 / 3, today: { value: 6, marks: ['noPain'] } },
+      daysByBand: { remission: 2, mild: 0, moderate: 1, severe: 0, incomplete: 1 },
+      daysByMark: { noPain: 1, noMovements: 1, pointsMoved: 0 },
+      activeIncompleteDays: 1,
     });
-    expect(line('hbi')).toBe(
-      'Average 4.3, 4 of 7 days. Pain not recorded on 2 days, no bowel movements recorded on 1 day.',
-    );
   });
 
-  test('stool averages leave out days without a movement, and count blood and urgency', () => {
+  test('stool averages leave out today and days without a movement, and counts do not', () => {
     expect(summary.bowel).toMatchObject({
       movements: 7,
-      stools: { average: 7 / 4 },
-      liquidStools: { average: 5 / 4 },
+      stools: { average: 6 / 3 },
+      liquid: { average: 4 / 3 },
       byType: { 1: 0, 2: 0, 3: 1, 4: 1, 5: 0, 6: 2, 7: 3 },
-      blood: { movements: 2, days: 1 },
-      urgent: { movements: 2, days: 2 },
+      blood: { movements: 2, days: 1, last: '2026-02-27' },
+      urgency: { movements: 2, days: 2, last: '2026-03-02' },
+      night: { movements: 1, days: 1 },
     });
-    expect(line('bowel')).toBe(
-      'Average 1.8 a day (1.3 liquid), 4 of 7 days. Blood on 1 day, urgency on 2 days.',
-    );
   });
 
-  test('pain is averaged over readings, and drawn by each day’s highest', () => {
-    expect(valuesOf(summary.pain.dailyPeaks)).toEqual([
-      ['02-27', 5],
-      ['03-02', 8],
-      ['03-03', 0],
-    ]);
-    expect(line('pain')).toBe('Average 3.8 and peak 8 out of 10, from 4 readings on 3 of 7 days.');
+  test('pain goes by each day’s highest, and its places by readings', () => {
+    expect(summary.pain.dailyPeaks).toMatchObject({ average: 13 / 3, worst: { value: 8 } });
     expect(describePainRegions(summary.pain, i18n.t)).toBe('Lower right (3), around the navel (1)');
   });
 
-  test('well-being counts incomplete days too', () => {
-    expect(line('wellBeing')).toBe('Average 1.4 (slightly below par), 5 of 7 days.');
+  test('well-being counts incomplete days too, and today can be the worst', () => {
+    expect(summary.wellBeing).toMatchObject({ average: 1, worst: { day: TODAY, value: 3 } });
   });
 
-  test('complications are counted in days', () => {
-    expect(summary.complications.frequency).toEqual([
-      { code: 'arthralgia', days: 2 },
-      { code: 'abscess', days: 1 },
-    ]);
-    expect(line('complications')).toBe('On 2 of 5 days assessed, most often joint pain.');
+  test('complications are counted out of the days that they were answered', () => {
+    expect(summary.complications).toMatchObject({
+      daysAnswered: 2,
+      frequency: [
+        { code: 'arthralgia', days: 2 },
+        { code: 'abscess', days: 1 },
+      ],
+    });
   });
 
-  test('a day’s weight is the last one recorded, in any unit', () => {
-    expect(valuesOf(summary.weight)).toEqual([
+  test('a day’s weight is the last one recorded, and notes come newest first', () => {
+    expect(valuesOf(summary.weight.points)).toEqual([
       ['02-27', 70.4],
       ['03-04', 69.1],
     ]);
-    expect(line('weight')).toBe('Latest 69.1 kg, a change of −1.3 kg, weighed on 2 of 7 days.');
-    // 155.2 lb, then 152.3 lb.
-    expect(line('weight', 'st')).toContain('Latest 10 st 12.3 lb, a change of −2.9 lb');
-  });
-
-  test('notes come newest first', () => {
-    expect(summary.notes.recent.map(({ text }) => text)).toEqual([
-      'Slept <b>well</b>',
-      'Rang the nurse',
-    ]);
-    expect(line('notes')).toBe('2 notes on 2 of 7 days.');
+    expect(summary.notes.map(({ text }) => text)).toEqual(['Slept <b>well</b>', 'Rang the nurse']);
   });
 });
 
-test('HBI 8, nothing, 0 is "average 4, 2 of 3 days"', async () => {
-  const logged = (day) => [pain(`${day}T09:00Z`, 0), bowel(`${day}T09:00Z`, 4)];
-  await add(wellBeing('2026-03-03', 4), mass('2026-03-03', 3), bowel('2026-03-03T10:00Z', 7));
-  await add(wellBeing('2026-03-05', 0), mass('2026-03-05', 0));
-  await add(...logged('2026-03-03'), ...logged('2026-03-05'));
-  const summary = await summaryOf({ start: '2026-03-03', end: '2026-03-05' });
-  expect(describeTopic(summary, 'hbi', wording)).toBe('Average 4, 2 of 3 days.');
+test('entries after today are found, and feed no summary', async () => {
+  await addSmallDiary();
+  const ahead = (today) => read((db) => readDaysAhead(db, today));
+  expect(await ahead(TODAY)).toBeNull();
+  expect(await ahead('2026-02-28')).toEqual({ start: '2026-03-01', end: TODAY });
+  const { bowel: movements, warningSigns } = await summaryOf(SMALL_RANGE, '2026-02-28');
+  expect(movements.movements).toBe(3);
+  expect(warningSigns.map(({ sign }) => sign)).toEqual(['blood', 'abscess']);
 });
 
 test('one point is not enough for any card, and two are', async () => {
@@ -131,16 +103,12 @@ test('one point is not enough for any card, and two are', async () => {
 
 describe('a long range', () => {
   const range = { start: '0001-01-01', end: '2026-03-01' };
-  beforeEach(() =>
-    write(async (db) => {
-      const diary = sampleDiary({ seed: 1, days: 400, lastDay: '2026-03-04' });
-      for (const [name, rows] of Object.entries(diary)) await putRows(db, tables[name], rows);
-      await rescoreAll(db);
-    }),
-  );
+  beforeEach(() => restore(fileOf(sampleDiary({ seed: 1, days: 400, lastDay: '2026-03-04' }))));
 
   test('is the same read in slices as read whole', async () => {
-    expect(await summaryOf(range)).toEqual(summariseRange(await storedRecords(), range));
+    expect(await summaryOf(range)).toEqual(
+      summariseDays(scoreDays(await storedRecords()), range, TODAY),
+    );
   });
 
   test('lets a save through before it is done', async () => {
@@ -154,7 +122,7 @@ describe('a long range', () => {
 
   test('stops when it is aborted', async () => {
     const controller = new AbortController();
-    const reading = readSummary(range, controller.signal);
+    const reading = readSummary(range, TODAY, controller.signal);
     controller.abort();
     await expect(reading).rejects.toThrow('no longer wanted');
   });

@@ -3,29 +3,41 @@ import { StyleSheet, View } from 'react-native';
 import { Card } from '@/components/ui/Card';
 import { AppText } from '@/components/ui/AppText';
 import { Row } from '@/components/ui/Row';
-import { HBI_BANDS } from '@/constants/scales';
 import { bandColours, space } from '@/constants/tokens';
 import { useWording } from '@/store/hooks';
+import { ALL_BANDS } from '@/utils/summary';
 import { nameBandRange } from '@/wording/describeSummary';
 
-const BANDS = [...HBI_BANDS.map(({ name }) => name), 'incomplete' as const];
+const SYMBOLS = [
+  ['!', 'warning'],
+  ['*', 'marked'],
+  ['+', 'incomplete'],
+] as const;
 
 export const BandLegend = memo(function BandLegend(): ReactElement {
   const { t } = useWording();
   return (
     <Card title={t('calendar.legend')}>
       <Row style={styles.bands}>
-        {BANDS.map((band) => (
+        {ALL_BANDS.map((band) => (
           <View key={band} style={styles.band}>
             <View style={[styles.swatch, { backgroundColor: bandColours[band].fill }]} />
-            <AppText variant="small">
-              {band === 'incomplete' ? t('hbi.band.incomplete') : nameBandRange(band, t)}
-            </AppText>
+            <AppText variant="small">{nameBandRange(band, t)}</AppText>
           </View>
         ))}
       </Row>
+      {SYMBOLS.map(([symbol, meaning]) => (
+        <View key={symbol} accessible style={styles.symbol}>
+          <AppText variant="small" strong centred style={styles.sign}>
+            {symbol}
+          </AppText>
+          <AppText variant="small" tone="muted" style={styles.meaning}>
+            {t(`calendar.symbol.${meaning}`)}
+          </AppText>
+        </View>
+      ))}
       <AppText variant="small" tone="muted">
-        {`${t('calendar.blank')}\n${t('calendar.marked')}`}
+        {t('calendar.outlined')}
       </AppText>
     </Card>
   );
@@ -34,5 +46,8 @@ export const BandLegend = memo(function BandLegend(): ReactElement {
 const styles = StyleSheet.create({
   bands: { columnGap: space.md },
   band: { flexDirection: 'row', alignItems: 'center', gap: 6 },
+  symbol: { flexDirection: 'row', gap: 6 },
+  sign: { minWidth: 14 },
+  meaning: { flex: 1 },
   swatch: { width: 14, height: 14, borderRadius: space.xs },
 });

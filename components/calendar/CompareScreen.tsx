@@ -10,16 +10,15 @@ import { space } from '@/constants/tokens';
 import { useDayQuery } from '@/store/api';
 import { useToday, useWording } from '@/store/hooks';
 import type { Day, DiaryDay } from '@/types/records';
-import { warningSignsOf } from '@/utils/warningSigns';
 import { shortDate } from '@/wording/phrases';
 import { CompareTable } from './CompareTable';
 import { Disclaimer } from './Disclaimer';
 import { isDiaryDay } from './openDay';
 
-function WarningSigns({ day, records }: DiaryDay): ReactElement | null {
+function WarningSigns({ day, records, snapshot }: DiaryDay): ReactElement | null {
   const { locale } = useWording();
   const today = useToday();
-  if (warningSignsOf(records).length === 0) return null;
+  if (snapshot.warningSigns.length === 0) return null;
   return (
     <Card style={styles.signs}>
       <View style={styles.date}>
@@ -49,8 +48,7 @@ function Comparison({ first, second }: { first: Day; second: Day }): ReactElemen
 export function CompareScreen(): ReactElement {
   const { first, second } = useLocalSearchParams();
   const { t } = useWording();
-  const today = useToday();
-  if (!isDiaryDay(first, today) || !isDiaryDay(second, today) || first === second) {
+  if (!isDiaryDay(first) || !isDiaryDay(second) || first === second) {
     return <Redirect href="/calendar" />;
   }
   return (

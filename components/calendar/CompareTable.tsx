@@ -19,6 +19,7 @@ function Total({ day, snapshot }: DiaryDay): ReactElement {
   const { t, locale } = useWording();
   const today = useToday();
   const tone = snapshot.total === null ? 'muted' : 'text';
+  const band = t(`hbi.band.${snapshot.band}`);
   const caveat = scoreCaveat(snapshot, t);
   return (
     <View accessible testID={`total-${day}`} style={[styles.side, styles.total]}>
@@ -26,11 +27,11 @@ function Total({ day, snapshot }: DiaryDay): ReactElement {
         {shortDate(day, today, locale)}
       </AppText>
       <AppText variant="small" tone="muted" centred maxScale={HALF_WIDTH_SCALE}>
-        {t(day === today ? 'hbi.soFar' : 'hbi.short')}
+        {t(day >= today ? 'hbi.soFar' : 'hbi.short')}
       </AppText>
       <ScoreRing snapshot={snapshot} testID="compare-total" />
-      <AppText strong tone={tone} maxScale={HALF_WIDTH_SCALE}>
-        {t(`hbi.band.${snapshot.band}`)}
+      <AppText strong centred tone={tone} maxScale={HALF_WIDTH_SCALE}>
+        {day >= today && snapshot.total !== null ? t('insights.forNow', { band }) : band}
       </AppText>
       {caveat !== '' && (
         <AppText variant="small" tone="muted" centred maxScale={HALF_WIDTH_SCALE}>

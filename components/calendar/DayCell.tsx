@@ -1,15 +1,60 @@
-import type { ReactElement } from 'react';
-import { View } from 'react-native';
-import { AppText } from '@/components/ui/AppText';
+import { memo, type ReactElement } from 'react';
+import { StyleSheet, Text, View, type TextStyle } from 'react-native';
+import { typeStyle } from '@/components/ui/AppText';
 import { Tap } from '@/components/ui/Tap';
 import { themedStyles } from '@/components/ui/theme';
-import { bandColours, corner } from '@/constants/tokens';
+import type { HbiBand } from '@/constants/scales';
+import { bandColours, corner, fonts } from '@/constants/tokens';
 import type { Day, HbiSnapshot } from '@/types/records';
-import { formatDay } from '@/wording/dateFormats';
-import { marksOf } from '@/utils/hbi';
-import { scoreCaveat, type Wording } from '@/wording/phrases';
+import { ALL_BANDS } from '@/utils/summary';
+import { scoreText, speakDay } from '@/wording/describeCalendarDay';
+import type { Wording } from '@/wording/phrases';
 
-export const DAY_WIDTH = `${100 / 7}%` as const;
+/** Just under a seventh, so that rounding cannot push the last day onto the next row. */
+export const DAY_PERCENT = 14.28;
+const DATE_SCALE = 1.5;
+const SCORE_SCALE = 1.3;
+
+interface TileProps {
+  date: number;
+  score: string | null;
+  band: HbiBand | undefined;
+  /** A day that is not over is only outlined in its band's colour. */
+  unfinished: boolean;
+  isToday: boolean;
+  warning: boolean;
+}
+
+const DateText = memo(function DateText(props: { date: number; look: TextStyle }): ReactElement {
+  return (
+    <Text maxFontSizeMultiplier={DATE_SCALE} style={props.look}>
+      {props.date}
+    </Text>
+  );
+});
+
+/** Its props are plain values, so that a turn of the month skips the days that look the same. */
+const Tile = memo(function Tile(props: TileProps): ReactElement {
+  const { date, score, band, unfinished, isToday, warning } = props;
+  const styles = useStyles();
+  const ink = band && !unfinished ? (band === 'severe' ? 'onSevere' : 'onBand') : 'onCard';
+  const ground = band && (unfinished ? OUTLINES[band] : FILLS[band]);
+  return (
+    <View style={[styles.tile, isToday && styles.today, ground]}>
+      <DateText date={date} look={isToday ? styles.todayDate : styles[`${ink}Date`]} />
+      {score !== null && (
+        <Text maxFontSizeMultiplier={SCORE_SCALE} style={styles[`${ink}Score`]}>
+          {score}
+        </Text>
+      )}
+      {warning && (
+        <Text allowFontScaling={false} style={styles.warning}>
+          !
+        </Text>
+      )}
+    </View>
+  );
+});
 
 interface DayCellProps {
   day: Day;
@@ -21,63 +66,80 @@ interface DayCellProps {
   onChoose: (day: Day) => void;
 }
 
-function spokenDay({ day, today, snapshot, wording: { t, locale } }: DayCellProps): string {
-  const date = formatDay(day, 'dayMonth', locale);
-  if (!snapshot) return t('calendar.day.blank', { date });
-  if (snapshot.total === null) return t('calendar.day.incomplete', { date });
-  const spoken = t('calendar.day.scored', {
-    date,
-    title: t(day === today ? 'hbi.soFar' : 'hbi.short'),
-    total: snapshot.total,
-    band: t(`hbi.band.${snapshot.band}`).toLowerCase(),
-  });
-  return [spoken, scoreCaveat(snapshot, t)].filter(Boolean).join('. ');
-}
-
-function scoreText(snapshot: HbiSnapshot): string {
-  if (snapshot.total === null) return '–';
-  return `${snapshot.total}${marksOf(snapshot).length > 0 ? '*' : ''}`;
-}
-
 export function DayCell(props: DayCellProps): ReactElement {
-  const { day, today, snapshot, chosen, onChoose } = props;
+  const { day, today, snapshot, chosen, wording, onChoose } = props;
   const styles = useStyles();
-  const colours = snapshot && bandColours[snapshot.band];
-  const ink = colours && { color: colours.ink };
   return (
     <Tap
       testID={`day-${day}`}
       role={chosen === undefined ? 'button' : 'checkbox'}
       checked={chosen}
-      label={spokenDay(props)}
-      disabled={day > today}
+      label={speakDay(day, snapshot, today, wording)}
+      disabled={day > today && !snapshot}
       onPress={() => onChoose(day)}
-      style={[styles.cell, day === today && styles.today, chosen && styles.chosen]}
+      style={chosen ? styles.chosen : styles.cell}
     >
-      <View style={[styles.tile, colours && { backgroundColor: colours.fill }]}>
-        <AppText variant="caption" strong={day === today} maxScale={1.5} style={ink}>
-          {Number(day.slice(8))}
-        </AppText>
-        {snapshot && (
-          <AppText strong maxScale={1.3} style={ink}>
-            {scoreText(snapshot)}
-          </AppText>
-        )}
-      </View>
+      <Tile
+        date={Number(day.slice(8))}
+        score={snapshot ? scoreText(snapshot) : null}
+        band={snapshot?.band}
+        unfinished={day >= today}
+        isToday={day === today}
+        warning={!!snapshot?.warningSigns.length}
+      />
     </Tap>
   );
 }
 
-const useStyles = themedStyles((palette) => ({
-  cell: {
-    width: DAY_WIDTH,
-    minHeight: 52,
-    padding: 1,
-    borderWidth: 1.5,
-    borderColor: 'transparent',
-    borderRadius: corner.sm + 2.5,
-  },
-  today: { borderColor: palette.text },
-  chosen: { padding: 0, borderWidth: 4, borderColor: palette.accent, borderRadius: corner.md },
-  tile: { flexGrow: 1, alignItems: 'center', paddingVertical: 4, borderRadius: corner.sm },
-}));
+const byBand = (property: 'backgroundColor' | 'borderColor') =>
+  StyleSheet.create(
+    Object.fromEntries(ALL_BANDS.map((band) => [band, { [property]: bandColours[band].fill }])),
+  );
+const FILLS = byBand('backgroundColor');
+const OUTLINES = byBand('borderColor');
+
+const useStyles = themedStyles((palette) => {
+  const cell = { width: `${DAY_PERCENT}%`, minHeight: 52 } as const;
+  const date = typeStyle('caption', DATE_SCALE);
+  const score = { ...typeStyle('body', SCORE_SCALE), fontFamily: fonts.strong };
+  return {
+    cell: { ...cell, padding: 2.5 },
+    chosen: {
+      ...cell,
+      padding: 5,
+      marginVertical: -2.5,
+      borderRadius: corner.md,
+      backgroundColor: palette.accent,
+    },
+    tile: {
+      flexGrow: 1,
+      alignItems: 'center',
+      paddingVertical: 1,
+      borderWidth: 3,
+      borderColor: 'transparent',
+      borderRadius: corner.sm,
+    },
+    today: { borderColor: palette.outline, backgroundColor: palette.surface },
+    todayDate: { ...date, fontFamily: fonts.strong, color: palette.accent },
+    onCardDate: { ...date, color: palette.text },
+    onBandDate: { ...date, color: bandColours.mild.ink },
+    onSevereDate: { ...date, color: bandColours.severe.ink },
+    onCardScore: { ...score, color: palette.text },
+    onBandScore: { ...score, color: bandColours.mild.ink },
+    onSevereScore: { ...score, color: bandColours.severe.ink },
+    warning: {
+      position: 'absolute',
+      top: -5,
+      right: -5,
+      width: 14,
+      overflow: 'hidden',
+      borderRadius: 7,
+      backgroundColor: palette.text,
+      color: palette.surface,
+      fontFamily: fonts.strong,
+      fontSize: 10,
+      lineHeight: 14,
+      textAlign: 'center',
+    },
+  };
+});

@@ -5,9 +5,30 @@ import { space } from '@/constants/tokens';
 import type { MonthScores } from '@/store/calendar';
 import { useToday, useWording } from '@/store/hooks';
 import type { Day } from '@/types/records';
+import { daysOfMonth, placeInWeek, weekFrom } from '@/utils/months';
 import { formatDay } from '@/wording/dateFormats';
-import { monthOf, weeksOf } from '@/utils/months';
-import { DAY_WIDTH, DayCell } from './DayCell';
+import { DAY_PERCENT, DayCell } from './DayCell';
+
+const WeekdayNames = memo(function WeekdayNames(): ReactElement {
+  const { firstWeekday, locale } = useWording();
+  return (
+    <View aria-hidden style={styles.names}>
+      {weekFrom(firstWeekday).map((day) => (
+        <AppText
+          key={day}
+          variant="caption"
+          tone="muted"
+          strong
+          centred
+          maxScale={1.5}
+          style={styles.name}
+        >
+          {formatDay(day, 'weekday', locale)}
+        </AppText>
+      ))}
+    </View>
+  );
+});
 
 interface MonthGridProps {
   scores: MonthScores;
@@ -20,51 +41,32 @@ export const MonthGrid = memo(function MonthGrid(props: MonthGridProps): ReactEl
   const { scores, chosen, onChoose } = props;
   const wording = useWording();
   const today = useToday();
-  const weeks = weeksOf(scores.month, wording.firstWeekday);
   const snapshots = new Map(scores.snapshots.map((snapshot) => [snapshot.date, snapshot]));
-  // Keyed by place, so that turning a month redraws the cells and does not rebuild them.
+  const lead = placeInWeek(scores.month, wording.firstWeekday);
+  // One wrapping run of cells, keyed by date, so that a turn shifts them and rebuilds none.
   return (
-    <View>
-      <View aria-hidden style={[styles.week, styles.names]}>
-        {weeks[0].map((day, weekday) => (
-          <AppText
-            key={weekday}
-            variant="caption"
-            tone="muted"
-            strong
-            centred
-            maxScale={1.5}
-            style={styles.place}
-          >
-            {formatDay(day, 'weekday', wording.locale)}
-          </AppText>
+    <>
+      <WeekdayNames />
+      <View style={styles.days}>
+        <View style={{ width: `${lead * DAY_PERCENT}%` }} />
+        {daysOfMonth(scores.month).map((day, at) => (
+          <DayCell
+            key={at}
+            day={day}
+            today={today}
+            snapshot={snapshots.get(day)}
+            chosen={chosen === undefined ? undefined : chosen === day}
+            wording={wording}
+            onChoose={onChoose}
+          />
         ))}
       </View>
-      {weeks.map((days, week) => (
-        <View key={week} style={styles.week}>
-          {days.map((day, weekday) =>
-            monthOf(day) === scores.month ? (
-              <DayCell
-                key={weekday}
-                day={day}
-                today={today}
-                snapshot={snapshots.get(day)}
-                chosen={chosen === undefined ? undefined : chosen === day}
-                wording={wording}
-                onChoose={onChoose}
-              />
-            ) : (
-              <View key={weekday} style={styles.place} />
-            ),
-          )}
-        </View>
-      ))}
-    </View>
+    </>
   );
 });
 
 const styles = StyleSheet.create({
-  week: { flexDirection: 'row' },
-  names: { paddingBottom: space.xs },
-  place: { width: DAY_WIDTH },
+  names: { flexDirection: 'row', paddingBottom: space.xs },
+  name: { width: `${DAY_PERCENT}%` },
+  days: { flexDirection: 'row', flexWrap: 'wrap' },
 });

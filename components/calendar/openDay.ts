@@ -6,6 +6,11 @@ export function openDay(date: Day): void {
   router.push({ pathname: '/day/[date]', params: { date } });
 }
 
+/** Turns the calendar to a day's month. `visit` differs each time, so that it turns again. */
+export function openMonth(day: Day): void {
+  router.navigate({ pathname: '/calendar', params: { month: day, visit: Date.now() } });
+}
+
 /** The earlier day goes on the left. */
 export function openComparison(one: Day, other: Day): void {
   const [first, second] = [one, other].sort();
@@ -13,6 +18,6 @@ export function openComparison(one: Day, other: Day): void {
 }
 
 /** A link can hold anything. */
-export function isDiaryDay(param: unknown, _today?: Day): param is Day {
+export function isDiaryDay(param: unknown): param is Day {
   return typeof param === 'string' && isDay(param);
 }

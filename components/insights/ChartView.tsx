@@ -1,14 +1,17 @@
-import type { ReactElement } from 'react';
+import { useRef, type ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import type { Chart, ChartOptions } from '@/charts/drawing';
+import { openDay, openMonth } from '@/components/calendar/openDay';
 import { AppText } from '@/components/ui/AppText';
 import { Picture } from '@/components/ui/Picture';
+import { Tap } from '@/components/ui/Tap';
 import { useScheme } from '@/components/ui/theme';
 import { useIsNarrow } from '@/components/ui/useIsNarrow';
 import { COLUMN_WIDTH, space } from '@/constants/tokens';
 import { useTextScale } from '@/device/textSize';
 import { useWording } from '@/store/hooks';
 import type { RangeSummary } from '@/types/summary';
+import { formatDay } from '@/wording/dateFormats';
 
 /** Large text enlarges a chart until it has only this much room to be laid out in. */
 const NARROWEST_LAYOUT = 220;
@@ -24,29 +27,54 @@ interface ChartViewProps {
   draw: (summary: RangeSummary, options: ChartOptions) => Chart | null;
   summary: RangeSummary;
   heading?: string;
-  /** The chart in words, where the card's own line does not already cover it. */
-  spoken?: string;
+  /** The chart in words, or its name if the card's figures already say what it shows. */
+  spoken: string;
 }
 
 export function ChartView({ draw, summary, heading, spoken }: ChartViewProps): ReactElement | null {
+  const wording = useWording();
   const width = useChartWidth();
   const zoom = Math.min(Math.max(1, useTextScale()), width / NARROWEST_LAYOUT);
-  const chart = draw(summary, { width: width / zoom, scheme: useScheme(), wording: useWording() });
+  const chart = draw(summary, { width: width / zoom, scheme: useScheme(), wording });
+  const touchedAt = useRef<number>(undefined);
   if (!chart) return null;
-  return (
-    <View
-      style={styles.chart}
-      {...(spoken
-        ? { accessible: true, role: 'img', 'aria-label': spoken }
-        : { 'aria-hidden': true })}
-    >
+  const { targets } = chart;
+  const content = (
+    <>
       {heading && (
         <AppText variant="small" strong style={styles.heading}>
           {heading}
         </AppText>
       )}
       <Picture svg={chart.svg} width={width} height={chart.height * zoom} />
-    </View>
+    </>
+  );
+  if (!targets) {
+    return (
+      <View accessible role="img" aria-label={spoken} style={styles.chart}>
+        {content}
+      </View>
+    );
+  }
+  // A keyboard or a screen reader points at nothing, and gets the day that stands out.
+  const open = (): void => {
+    const x = touchedAt.current;
+    touchedAt.current = undefined;
+    if (x === undefined) return openDay(targets.highlight);
+    const { day, wholeMonth } = targets.at(x / zoom);
+    (wholeMonth ? openMonth : openDay)(day);
+  };
+  const day = formatDay(targets.highlight, 'medium', wording.locale);
+  return (
+    <Tap
+      testID="chart"
+      label={wording.t('insights.openChart', { chart: spoken, day })}
+      onPressIn={({ nativeEvent }) => (touchedAt.current = nativeEvent.locationX)}
+      onPress={open}
+      style={styles.chart}
+    >
+      {content}
+    </Tap>
   );
 }
 

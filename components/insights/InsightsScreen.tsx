@@ -19,7 +19,7 @@ const FIRST_PRESET = 30;
 
 function Summary({ range }: { range: DayRange }): ReactElement {
   const { locale } = useWording();
-  const query = useSummaryQuery(range, { skip: !useIsFocused() });
+  const query = useSummaryQuery({ range, today: useToday() }, { skip: !useIsFocused() });
   const summary = query.data;
   // The last cards stay while a preset loads, so that the screen does not blink. Years take longer.
   const stale = summary?.range.start !== range.start || summary.range.end !== range.end;

@@ -1,23 +1,29 @@
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { openDay } from '@/components/calendar/openDay';
 import { AppText } from '@/components/ui/AppText';
+import { Button } from '@/components/ui/Button';
 import { Tap } from '@/components/ui/Tap';
 import { themedStyles } from '@/components/ui/theme';
 import { space } from '@/constants/tokens';
 import { useToday, useWording } from '@/store/hooks';
+import type { Note } from '@/types/records';
 import { formatTime } from '@/wording/dateFormats';
 import { dayOf } from '@/utils/days';
 import { nameDay } from '@/wording/phrases';
-import type { BodyProps } from './TopicBodies';
 
-export function RecentNotes({ summary }: BodyProps): ReactElement {
+const FIRST_SHOWN = 5;
+const MORE_SHOWN = 20;
+
+/** Newest first, each in full. */
+export function RecentNotes({ notes }: { notes: Note[] }): ReactElement {
   const styles = useStyles();
   const wording = useWording();
   const today = useToday();
+  const [shown, setShown] = useState(FIRST_SHOWN);
   return (
     <View>
-      {summary.notes?.recent.map(({ id, occurredAt, text }) => {
+      {notes.slice(0, shown).map(({ id, occurredAt, text }) => {
         const day = dayOf(occurredAt);
         const when = `${nameDay(day, today, wording)}, ${formatTime(occurredAt, wording)}`;
         return (
@@ -32,10 +38,18 @@ export function RecentNotes({ summary }: BodyProps): ReactElement {
             <AppText variant="small" tone="muted">
               {when}
             </AppText>
-            <AppText numberOfLines={3}>{text}</AppText>
+            <AppText>{text}</AppText>
           </Tap>
         );
       })}
+      {notes.length > shown && (
+        <Button
+          testID="more-notes"
+          look="plain"
+          label={wording.t('insights.moreNotes')}
+          onPress={() => setShown(shown + MORE_SHOWN)}
+        />
+      )}
     </View>
   );
 }

@@ -2,8 +2,8 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { Icon } from '@/components/ui/Icon';
 import { themedStyles } from '@/components/ui/theme';
+import { useLargeText } from '@/components/ui/useLargeText';
 import { corner, TOUCH_TARGET } from '@/constants/tokens';
-import { useTextScale } from '@/device/textSize';
 import type { GeneratedFile } from '@/types/records';
 
 const ICONS = {
@@ -15,7 +15,7 @@ const ICONS = {
 /** Gives way to large text, which needs the width. */
 export function FileBadge({ kind }: Pick<GeneratedFile, 'kind'>): ReactElement | null {
   const styles = useStyles();
-  if (useTextScale() > 1.4) return null;
+  if (useLargeText()) return null;
   return (
     <View style={styles.badge}>
       <Icon name={ICONS[kind]} tone="accent" />

@@ -1,73 +1,44 @@
-import { useState, type ReactElement, type ReactNode } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { Button } from '@/components/ui/Button';
-import { Card } from '@/components/ui/Card';
-import { AppText } from '@/components/ui/AppText';
 import { Problem } from '@/components/ui/Problem';
-import { RangeFields } from '@/components/ui/RangeFields';
+import { ProgressBar } from '@/components/ui/ProgressBar';
 import { SubScreen } from '@/components/ui/Screen';
-import { useAction } from '@/components/ui/useAction';
 import { useLeaveGuard } from '@/components/ui/useLeaveGuard';
-import { STAGES, type Generation, type Stage } from '@/store/generate';
-import { useStoreDispatch, useToday, useWording } from '@/store/hooks';
-import type { DayRange, GeneratedFile } from '@/types/records';
-import { lastDays } from '@/utils/ranges';
-import { FileScreen } from './FileScreen';
-
-const DEFAULT_DAYS = 30;
+import { useWording } from '@/store/hooks';
+import type { GenerationState } from './useGeneration';
 
 interface GenerateFrameProps {
   kind: 'pdf' | 'csv';
+  generation: GenerationState;
   /** Whether leaving would lose typed text. */
   typed?: boolean;
-  generate(range: DayRange, onStage: (stage: Stage) => void): Generation;
   children: ReactNode;
 }
 
-/** What both forms share: the range, progress and failure, and then the files that were made. */
+/** What both forms share: the button, its progress and its failure. */
 export function GenerateFrame(props: GenerateFrameProps): ReactElement {
-  const { kind, typed = false } = props;
+  const { kind, generation, typed = false } = props;
   const { t } = useWording();
-  const dispatch = useStoreDispatch();
-  const today = useToday();
-  const [range, setRange] = useState(() => lastDays(DEFAULT_DAYS, today));
-  const [stage, setStage] = useState<Stage>('reading');
-  const [made, setMade] = useState<GeneratedFile[] | null>(null);
-  const { run, busy, problem, clear } = useAction();
-  const { question } = useLeaveGuard(typed && !made);
-
-  if (made) return <FileScreen files={made} />;
-  const step = { step: STAGES.indexOf(stage) + 1, steps: STAGES.length };
+  const { start, share, problem, isMade } = generation;
+  const { question } = useLeaveGuard(typed && !isMade);
   return (
     <SubScreen
       title={t(`reports.${kind}.title`)}
       footer={
         <>
-          <Problem message={problem?.message} />
-          {busy && (
-            <AppText testID="progress" aria-live="polite" variant="small" tone="muted" centred>
-              {t(`reports.stage.${stage}`, step)}
-            </AppText>
+          <Problem message={problem} />
+          {share !== null && (
+            <ProgressBar testID="progress" label={t('reports.making')} share={share} />
           )}
           <Button
             testID="generate"
             label={t(`reports.${kind}.generate`)}
-            busy={busy}
-            onPress={() =>
-              run(async () => setMade(await dispatch(props.generate(range, setStage))))
-            }
+            busy={share !== null}
+            onPress={start}
           />
         </>
       }
     >
-      <Card title={t('reports.dates')}>
-        <RangeFields
-          range={range}
-          onChange={(next) => {
-            setRange(next);
-            clear();
-          }}
-        />
-      </Card>
       {props.children}
       {question}
     </SubScreen>

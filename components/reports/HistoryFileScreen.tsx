@@ -9,13 +9,15 @@ import { FileScreen } from './FileScreen';
 
 export function HistoryFileScreen(): ReactElement {
   const { t } = useWording();
-  const { id } = useLocalSearchParams<{ id: string }>();
+  // A data file that has just been made comes with its key.
+  const { id, with: companionId } = useLocalSearchParams<{ id: string; with?: string }>();
   const query = useHistoryQuery(undefined, { refetchOnMountOrArgChange: true });
   const item = query.data?.find((file) => file.id === id);
-  if (item && !item.missing) return <FileScreen files={[item]} />;
+  const companions = query.data?.filter((file) => file.id === companionId) ?? [];
+  if (item && !item.missing) return <FileScreen files={[item, ...companions]} />;
   return (
     <SubScreen title={t('reports.history.title')}>
-      {query.data ? (
+      {query.data && !query.isFetching ? (
         <Problem message={t('reports.history.missing')} />
       ) : (
         <LoadingOrRetry query={query} />

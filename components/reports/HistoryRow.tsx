@@ -5,8 +5,8 @@ import { IconButton } from '@/components/ui/Button';
 import { AppText } from '@/components/ui/AppText';
 import { Tap } from '@/components/ui/Tap';
 import { themedStyles } from '@/components/ui/theme';
+import { useLargeText } from '@/components/ui/useLargeText';
 import { space } from '@/constants/tokens';
-import { useTextScale } from '@/device/textSize';
 import { shareGenerated, type HistoryItem } from '@/store/history';
 import { useStoreDispatch, useWording } from '@/store/hooks';
 import { orToast } from '@/store/toasts';
@@ -22,20 +22,22 @@ export function HistoryRow({ item, onDelete }: HistoryRowProps): ReactElement {
   const wording = useWording();
   const { t } = wording;
   const dispatch = useStoreDispatch();
-  const stacked = useTextScale() > 1.4;
-  const { kind, range, created } = describeFile(item, wording);
-  const what = `${kind}, ${range}`;
+  const stacked = useLargeText();
+  const { kind, range, sections, created } = describeFile(item, wording);
+  const what = [kind, item.label, range].filter(Boolean).join(', ');
   const missing = item.missing ? t('reports.history.missing') : '';
   return (
     <View testID="history-row" style={styles.row}>
       <Tap
         testID="open-file"
-        label={`${what}. ${created}. ${missing}`.trim()}
+        label={[what, sections, created, missing].filter(Boolean).join('. ')}
         onPress={() => router.push(`/report/${item.id}`)}
         style={stacked ? styles.wordsAbove : styles.words}
       >
         <AppText strong>{kind}</AppText>
+        {!!item.label && <AppText>{item.label}</AppText>}
         <AppText variant="small">{range}</AppText>
+        {sections !== '' && <AppText variant="small">{sections}</AppText>}
         <AppText variant="small" tone="muted">
           {created}
         </AppText>

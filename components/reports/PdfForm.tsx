@@ -1,28 +1,70 @@
 import { useState, type ReactElement } from 'react';
+import { AppText } from '@/components/ui/AppText';
 import { Card } from '@/components/ui/Card';
 import { ChoiceRow } from '@/components/ui/ChoiceRow';
-import { AppText } from '@/components/ui/AppText';
+import { DraftNotice } from '@/components/ui/DraftNotice';
 import { TextField } from '@/components/ui/TextField';
-import { generateReport } from '@/store/generate';
-import { useWording } from '@/store/hooks';
+import { useDraft } from '@/components/ui/useDraft';
 import { TOPICS, type Topic } from '@/constants/scales';
+import { TEXT_LIMITS, type TypedField } from '@/reports/request';
+import { generateReport } from '@/store/generate';
+import { useHistoryQuery } from '@/store/history';
+import { useStoreSelector, useToday, useWording } from '@/store/hooks';
+import { dayOf } from '@/utils/days';
 import { toggleIn } from '@/utils/toggle';
-import { tidyNote } from '@/utils/validation';
+import { noteLength, tidyNote } from '@/utils/validation';
 import { GenerateFrame } from './GenerateFrame';
+import { RangeCard, usualRange } from './RangeCard';
+import { useGeneration } from './useGeneration';
+
+interface LimitedFieldProps {
+  field: TypedField;
+  text: string;
+  setText(text: string): void;
+}
+
+function LimitedField({ field, text, setText }: LimitedFieldProps): ReactElement {
+  const { t } = useWording();
+  const [length, limit] = [noteLength(tidyNote(text)), TEXT_LIMITS[field]];
+  return (
+    <>
+      <TextField
+        testID={`report-${field}`}
+        label={t(`reports.pdf.${field}`)}
+        multiline={field === 'comment'}
+        invalid={length > limit}
+        value={text}
+        onChangeText={setText}
+      />
+      <AppText variant="small" tone={length > limit ? 'danger' : 'muted'}>
+        {t('reports.pdf.counter', { length, limit })}
+      </AppText>
+    </>
+  );
+}
 
 export function PdfForm(): ReactElement {
   const wording = useWording();
   const { t } = wording;
-  const [sections, setSections] = useState<readonly Topic[]>(TOPICS);
-  const [label, setLabel] = useState('');
-  const [comment, setComment] = useState('');
-  const words = { label: tidyNote(label), comment: tidyNote(comment) };
+  const today = useToday();
+  const { reportLabel, reportSections } = useStoreSelector((state) => state.settings);
+  const [range, setRange] = useState(() => usualRange(today));
+  const [sections, setSections] = useState<readonly Topic[]>(reportSections);
+  const [label, setLabel] = useState(reportLabel);
+  const comment = useDraft('report-comment', '');
+  // One made today is a try at this report, and not the one before it.
+  const last = useHistoryQuery().data?.find(
+    ({ kind, createdAt }) => kind === 'pdf' && dayOf(createdAt) < today,
+  );
+  const request = { range, sections, label: tidyNote(label), comment: tidyNote(comment.text) };
+  const generation = useGeneration(request, (asked, onProgress) =>
+    generateReport(asked, wording, onProgress),
+  );
+  const typed = request.label !== reportLabel || request.comment !== '';
   return (
-    <GenerateFrame
-      kind="pdf"
-      typed={words.label !== '' || words.comment !== ''}
-      generate={(range, onStage) => generateReport({ range, sections, ...words }, wording, onStage)}
-    >
+    <GenerateFrame kind="pdf" generation={generation} typed={typed}>
+      <DraftNotice draft={comment} />
+      <RangeCard range={range} onChange={setRange} today={today} since={last?.rangeEnd} />
       <Card title={t('reports.pdf.sections')}>
         {TOPICS.map((section) => (
           <ChoiceRow
@@ -39,19 +81,8 @@ export function PdfForm(): ReactElement {
         </AppText>
       </Card>
       <Card title={t('reports.pdf.cover')}>
-        <TextField
-          testID="report-label"
-          label={t('reports.pdf.label')}
-          value={label}
-          onChangeText={setLabel}
-        />
-        <TextField
-          testID="report-comment"
-          label={t('reports.pdf.comment')}
-          multiline
-          value={comment}
-          onChangeText={setComment}
-        />
+        <LimitedField field="label" text={label} setText={setLabel} />
+        <LimitedField field="comment" text={comment.text} setText={comment.setText} />
       </Card>
     </GenerateFrame>
   );

@@ -8,7 +8,7 @@ import { useWording } from '@/store/hooks';
 import type { GeneratedFile } from '@/types/records';
 
 /** The report is laid out at a page's width, and shrunk to fit as a PDF viewer would. */
-const PAGE_WIDTH = 800;
+const PAGE_WIDTH = 710;
 /** What the screen's header, footer and padding take. */
 const SURROUND = 150;
 
