@@ -26,18 +26,18 @@ export const PAIN_EXPRESSIONS: Record<PainScore, Expression> = {
   8: {
     brow: [26.5, 33.5, 36.5],
     eyes: 'shut',
-    mouth: { y: 76, width: 38, curve: -10, gap: 12.5, clenched: true },
+    mouth: { y: 77.5, width: 40, curve: -12.5, gap: 12.5, clenched: true },
   },
   9: {
     brow: [24, 30.5, 33],
     eyes: 'screwed',
-    mouth: { y: 78, width: 39, curve: -14, gap: 16, clenched: true },
+    mouth: { y: 79, width: 39, curve: -15.5, gap: 16, clenched: true },
     tears: 1,
   },
   10: {
     brow: [22, 29.5, 32.5],
     eyes: 'screwed',
-    mouth: { y: 81, width: 33, curve: -18.5, gap: 17.5 },
+    mouth: { y: 80, width: 32, curve: -17.5, gap: 19.5 },
     tears: 2,
   },
 };

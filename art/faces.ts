@@ -15,20 +15,27 @@ const pair = (draw: (x: (distance: number) => number) => string): string =>
   draw((distance) => MIDDLE - distance) + draw((distance) => MIDDLE + distance);
 
 const CHEEKS = pair((x) => oval(x(31.5), 60, 7.5, 5.5));
-const TEARS = [droplet(80, 65.5, 5), droplet(20, 65.5, 5)];
+const TEARS = [droplet(81.5, 64.5, 5), droplet(18.5, 64.5, 5)];
 
 const CLOSED_EYES = {
   content: pair((x) => step('M', x(10.5), 48) + step('C', x(13), 39, x(24), 39, x(26.5), 48)),
-  shut: pair((x) => step('M', x(10), 46.5) + step('Q', x(18), 55, x(27.5), 48.5)),
+  shut: pair((x) => step('M', x(10), 46.5) + step('Q', x(18), 53, x(27.5), 49)),
   screwed: pair((x) => step('M', x(26), 41.5, x(11), 46.5, x(25), 50.5)),
 };
 
-/** A curve passes halfway between its ends and its control point. */
-const brows = ([inner, middle, outer]: NonNullable<Expression['brow']>): string =>
-  pair(
+/** Finer than the eyes and tapering to the temple, so that a closed eye is not taken for one. */
+function brows([inner, middle, outer]: NonNullable<Expression['brow']>): string {
+  // A curve passes halfway between its ends and its control point.
+  const pull = 2 * middle - (inner + outer) / 2;
+  return pair(
     (x) =>
-      step('M', x(11), inner) + step('Q', x(19), 2 * middle - (inner + outer) / 2, x(27), outer),
+      step('M', x(11), inner - 1.9) +
+      step('Q', x(19.5), pull - 1.7, x(27.5), outer - 0.9) +
+      step('Q', x(29), outer + 0.4, x(27), outer + 1) +
+      step('Q', x(19), pull + 1.7, x(10.8), inner + 2) +
+      step('C', x(8.2), inner + 2.2, x(8.2), inner - 1.4, x(11), inner - 1.9),
   );
+}
 
 function lips({ y, width, curve, gap }: Expression['mouth']): string {
   const half = width / 2;
@@ -56,13 +63,14 @@ function face(expression: Expression, { skin, edge, ink }: FaceTint): string {
   const glints =
     isOpen && brow ? pair((x) => disc(x(EYE.apart) - 1.7, EYE.y - eyes / 2.6, 2.1)) : '';
   const outline = lips(mouth);
+  const [hollow, teeth] = mouth.clenched ? ['', outline] : [mouth.gap ? outline : '', ''];
   return picture(100, 100, [
     solid(disc(MIDDLE, MIDDLE, RADIUS), skin, edge, 2.2),
     fill(crescent(MIDDLE, MIDDLE, RADIUS), edge, 0.2),
     fill(brow && !tears ? CHEEKS : '', faceColours.blush, 0.3),
-    fill(pupils + (mouth.gap && !mouth.clenched ? outline : ''), ink),
-    fill(glints + (mouth.clenched ? outline : ''), faceColours.white),
-    stroke((brow ? brows(brow) : '') + (isOpen ? '' : CLOSED_EYES[eyes]) + outline, ink, PEN),
+    fill((brow ? brows(brow) : '') + pupils + hollow, ink),
+    fill(glints + teeth, faceColours.white),
+    stroke((isOpen ? '' : CLOSED_EYES[eyes]) + outline, ink, PEN),
     solid(TEARS.slice(0, tears).join(''), faceColours.tear, ink, 1.6),
   ]);
 }
@@ -73,5 +81,3 @@ export function painFace(score: PainScore | null, scheme: Scheme): string {
     ? face(BLANK, blankTints[scheme])
     : face(PAIN_EXPRESSIONS[score], painTints[score]);
 }
-
-export { wellBeingPicture as wellBeingFace } from '@/art/weather';

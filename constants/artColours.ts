@@ -36,11 +36,11 @@ export const painTints: Record<PainScore, FaceTint> = {
   3: { skin: '#FFD384', edge: '#C67828', ink: '#582D10' },
   4: { skin: '#FFC57A', edge: '#C36C27', ink: '#562910' },
   5: { skin: '#FDB673', edge: '#BE6027', ink: '#532410' },
-  6: { skin: '#FAA56E', edge: '#B75328', ink: '#501F10' },
-  7: { skin: '#F5936A', edge: '#AE4629', ink: '#4C1A10' },
-  8: { skin: '#EF8166', edge: '#A3392A', ink: '#471510' },
-  9: { skin: '#E86F62', edge: '#972D2B', ink: '#421110' },
-  10: { skin: '#DF5D5E', edge: '#8A222B', ink: '#3D0C10' },
+  6: { skin: '#FBA872', edge: '#B75328', ink: '#501F10' },
+  7: { skin: '#F8996F', edge: '#AE4629', ink: '#4C1A10' },
+  8: { skin: '#F48A6E', edge: '#A3392A', ink: '#471510' },
+  9: { skin: '#EE7A6D', edge: '#972D2B', ink: '#421110' },
+  10: { skin: '#E76A6A', edge: '#8A222B', ink: '#3D0C10' },
 };
 
 export const blankTints: Record<Scheme, FaceTint> = {
