@@ -30,7 +30,11 @@ const UNUSED = [
   // No list is virtual, and nothing is pushed.
   ...within('react-native/Libraries', 'Lists/ PushNotificationIOS/'),
   ...within('@react-native/virtualized-lists/Lists', 'VirtualizedList. VirtualizedSectionList.'),
+  ...within('react-native-web/dist/exports', 'FlatList/ SectionList/ VirtualizedList/'),
   'expo-notifications/build/getExpoPushTokenAsync.',
+
+  // Controls are our own.
+  ...within('react-native-web/dist/exports', 'Button/ CheckBox/ Picker/ ProgressBar/'),
 
   // Pictures are shapes and text.
   ...within('react-native-svg/src', 'elements/filters/ fabric/Fe'),
