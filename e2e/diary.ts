@@ -10,7 +10,7 @@ function watchTaps() {
   addEventListener('DOMContentLoaded', () =>
     Object.defineProperty(Event.prototype, 'timeStamp', stamp),
   );
-  const note = (name: string) => (event: PointerEvent) => (window[name] = event);
+  const note = (name: string) => (event: PointerEvent) => event.isTrusted && (window[name] = event);
   addEventListener('click', note('lastClick'), true);
   addEventListener('pointermove', note('lastMove'), true);
 }
@@ -27,7 +27,8 @@ function pauseBeforeTap(control: Element) {
 /** The app as a user drives it. */
 export class Diary {
   taps = 0;
-  private input?: Promise<CDPSession>;
+  private watching?: Promise<unknown>;
+  private session?: Promise<CDPSession>;
 
   constructor(readonly page: Page) {}
 
@@ -45,7 +46,7 @@ export class Diary {
   }
 
   async open(now = '2026-03-03T14:00:00Z') {
-    await this.page.addInitScript(watchTaps);
+    await (this.watching ??= this.page.addInitScript(watchTaps));
     await this.page.clock.setSystemTime(now);
     await this.page.goto('/');
   }
@@ -78,11 +79,24 @@ export class Diary {
 
   /** Taps whatever is at a point, with `at` as the system's stamp on the touch. */
   async tapAt(x: number, y: number, at = Date.now()) {
-    const input = await (this.input ??= this.page.context().newCDPSession(this.page));
+    const input = await this.devTools();
     for (const type of ['mousePressed', 'mouseReleased'] as const) {
       const touch = { type, x, y, button: 'left', clickCount: 1, timestamp: at / 1000 } as const;
       await input.send('Input.dispatchMouseEvent', touch);
     }
+  }
+
+  /** Closes the app and erases all that it stored. */
+  async uninstall() {
+    const { origin, protocol } = new URL(this.page.url());
+    if (protocol === 'about:') return;
+    await this.page.goto('about:blank');
+    const storage = await this.devTools();
+    await storage.send('Storage.clearDataForOrigin', { origin, storageTypes: 'all' });
+  }
+
+  private devTools() {
+    return (this.session ??= this.page.context().newCDPSession(this.page));
   }
 
   private locate(target: string | Locator) {
@@ -97,12 +111,16 @@ export class Diary {
     await (await chooser).setFiles(file);
   }
 
+  chooseRecords(records: object) {
+    return this.chooseBackup(
+      JSON.stringify({ format: 'crohns-diary-backup', version: 2, ...records }),
+    );
+  }
+
   /** Opens the app at first launch and fills it from a backup of `records`. */
   async restore(records: object, now?: string) {
     await this.open(now);
-    await this.chooseBackup(
-      JSON.stringify({ format: 'crohns-diary-backup', version: 2, ...records }),
-    );
+    await this.chooseRecords(records);
     await expect(this.get('hbi-card')).toBeVisible({ timeout: 60_000 });
   }
 

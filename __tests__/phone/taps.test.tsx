@@ -110,6 +110,15 @@ test('a text field gives back a focus that it got from a second half', async () 
   }
 });
 
+test('a form’s ground takes a second half, which would put the keyboard away', async () => {
+  await tap('add');
+  await touch('add-note', 200, 200);
+  let ground = screen.getByTestId('note-input');
+  while (!ground.props.onStartShouldSetResponder) ground = ground.parent;
+  expect(ground.props.onStartShouldSetResponder(touchAt(200, 300))).toBe(true);
+  expect(ground.props.onStartShouldSetResponder(touchAt(200, 400))).toBe(false);
+});
+
 test('a double tap on a reminder’s Save opens no new form', async () => {
   await tap('tab-settings', 'open-reminders', 'add-reminder');
   await touch('save', 200, 300);

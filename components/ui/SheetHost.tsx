@@ -1,6 +1,14 @@
-import { createContext, useEffect, useState, type ReactElement, type ReactNode } from 'react';
+import {
+  createContext,
+  useEffect,
+  useState,
+  type MouseEvent,
+  type ReactElement,
+  type ReactNode,
+} from 'react';
 import { StyleSheet, View } from 'react-native';
 import { SLIDE_MS } from '@/constants/tokens';
+import { isStrayTouch } from './doubleTap';
 import { outOfReach } from './outOfReach';
 import { SheetFrame, type SheetProps } from './SheetFrame';
 
@@ -16,6 +24,11 @@ interface HostedSheet {
   props: SheetProps;
   open: boolean;
 }
+
+// A browser moves the focus to wherever the mouse goes down.
+const keepFocus = {
+  onMouseDown: (event: MouseEvent) => isStrayTouch(event) && event.preventDefault(),
+};
 
 const isOpen = (sheet: HostedSheet): boolean => sheet.open;
 
@@ -44,7 +57,12 @@ export function SheetHost({ children }: { children: ReactNode }): ReactElement {
   const front = sheets.findLast(isOpen);
   return (
     <ShowSheetContext value={control}>
-      <View collapsable={false} style={styles.screens} {...outOfReach(front !== undefined)}>
+      <View
+        collapsable={false}
+        style={styles.screens}
+        {...keepFocus}
+        {...outOfReach(front !== undefined)}
+      >
         {children}
       </View>
       {sheets.map((sheet) => (

@@ -23,7 +23,7 @@ interface SeenTap {
   place: { x: number; y: number } | null;
 }
 
-let lastCounted: SeenTap | null = null;
+let lastCounted: (SeenTap & { repeats: boolean }) | null = null;
 
 function readTap(control: string, event?: TapEvent): SeenTap {
   if (!event) return { control, at: performance.now(), place: null };
@@ -54,9 +54,16 @@ export function useTapCounts(repeats = false): (event?: TapEvent) => boolean {
   return (event) => {
     const tap = readTap(control, event);
     if (lastCounted && isSecondHalf(lastCounted, tap, repeats)) return false;
-    lastCounted = tap;
+    lastCounted = { ...tap, repeats };
     return true;
   };
+}
+
+/** For the ground between controls, where a second half would put the keyboard away. */
+export function isStrayTouch(event: TapEvent): boolean {
+  return (
+    !!lastCounted && !lastCounted.repeats && isSecondHalf(lastCounted, readTap('', event), false)
+  );
 }
 
 interface TouchGuard {

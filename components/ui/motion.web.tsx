@@ -3,7 +3,7 @@ import { StyleSheet, View, type ViewProps, type ViewStyle } from 'react-native';
 import { MOTION_MS, SLIDE_MS, SWELL_SCALE } from '@/constants/tokens';
 import type { PresenceProps } from './motion';
 
-// CSS does here what Reanimated does on phones, which keeps 750 KB off the start-up path.
+// CSS does here what Reanimated does on phones. With Gesture Handler it would add 850 KB to start-up.
 // public/index.html switches it off under reduced motion.
 
 export function Rise({ style, ...view }: ViewProps): ReactElement {
