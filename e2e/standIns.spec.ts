@@ -1,34 +1,8 @@
-import { execFile } from 'node:child_process';
 import { readdirSync, readFileSync } from 'node:fs';
-import { join, resolve } from 'node:path';
-import { promisify } from 'node:util';
-import { serveBuild } from '@/scripts/serveBuild';
-import { expect, test as base, type Diary } from './diary';
+import { join } from 'node:path';
+import { expect, type Diary } from './diary';
 import { layoutFaults } from './layoutFaults';
-
-const BUILD = '.cache/stand-ins';
-
-const test = base.extend<object, { standInUrl: string }>({
-  standInUrl: [
-    async ({ browserName: _ }, provide) => {
-      await promisify(execFile)(
-        process.execPath,
-        ['scripts/expo.mjs', 'export', '--platform', 'web', '--output-dir', BUILD],
-        {
-          env: {
-            ...process.env,
-            EXPO_OVERRIDE_METRO_CONFIG: resolve('e2e/standIns/metro.config.js'),
-          },
-        },
-      );
-      const server = await serveBuild(0, BUILD);
-      await provide(server.url);
-      server.close();
-    },
-    { scope: 'worker', timeout: 600_000 },
-  ],
-  baseURL: ({ standInUrl }, provide) => provide(standInUrl),
-});
+import { BUILD, test } from './standIns/test';
 
 // One worker takes the whole file, so the build is made once.
 test.describe.configure({ mode: 'default' });

@@ -1,4 +1,4 @@
-// A web build that shows the phone-only screens, over stand-ins. Only standIns.spec.ts makes it.
+// A web build that shows the phone-only screens, over stand-ins. test.ts makes it.
 const { resolve } = require('node:path');
 const shipped = require('../../metro.config');
 
