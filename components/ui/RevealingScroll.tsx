@@ -19,18 +19,20 @@ import {
   type ViewProps,
 } from 'react-native';
 import { space } from '@/constants/tokens';
+import { isStrayTouch } from './doubleTap';
 
 /** `always` scrolls to the view even if it can be seen, to show what follows it. */
 type Reveal = (view: HostInstance | null, always?: boolean) => void;
 
 const RevealContext = createContext<Reveal>(() => {});
 
-interface RevealingScrollProps extends ScrollViewProps {
+interface RevealingScrollProps extends Pick<ScrollViewProps, 'contentContainerStyle' | 'children'> {
   scrollRef?: RefObject<ScrollView | null>;
 }
 
 /** A scroll view that brings a `Revealed` child, or the field being typed in, into view. */
-export function RevealingScroll({ scrollRef, ...props }: RevealingScrollProps): ReactElement {
+export function RevealingScroll(props: RevealingScrollProps): ReactElement {
+  const { scrollRef, contentContainerStyle, children } = props;
   const ownRef = useRef<ScrollView>(null);
   const scroll = scrollRef ?? ownRef;
   const frame = useRef<View>(null);
@@ -65,8 +67,12 @@ export function RevealingScroll({ scrollRef, ...props }: RevealingScrollProps): 
           keyboardShouldPersistTaps="handled"
           scrollEventThrottle={16}
           onScroll={({ nativeEvent }) => (offset.current = nativeEvent.contentOffset.y)}
-          {...props}
-        />
+        >
+          {/* The second half of a double tap must not put the keyboard away. */}
+          <View style={contentContainerStyle} onStartShouldSetResponder={isStrayTouch}>
+            {children}
+          </View>
+        </ScrollView>
       </View>
     </RevealContext>
   );

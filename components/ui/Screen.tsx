@@ -1,6 +1,6 @@
 import { router, useIsFocused } from 'expo-router';
 import type { ReactElement, ReactNode, RefObject } from 'react';
-import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
+import { KeyboardAvoidingView, ScrollView, View, type ViewProps } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { COLUMN_WIDTH, DOCK_HEIGHT, space } from '@/constants/tokens';
 import { useTextScale } from '@/device/textSize';
@@ -27,6 +27,13 @@ function ToastClearance(): ReactElement {
   return <View style={{ height: toasts * TOAST_SPACE * useTextScale() }} />;
 }
 
+/** The web keeps a tab that was left in the page, where a keyboard could still reach it. */
+function TabPage({ style, ...view }: ViewProps): ReactElement {
+  const styles = useStyles();
+  const hidden = !useIsFocused() && process.env.EXPO_OS === 'web';
+  return <View role="main" style={[styles.page, style, hidden && styles.hidden]} {...view} />;
+}
+
 interface TabScreenProps extends ScreenProps {
   title: string | ReactElement;
   /** Keeps the title's row in view. Otherwise it scrolls away. */
@@ -42,8 +49,6 @@ export function TabScreen(props: TabScreenProps): ReactElement {
   const insets = useSafeAreaInsets();
   const narrow = useIsNarrow();
   const dock = insets.bottom + space.sm + DOCK_HEIGHT;
-  // The web keeps a tab that was left in the page, where a keyboard could still reach it.
-  const hidden = !useIsFocused() && process.env.EXPO_OS === 'web';
   const titleRow = (
     <Row style={[styles.titleRow, narrow && styles.narrow]}>
       {typeof title === 'string' ? (
@@ -57,13 +62,12 @@ export function TabScreen(props: TabScreenProps): ReactElement {
     </Row>
   );
   return (
-    <View
-      role="main"
+    <TabPage
       onStartShouldSetResponderCapture={() => {
         onUse?.();
         return false;
       }}
-      style={[styles.page, { paddingTop: insets.top }, hidden && styles.hidden]}
+      style={{ paddingTop: insets.top }}
     >
       {pinned && (
         <View style={[styles.column, styles.pinned, narrow && styles.narrow]}>{titleRow}</View>
@@ -83,7 +87,7 @@ export function TabScreen(props: TabScreenProps): ReactElement {
         <ToastClearance />
       </ScrollView>
       <Toasts bottom={dock} shownPath={props.shownPath} />
-    </View>
+    </TabPage>
   );
 }
 
