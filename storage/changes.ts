@@ -1,5 +1,5 @@
 import { eq } from 'drizzle-orm';
-import type { Change, Entry } from '@/types/entry';
+import type { Change, Entry, RecordEntry } from '@/types/entry';
 import type { Day, DiaryDay } from '@/types/records';
 import {
   dayOfEntry,
@@ -12,6 +12,7 @@ import {
 } from '@/utils/entries';
 import { noRecords } from '@/utils/records';
 import { Refusal } from '@/utils/refusal';
+import { stampAfter } from '@/utils/stamps';
 import { checkEntry } from '@/utils/validation';
 import { write, type Db } from './database';
 import { recordDeletion, stampForSave } from './deletions';
@@ -56,13 +57,22 @@ function daysOf(entry: Entry | null): Day[] {
   return 'loggedOn' in entry ? [dayOfEntry(entry), entry.loggedOn] : [entry.date];
 }
 
-async function applyChanges(db: Db, wanted: Change[]): Promise<Committed> {
-  const changes: Change[] = [];
-  for (const { before, after } of wanted) {
-    const leavesItsPlace = before && (!after || keyOf(before) !== keyOf(after));
-    if (leavesItsPlace) changes.push(await fillPlace(db, before, null));
-    if (after) changes.push(await fillPlace(db, after, after));
-  }
+async function applyChange(db: Db, { before, after }: Change): Promise<Change[]> {
+  const leavesItsPlace = before && (!after || keyOf(before) !== keyOf(after));
+  return [
+    ...(leavesItsPlace ? [await fillPlace(db, before, null)] : []),
+    ...(after ? [await fillPlace(db, after, after)] : []),
+  ];
+}
+
+/** A record that was just given its id has nothing to replace, which spares a tap two reads. */
+async function addRecord(db: Db, record: RecordEntry): Promise<Change> {
+  const after = { ...record, updatedAt: stampAfter(null) };
+  await putRecords(db, recordsOf([after]));
+  return { before: null, after };
+}
+
+async function rescoreTouched(db: Db, changes: Change[]): Promise<Committed> {
   const days: DiaryDay[] = [];
   for (const day of new Set(
     changes.flatMap(({ before, after }) => [after, before].flatMap(daysOf)),
@@ -75,14 +85,24 @@ async function applyChanges(db: Db, wanted: Change[]): Promise<Committed> {
 /** Writes entries and the snapshots of the days they touch, in one transaction. */
 export async function commitChanges(changes: Change[]): Promise<Committed> {
   for (const { before, after } of changes) if (after) checkEntry(after, before, new Date());
-  return write((db) => applyChanges(db, changes));
+  return write(async (db) => {
+    const applied: Change[] = [];
+    for (const { before, after } of changes) {
+      if (!before && after && !isDaily(after)) applied.push(await addRecord(db, after));
+      else applied.push(...(await applyChange(db, { before, after })));
+    }
+    return rescoreTouched(db, applied);
+  });
 }
 
 /** Takes back what was committed, unless something newer has taken the place of any of it. */
 export function revertChanges(changes: Change[]): Promise<Committed> {
-  const opposites = changes.map(({ before, after }) => ({ before: after, after: before }));
   return write(async (db) => {
-    const reverted = await applyChanges(db, opposites);
+    const applied: Change[] = [];
+    for (const { before, after } of changes) {
+      applied.push(...(await applyChange(db, { before: after, after: before })));
+    }
+    const reverted = await rescoreTouched(db, applied);
     const untouched =
       reverted.changes.length === changes.length &&
       reverted.changes.every(({ before }, index) => saysTheSame(before, changes[index].after));
