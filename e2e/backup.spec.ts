@@ -16,11 +16,26 @@ const RECORDS = {
   ],
   painReadings: [],
   dailyAssessments: [
-    { date: '2026-03-03', wellBeing: 3, abdominalMass: 2, complications: [], updatedAt: stamp },
+    {
+      date: '2026-03-03',
+      wellBeing: 3,
+      wellBeingAt: stamp,
+      abdominalMass: 2,
+      abdominalMassAt: stamp,
+    },
   ],
   weightEntries: [{ id: 'w', date: '2026-03-03', kg: 61.5, source: 'manual', externalId: null }],
   notes: [{ id: 'n', occurredAt: stamp, text: 'Soup for lunch' }],
 };
+
+test('first launch says what the HBI is, with Start and Restore in view', async ({
+  diary,
+  page,
+}) => {
+  await diary.open();
+  await expect(page.getByText(/Harvey-Bradshaw Index \(HBI\), a daily score/)).toBeInViewport();
+  for (const id of ['start', 'restore']) await expect(diary.get(id)).toBeInViewport({ ratio: 1 });
+});
 
 test('a restore at first launch leads straight to Today', async ({ diary }) => {
   await diary.restore(RECORDS);
@@ -53,6 +68,9 @@ test('back up, delete everything, and restore', async ({ diary, page }) => {
   const download = page.waitForEvent('download');
   await diary.tap('backup');
   const file = await readFile(await (await download).path(), 'utf8');
+  await expect(diary.get('confirm')).toBeVisible();
+  await diary.expectAccessible();
+  await diary.tap('confirm');
   await expect(diary.get('last-backup')).toContainText('Last made 3 Mar 2026');
   expect(await page.evaluate(storedBytesHold, 'Soup for lunch')).toBe(true);
 
@@ -61,6 +79,9 @@ test('back up, delete everything, and restore', async ({ diary, page }) => {
   await diary.get('delete-word').fill(' delete ');
   await diary.tap('confirm-delete-all');
   await expect(diary.get('start')).toBeVisible();
+  await page.reload();
+  await expect(diary.get('start')).toBeVisible();
+  await expect(diary.get('vanished')).toBeHidden();
   expect(await page.evaluate(storedBytesHold, 'Soup for lunch')).toBe(false);
 
   await diary.chooseBackup(file.slice(0, -30));
@@ -71,6 +92,9 @@ test('back up, delete everything, and restore', async ({ diary, page }) => {
   await diary.tap('tab-settings');
   await expect(diary.get('appearance-dark')).toBeChecked();
   await diary.chooseBackup(file);
+  await expect(diary.get('restore-preview')).toContainText('already here');
+  await diary.expectAccessible();
+  await diary.tap('confirm');
   await expect(diary.get('toast')).toContainText('already here');
 });
 
@@ -90,8 +114,8 @@ test('language, unit and appearance take effect at once, and are kept', async ({
   await diary.tap('tab-settings', 'locale-en-US', 'unit-lb', 'appearance-dark', 'tab-today');
   for (const again of [false, true]) {
     if (again) await page.reload();
-    await expect(diary.get('entry-row')).toContainText([/135.6 lb/, /9:00 AM/]);
-    await expect(page.getByText('Lump in your belly?')).toBeVisible();
+    await expect(diary.get('entry-row')).toContainText([/9:00 AM/, /135.6 lb/]);
+    await expect(page.getByText('Belly pain')).toBeVisible();
     await expect(page.getByRole('main')).toHaveCSS('background-color', 'rgb(28, 28, 30)');
   }
 });

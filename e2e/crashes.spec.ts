@@ -55,7 +55,7 @@ test(`killed ${KILLS} times while logging, the diary keeps all that it confirmed
 
   const first = new Diary(await context.newPage());
   await first.start();
-  await first.tap('quick-well-being-1', 'quick-mass-0');
+  await first.tap('quick-well-being-1', 'quick-neither');
   await expect(first.get('hbi-total')).toHaveText('1');
   await first.page.close();
 

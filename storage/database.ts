@@ -2,7 +2,7 @@ import { drizzle, type SqliteRemoteDatabase } from 'drizzle-orm/sqlite-proxy';
 import { createJobQueue } from '@/utils/jobQueue';
 import { causeOf, rootError } from '@/utils/refusal';
 import { connect, connectToDamaged, deleteDatabaseFile, type Connection } from './connection';
-import { forgetDiary, setFilesAside } from './diaryFiles';
+import { forgetDiary, plainError, setFilesAside } from './diaryFiles';
 
 /** Only a job given to `read` or `write` holds one, so two jobs never interleave. */
 export type Db = SqliteRemoteDatabase & { connection: Connection };
@@ -46,7 +46,7 @@ export function read<Result>(job: (db: Db) => Promise<Result>): Promise<Result> 
       return await job(await opened());
     } catch (error) {
       if (causeOf(error) === 'damaged') onDamage();
-      throw rootError(error);
+      throw plainError(rootError(error));
     }
   });
 }

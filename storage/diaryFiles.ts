@@ -10,6 +10,11 @@ export function whileOpening<Result>(open: () => Promise<Result>): Promise<Resul
   return open();
 }
 
+/** SQLite's error as it would be on any disk. */
+export function plainError(error: unknown): unknown {
+  return error;
+}
+
 /** Renames the folder, so that the database and its journal stay together. It must be closed. */
 export function setFilesAside(): void {
   new Directory(Paths.document, DATABASE_FOLDER).rename(`${SET_ASIDE}${Date.now()}`);

@@ -47,6 +47,11 @@ export async function whileOpening<Result>(open: () => Promise<Result>): Promise
   return result;
 }
 
+/** The pool's only I/O error is a write that the browser cut short for want of quota. */
+export function plainError(error: unknown): unknown {
+  return /disk I\/O error/.test(String(error)) ? new Error('database or disk is full') : error;
+}
+
 export function setFilesAside(): void {
   localStorage.setItem(MARKS.setAside, 'yes');
   localStorage.removeItem(MARKS.started);
