@@ -28,7 +28,7 @@ export const common = area({
   progress: '{{percent}}% done. Keep the app open.',
   failure: {
     noStorage: 'Not enough storage. Nothing was saved. Free some space and try again.',
-    damaged: 'Part of the diary’s file is damaged. Go to Backup in Settings to rescue it.',
+    damaged: 'Part of the diary’s file is damaged. Make a backup in Settings to rescue the rest.',
     otherTab: 'The diary is open in another tab or window. Close that one, then try again.',
     unreachable: 'The device would not read or write the diary’s file. Restart it and try again.',
     unknown: 'That did not work because of a fault in the app. Try again, or restart the app.',

@@ -26,7 +26,7 @@ export const startup = area({
     saved: 'This backup holds {{what}}.',
     whole: 'Nothing was found to be missing.',
     lost: 'Missing: {{number, number}} of your {{part}}, {{range}}.',
-    lostSome: 'Missing: some of your {{part}}.',
+    lostSome: 'Could not be read in full: {{parts}}.',
     fillGaps: 'Restoring an earlier backup as well will fill the gaps that it covers.',
   },
   setAside: {

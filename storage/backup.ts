@@ -1,7 +1,7 @@
 import { getTableColumns, getTableName } from 'drizzle-orm';
 import type { SQLiteColumn, SQLiteTable } from 'drizzle-orm/sqlite-core';
 import { BACKUP_FORMAT, BACKUP_VERSION } from '@/constants/backup';
-import type { Backup, BackupList } from '@/types/backup';
+import type { BackupFile, BackupList, BackupLists } from '@/types/backup';
 import type { Settings } from '@/types/settings';
 import type { Db } from './database';
 import { readReminders } from './reminders';
@@ -13,48 +13,59 @@ function asJson({ name, dataType }: SQLiteColumn): string {
 }
 
 /** A whole table as one JSON text, which leaves SQLite several times faster than rows do. */
-async function readTable<Table extends SQLiteTable>(
-  db: Db,
-  table: Table,
-  order: SQLiteColumn,
-): Promise<Table['$inferSelect'][]> {
+async function tableJson(db: Db, table: SQLiteTable, order: SQLiteColumn): Promise<string> {
   const columns = Object.entries<SQLiteColumn>(getTableColumns(table));
   const fields = columns.map(([field, column]) => `'${field}', ${asJson(column)}`);
   const [[json]] = await db.connection.query(
     `SELECT json_group_array(json_object(${fields.join()}))
      FROM (SELECT * FROM ${getTableName(table)} ORDER BY ${order.name})`,
   );
-  return JSON.parse(json as string);
+  return json as string;
 }
 
-export async function readLists(db: Db): Promise<Pick<Backup, BackupList>> {
+/** The diary's lists, as a JSON object's members. */
+async function listsJson(db: Db): Promise<string> {
   const { bowelMovements, painReadings, dailyAssessments, weightEntries, notes } = RECORD_TABLES;
-  return {
-    bowelMovements: await readTable(db, bowelMovements, bowelMovements.occurredAt),
-    painReadings: await readTable(db, painReadings, painReadings.occurredAt),
-    dailyAssessments: await readTable(db, dailyAssessments, dailyAssessments.date),
+  const samples = await db.select().from(importedSamples);
+  const reminders = await readReminders(db);
+  const lists: Record<BackupList, string> = {
+    bowelMovements: await tableJson(db, bowelMovements, bowelMovements.occurredAt),
+    painReadings: await tableJson(db, painReadings, painReadings.occurredAt),
+    dailyAssessments: await tableJson(db, dailyAssessments, dailyAssessments.date),
     // SQLite's JSON would round a weight to 15 digits.
-    weightEntries: await db.select().from(weightEntries).orderBy(weightEntries.date),
-    notes: await readTable(db, notes, notes.occurredAt),
-    deletions: await readTable(db, deletions, deletions.key),
-    importedSampleIds: (await db.select().from(importedSamples)).map((row) => row.externalId),
-    reminders: (await readReminders(db)).map(({ notificationIds, ...reminder }) => reminder),
+    weightEntries: JSON.stringify(
+      await db.select().from(weightEntries).orderBy(weightEntries.date),
+    ),
+    notes: await tableJson(db, notes, notes.occurredAt),
+    deletions: await tableJson(db, deletions, deletions.key),
+    importedSampleIds: JSON.stringify(samples.map(({ externalId }) => externalId)),
+    reminders: JSON.stringify(reminders.map(({ notificationIds, ...reminder }) => reminder)),
   };
+  return Object.entries(lists)
+    .map(([name, json]) => `"${name}":${json}`)
+    .join();
 }
 
-export function backupOf(lists: Pick<Backup, BackupList>, settings: Settings): Backup {
-  const { locale, weightUnit, appearance } = settings;
+export async function readLists(db: Db): Promise<BackupLists> {
+  return JSON.parse(`{${await listsJson(db)}}`);
+}
+
+const membersOf = (object: object): string => JSON.stringify(object).slice(1, -1);
+
+function fileOf(lists: string, { locale, weightUnit, appearance }: Settings): BackupFile {
   const exportedAt = new Date().toISOString();
-  return { exportedAt, ...lists, settings: { locale, weightUnit, appearance } };
+  const settings = { locale, weightUnit, appearance };
+  const head = membersOf({ format: BACKUP_FORMAT, version: BACKUP_VERSION, exportedAt, settings });
+  return { exportedAt, text: `{${head},${lists}}` };
+}
+
+export function backUpLists(lists: BackupLists, settings: Settings): BackupFile {
+  return fileOf(membersOf(lists), settings);
 }
 
 /** Rejects if the file is damaged, since damage can read as rows that no restore would take. */
-export async function readBackup(db: Db, settings: Settings): Promise<Backup> {
+export async function backUpDiary(db: Db, settings: Settings): Promise<BackupFile> {
   const [[verdict]] = await db.connection.query('PRAGMA quick_check(1)');
   if (verdict !== 'ok') throw new Error(`database disk image is malformed: ${verdict}`);
-  return backupOf(await readLists(db), settings);
-}
-
-export function backupText(backup: Backup): string {
-  return JSON.stringify({ format: BACKUP_FORMAT, version: BACKUP_VERSION, ...backup });
+  return fileOf(await listsJson(db), settings);
 }

@@ -83,7 +83,7 @@ async function open(prepare: (connection: Connection) => Promise<void>): Promise
       }
     },
     async close() {
-      for (const statement of statements.values()) await statement.finalizeAsync();
+      for (const statement of statements.values()) await statement.finalizeAsync().catch(ignore);
       await database.closeAsync();
     },
   };

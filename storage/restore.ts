@@ -1,4 +1,4 @@
-import type { Backup, BackupList, RestoreCounts } from '@/types/backup';
+import type { Backup, BackupLists, RestoreCounts } from '@/types/backup';
 import type { Entry } from '@/types/entry';
 import type { Settings } from '@/types/settings';
 import { dayOf } from '@/utils/days';
@@ -28,7 +28,7 @@ interface RestoreOutcome {
   settings: Settings | null;
 }
 
-function versionsOf(lists: Pick<Backup, BackupList>): Version[] {
+function versionsOf(lists: BackupLists): Version[] {
   const saved = (key: string, item: Item): Version => ({ key, stamp: item.updatedAt, item });
   return [
     ...entriesOf(lists).map((entry) => saved(keyOf(entry), entry)),

@@ -20,11 +20,12 @@ export async function putRows<Table extends SQLiteTable>(
   const slots = `(${columns.map(() => '?').join()})`;
   for (let first = 0; first < rows.length; first += ROWS_PER_STATEMENT) {
     const batch = rows.slice(first, first + ROWS_PER_STATEMENT);
-    const values = batch.flatMap((row) =>
-      columns.map(([field, column]) =>
-        row[field] === null ? null : column.mapToDriverValue(row[field]),
-      ),
-    );
+    const values: unknown[] = [];
+    for (const row of batch) {
+      for (const [field, column] of columns) {
+        values.push(row[field] === null ? null : column.mapToDriverValue(row[field]));
+      }
+    }
     await db.connection.query(
       `INSERT OR REPLACE INTO ${getTableName(table)} (${names}) VALUES ${batch.map(() => slots).join()}`,
       values as SQLiteBindValue[],

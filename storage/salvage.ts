@@ -1,6 +1,6 @@
 import { getTableColumns, getTableName } from 'drizzle-orm';
 import type { SQLiteColumn, SQLiteTable } from 'drizzle-orm/sqlite-core';
-import type { Backup, BackupList, Loss } from '@/types/backup';
+import type { BackupList, BackupLists, Loss } from '@/types/backup';
 import { dayOf, isDay } from '@/utils/days';
 import { Refusal } from '@/utils/refusal';
 import { ITEM_SCHEMAS } from './backupSchema';
@@ -126,8 +126,8 @@ async function salvageList(
   return { items: [...items.values()], loss: intact ? null : { list, extent } };
 }
 
-export interface Salvage {
-  lists: Pick<Backup, BackupList>;
+interface Salvage {
+  lists: BackupLists;
   losses: Loss[];
 }
 
@@ -146,6 +146,6 @@ export function salvageDiary(): Promise<Salvage> {
       throw new Refusal('startup.rescue.nothing');
     }
     // Each item has passed its list's schema.
-    return { lists: lists as unknown as Salvage['lists'], losses };
+    return { lists: lists as unknown as BackupLists, losses };
   });
 }

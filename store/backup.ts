@@ -1,7 +1,7 @@
 import { shareText } from '@/device/share';
-import { backupText, readBackup } from '@/storage/backup';
+import { backUpDiary } from '@/storage/backup';
 import { read } from '@/storage/database';
-import type { Backup } from '@/types/backup';
+import type { BackupFile } from '@/types/backup';
 import type { Instant } from '@/types/records';
 import { dayOf } from '@/utils/days';
 import { causeOf, Refusal } from '@/utils/refusal';
@@ -10,16 +10,16 @@ import { damageShown } from './opening';
 import { saveSettings } from './settings';
 
 /** Offers a backup to the share sheet, and returns when it was made. */
-export async function offerBackup(backup: Backup): Promise<Instant | undefined> {
-  await shareText(`diary-backup-${dayOf(new Date())}.json`, backupText(backup), 'application/json');
-  return backup.exportedAt;
+export async function offerBackup({ text, exportedAt }: BackupFile): Promise<Instant> {
+  await shareText(`diary-backup-${dayOf(new Date())}.json`, text, 'application/json');
+  return exportedAt;
 }
 
 /** Backs up the whole diary. A damaged one gets its own screen instead, and returns no time. */
 export function shareBackup(): Thunk<Promise<Instant | undefined>> {
   return async (dispatch, getState) => {
     try {
-      return await offerBackup(await read((db) => readBackup(db, getState().settings)));
+      return await offerBackup(await read((db) => backUpDiary(db, getState().settings)));
     } catch (error) {
       if (causeOf(error) !== 'damaged') throw error;
       dispatch(damageShown());

@@ -2,6 +2,7 @@ import { removeCopies } from '@/device/copies';
 import { clearAllFiles } from '@/device/historyFolder';
 import { i18n } from '@/locales';
 import { destroyDatabase } from '@/storage/database';
+import { regroupDays } from '@/storage/snapshots';
 import { dayOf } from '@/utils/days';
 import { explainFailure, Refusal } from '@/utils/refusal';
 import type { Thunk } from '.';
@@ -14,7 +15,7 @@ import { toastsCleared } from './toasts';
 
 /** Removes the diary, its files and its reminders, then returns to first launch. */
 export function deleteAllData(): Thunk {
-  return async (dispatch) => {
+  return async (dispatch, getState) => {
     // First, so that no Undo can write an entry into the empty diary.
     dispatch(toastsCleared());
     try {
@@ -24,6 +25,8 @@ export function deleteAllData(): Thunk {
     } catch {
       throw new Refusal('settings.wipe.failed');
     }
+    // Notes the zone, to spare the next start regrouping whatever has been restored by then.
+    await regroupDays(getState().session.zones.atStart, () => {}).catch(() => {});
     const leftover = await dispatch(rescheduleReminders()).then(
       () => null,
       (error) => explainFailure(error, i18n.t),

@@ -1,5 +1,5 @@
 import { restartApp } from '@/device/restart';
-import { backupOf } from '@/storage/backup';
+import { backUpLists } from '@/storage/backup';
 import { setDatabaseAside } from '@/storage/database';
 import { salvageDiary } from '@/storage/salvage';
 import type { Loss } from '@/types/backup';
@@ -11,11 +11,11 @@ import { offerBackup } from './backup';
 /** Backs up what can be read of a diary that is damaged, or will not open. */
 export function shareWhatCanBeRead(
   onRead: (entries: number, losses: Loss[]) => void,
-): Thunk<Promise<Instant | undefined>> {
+): Thunk<Promise<Instant>> {
   return async (_, getState) => {
     const { lists, losses } = await salvageDiary();
     onRead(entriesOf(lists).length, losses);
-    return offerBackup(backupOf(lists, getState().settings));
+    return offerBackup(backUpLists(lists, getState().settings));
   };
 }
 

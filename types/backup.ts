@@ -11,6 +11,12 @@ export interface Backup extends DiaryRecords {
 }
 
 export type BackupList = Exclude<keyof Backup, 'exportedAt' | 'settings'>;
+export type BackupLists = Pick<Backup, BackupList>;
+
+export interface BackupFile {
+  text: string;
+  exportedAt: Instant;
+}
 
 export interface Tally {
   added: number;

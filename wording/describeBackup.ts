@@ -34,12 +34,16 @@ export function describeRestore(
 
 /** Sentences on what the backup of a damaged diary holds and lacks. */
 export function describeRescue(entries: number, losses: Loss[], { t, locale }: Wording): string[] {
-  const missing = losses.map(({ list, extent }) => {
-    const part = t(`backup.part.${list}`);
-    if (!extent) return t('startup.rescue.lostSome', { part });
-    const range = formatRange(extent.range, locale);
-    return t('startup.rescue.lost', { part, number: extent.count, range });
+  const nameOf = ({ list }: Loss): string => t(`backup.part.${list}`);
+  const missing: string[] = losses.flatMap((loss) => {
+    if (!loss.extent) return [];
+    const range = formatRange(loss.extent.range, locale);
+    return t('startup.rescue.lost', { part: nameOf(loss), number: loss.extent.count, range });
   });
+  const unmeasured = losses.filter(({ extent }) => !extent).map(nameOf);
+  if (unmeasured.length > 0) {
+    missing.push(t('startup.rescue.lostSome', { parts: unmeasured.join(', ') }));
+  }
   return [
     t('startup.rescue.saved', { what: t('backup.count.entries', { count: entries }) }),
     ...missing,

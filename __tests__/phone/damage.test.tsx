@@ -5,11 +5,11 @@ import { closeDatabase } from '@/storage/database';
 import { parseBackup } from '@/storage/parseBackup';
 import { regroupDays } from '@/storage/snapshots';
 import { timeZoneFingerprint } from '@/device/region';
-import { launch, launchAndOnboard, relaunch, tap, type } from '../support/app';
+import { launch, launchAndOnboard, relaunch, tap, type, wait } from '../support/app';
 import { fileOf, restore } from '../support/backups';
 import { device, setClock, setZone } from '../support/device';
 import { files } from '../support/files';
-import { disk } from '../support/sqlite';
+import { disk, nativeSqlite } from '../support/sqlite';
 import { storedTotals } from '../support/stored';
 
 const YEAR = sampleDiary({ seed: 5, days: 365, lastDay: '2026-03-02' });
@@ -114,6 +114,25 @@ test.each([
     expect(await storedTotals()).toHaveProperty('2026-03-02');
   },
 );
+
+test('a change of time zone shows its progress over a long diary', async () => {
+  await storeYear();
+  setZone('America/New_York');
+  let release;
+  const { prototype } = nativeSqlite.NativeDatabase;
+  const { execAsync } = prototype;
+  const slowCommit = jest.spyOn(prototype, 'execAsync').mockImplementation(async function (sql) {
+    if (sql === 'COMMIT' && !release) await new Promise((resolve) => (release = resolve));
+    return execAsync.call(this, sql);
+  });
+  await launch();
+  slowCommit.mockRestore();
+  const progress = screen.queryByText(/^50% done/);
+  release();
+  await wait(50);
+  expect(progress).not.toBeNull();
+  shown('hbi-card').toBeOnTheScreen();
+});
 
 test('an ordinary start writes nothing, so it works on a full disk', async () => {
   await storeYear();

@@ -1,5 +1,5 @@
 import { sampleDiary } from '@/scripts/sampleDiary';
-import { backupOf, backupText } from '@/storage/backup';
+import { backUpLists } from '@/storage/backup';
 import { closeDatabase } from '@/storage/database';
 import { parseBackup } from '@/storage/parseBackup';
 import { salvageDiary } from '@/storage/salvage';
@@ -24,7 +24,7 @@ async function salvage(bytes, whole = YEAR) {
   disk.bytes = bytes.slice();
   const { lists, losses } = await salvageDiary();
   expect(Buffer.from(disk.bytes).equals(bytes)).toBe(true);
-  const backup = parseBackup(backupText(backupOf(lists, firstLaunchSettings())));
+  const backup = parseBackup(backUpLists(lists, firstLaunchSettings()).text);
   let missing = 0;
   for (const list of RECORD_LISTS) {
     const key = (record) => record.id ?? record.date;

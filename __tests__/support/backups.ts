@@ -1,4 +1,4 @@
-import { backupText, readBackup } from '@/storage/backup';
+import { backUpDiary } from '@/storage/backup';
 import { closeDatabase, read } from '@/storage/database';
 import { parseBackup } from '@/storage/parseBackup';
 import { restoreBackup } from '@/storage/restore';
@@ -9,8 +9,7 @@ import { disk } from './sqlite';
 export const fileOf = (content, version = 2) =>
   JSON.stringify({ format: 'crohns-diary-backup', version, ...noRecords(), ...content });
 
-export const backUp = async () =>
-  backupText(await read((db) => readBackup(db, firstLaunchSettings())));
+export const backUp = async () => (await read((db) => backUpDiary(db, firstLaunchSettings()))).text;
 
 /** Restores as a user who accepts the preview does, and returns the counts. */
 export async function restore(text, { bringBack = false } = {}) {

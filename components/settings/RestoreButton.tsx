@@ -17,7 +17,7 @@ const PROGRESS_STEPS = 10;
 // Loaded on demand, to keep validation off the start-up path.
 const loadRestore = () => import('@/store/restore');
 
-export function RestoreButton({ look }: { look: 'secondary' | 'plain' }): ReactElement {
+export function RestoreButton({ look }: { look: 'primary' | 'secondary' | 'plain' }): ReactElement {
   const { t } = useWording();
   const dispatch = useStoreDispatch();
   const { run, problem } = useAction({ brief: true });

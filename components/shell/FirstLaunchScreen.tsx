@@ -41,7 +41,7 @@ export function FirstLaunchScreen(): ReactElement {
           <AppText role="alert" variant="small">
             {t('startup.vanished')}
           </AppText>
-          <RestoreButton look="secondary" />
+          <RestoreButton look="primary" />
         </Card>
       ) : (
         <Card title={t('startup.privacyTitle')}>
@@ -55,6 +55,7 @@ export function FirstLaunchScreen(): ReactElement {
       <Problem message={start.problem?.message ?? leftover} />
       <Button
         testID="start"
+        look={vanished ? 'secondary' : 'primary'}
         label={t('startup.start')}
         onPress={() => start.run(() => dispatch(saveSettings({ ...settings, onboarded: true })))}
       />

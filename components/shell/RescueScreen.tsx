@@ -29,7 +29,7 @@ function PartialBackup(): ReactElement {
   const wording = useWording();
   const dispatch = useStoreDispatch();
   const [report, setReport] = useState<string[]>([]);
-  const share = async (): Promise<Instant | undefined> =>
+  const share = async (): Promise<Instant> =>
     dispatch(
       (await loadRescue()).shareWhatCanBeRead((entries, losses) =>
         setReport(describeRescue(entries, losses, wording)),
