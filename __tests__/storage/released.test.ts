@@ -21,14 +21,11 @@ const upgraded = ({ updatedAt, complications, ...answers }) => ({
 });
 
 const RELEASES = [
-  {
-    version: 1,
-    answersOf: upgraded,
-    totals: { '2026-03-01': null, '2026-03-02': 0, '2026-03-03': 10 },
-  },
+  { version: 1, answersOf: upgraded },
+  { version: 2, answersOf: (answers) => answers },
 ];
 
-describe.each(RELEASES)('format $version', ({ version, answersOf, totals }) => {
+describe.each(RELEASES)('format $version', ({ version, answersOf }) => {
   const file = `${fixture(`backup-v${version}.json`)}`;
 
   async function expectWholeDiary() {
@@ -36,11 +33,11 @@ describe.each(RELEASES)('format $version', ({ version, answersOf, totals }) => {
     const diary = JSON.parse(await backUp());
     expect(diary).toMatchObject({ ...content, dailyAssessments: dailyAssessments.map(answersOf) });
     expect(diary.notes[0].text).toBe('Café soup, "mild" 🍲\nSlept badly');
-    expect(await storedTotals()).toEqual(totals);
+    expect(await storedTotals()).toEqual({ '2026-03-01': null, '2026-03-02': 0, '2026-03-03': 10 });
     expect(await storedSettings()).toMatchObject({ ...settings, onboarded: true });
 
     await add(bowel('2026-03-03T20:00Z', 6));
-    expect((await storedTotals())['2026-03-03']).toBe(totals['2026-03-03'] + 1);
+    expect((await storedTotals())['2026-03-03']).toBe(11);
   }
 
   test('its database opens whole, and takes new entries', async () => {
