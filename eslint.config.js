@@ -61,7 +61,7 @@ const zones = Object.entries(MAY_IMPORT).map(([folder, allowed]) => ({
 }));
 
 module.exports = defineConfig([
-  { ignores: ['dist', '.cache', '.expo', 'android', 'ios', 'test-results'] },
+  { ignores: ['dist', '**/generated', '.cache', '.expo', 'android', 'ios', 'test-results'] },
   expo,
   {
     files: ['**/*.ts', '**/*.tsx'],

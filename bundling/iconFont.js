@@ -6,18 +6,17 @@ const { ICON_NAMES } = require('tsx/cjs/api').require('../constants/icons.ts', _
 const VENDOR = '@expo/vector-icons/build/vendor/react-native-vector-icons';
 const FONT = require.resolve(`${VENDOR}/Fonts/Ionicons.ttf`);
 const GLYPH_MAP = require.resolve(`${VENDOR}/glyphmaps/Ionicons.json`);
-const FOLDER = join(__dirname, '../assets/generated');
 
 /** Cuts Ionicons down to `ICON_NAMES`. Maps each of the library's files to the one in its place. */
-async function cutIconFont() {
+async function cutIconFont(folder) {
   const all = JSON.parse(readFileSync(GLYPH_MAP, 'utf8'));
   const glyphs = Object.fromEntries(ICON_NAMES.map((name) => [name, all[name]]));
   const characters = String.fromCodePoint(...Object.values(glyphs));
   const font = await subsetFont(readFileSync(FONT), characters, { targetFormat: 'sfnt' });
 
-  mkdirSync(FOLDER, { recursive: true });
+  mkdirSync(folder, { recursive: true });
   const replace = (original, content) => {
-    const file = join(FOLDER, basename(original));
+    const file = join(folder, basename(original));
     writeFileSync(file, content);
     return [original, file];
   };

@@ -39,10 +39,6 @@ const UNUSED = [
   // Pictures are shapes and text.
   ...within('react-native-svg/src', 'elements/filters/ fabric/Fe'),
 
-  // The backup's schema only parses, and the app words its refusals.
-  ...within('zod/v4', 'locales/ mini/deserialize. mini/deep-partial. mini/in-out. mini/coerce.'),
-  ...within('zod/v4/core', 'compile. serialize. json-schema to-json-schema.'),
-
   // Read only when Drizzle is given a schema of relations.
   'drizzle-orm/pg-core/primary-keys.',
 
