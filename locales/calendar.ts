@@ -11,7 +11,7 @@ export const calendar = area({
       'May be too low: pain or bowel movements not recorded, or entries moved by a time zone change',
     incomplete: 'The points that an incomplete day already has',
   },
-  outlined: 'Today is only outlined, because its score can still rise.',
+  outlined: 'Today is only outlined, because its score can still go up.',
   add: 'Add',
   compare: 'Compare',
   pickFirst: 'Tap the first of two days to compare.',

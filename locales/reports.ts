@@ -111,7 +111,7 @@ export const reports = area({
     nothing: 'Nothing recorded',
     nothingSince: 'Nothing since {{detail}}: {{figure}}, {{word}}',
     afterLastDay: 'Last full day: {{figure}} {{word}} ({{detail}})',
-    noFullDay: 'No full day was recorded, and this score can still rise.',
+    noFullDay: 'No full day was recorded, and this score can still go up.',
     against: '{{week}} against the whole range:',
     were: {
       worse: 'Worse for {{names}}.',

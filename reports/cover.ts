@@ -29,7 +29,7 @@ import { chartOptions } from './sections';
 const PLOT = { lowest: 56, usual: 96, highest: 170 };
 const COMMENT_WIDTH = PAGE_WIDTH - BOX_EXTRA.width;
 const COMMENT_EXTRA = GAP + BOX_EXTRA.height + TEXT.small.line;
-/** A comment has at least this much of the cover, and its parts overleaf are at most this high. */
+/** A comment starts on the cover if this much fits, and its parts overleaf are at most this high. */
 const COMMENT_HEIGHTS = { least: 2 * TEXT.body.line, later: 40 * TEXT.body.line };
 
 function titleBlocks({ t, title, summary, locale }: Report): Block[] {
@@ -141,9 +141,10 @@ export function cover(report: Report): { page: Block[]; overleaf: Block[] } {
 
   const usualCharts = hbiCharts(report, PLOT.usual);
   const leastForComment = comment === '' ? 0 : COMMENT_EXTRA + COMMENT_HEIGHTS.least;
+  const startsHere = room >= leastForComment;
   const forComment = Math.max(leastForComment, room - heightOfAll(usualCharts));
-  const [start, ...rest] = commentBlocks(report, forComment);
-  const opening = start ? [start] : [];
+  const rest = commentBlocks(report, startsHere ? forComment : COMMENT_HEIGHTS.later);
+  const opening = startsHere ? rest.splice(0, 1) : [];
   const spare = room - heightOfAll(opening) - heightOfAll(usualCharts);
   const plotHeight = Math.min(PLOT.usual + spare, PLOT.highest);
   const chartFits = usualCharts.length === 0 || plotHeight >= PLOT.lowest;

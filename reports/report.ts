@@ -39,7 +39,7 @@ export function reportHtml(
     summary[section] = null;
     if (summary.week) summary.week[section] = null;
   }
-  const title = label || t('common.appName');
+  const title = label.replace(/\s+/g, ' ') || t('common.appName');
   const report: Report = { ...wording, summary, sections, comment, title, days, timeZone };
   const { page, overleaf } = cover(report);
   const inside = [

@@ -25,7 +25,7 @@ body {
   font-family: Helvetica, Arial, Roboto, sans-serif; ${sized(TEXT.body)}
 }
 section { width: ${PAGE_WIDTH}px; margin: auto; }
-section + section { break-before: page; }
+section + section { page-break-before: always; }
 @media screen {
   section { box-sizing: content-box; padding: 32px 0; content-visibility: auto; contain-intrinsic-height: auto 880px; }
   section + section { border-top: 8px solid ${line}; }

@@ -29,19 +29,21 @@ export function hbiAverageOf({ points, totals }: HbiSummary): HbiAverage | null 
   return { value: totals.average, days: totals.fullDays.length, atLeast: false };
 }
 
-/** Today, if it is already in a higher band than the last full day of the last week. */
-export function worseToday({ hbi, week }: RangeSummary): ScoredDay | null {
-  const today = hbi?.points.today;
-  const before = week?.hbi?.points.fullDays.at(-1)?.value ?? 0;
+const weekAverageOf = ({ week }: RangeSummary): number =>
+  (week?.hbi && hbiAverageOf(week.hbi)?.value) ?? 0;
+
+/** Today, if it is already in a higher band than both the last full day and the last week. */
+export function worseToday(summary: RangeSummary): ScoredDay | null {
+  const today = summary.hbi?.points.today;
+  const lastDay = summary.week?.hbi?.points.fullDays.at(-1)?.value ?? 0;
+  const before = Math.max(lastDay, weekAverageOf(summary));
   return today && isInHigherBand(today.value, before) ? today : null;
 }
 
 /** Today or the last full day, if it is in a higher band than the last week's average. */
 export function dayAboveTheWeek(summary: RangeSummary): ScoredDay | null {
-  const recent = summary.week?.hbi;
-  const day = worseToday(summary) ?? recent?.points.fullDays.at(-1);
-  const average = (recent && hbiAverageOf(recent)?.value) ?? 0;
-  return day && isInHigherBand(day.value, average) ? day : null;
+  const day = worseToday(summary) ?? summary.week?.hbi?.points.fullDays.at(-1);
+  return day && isInHigherBand(day.value, weekAverageOf(summary)) ? day : null;
 }
 
 /** An average, or a share of days, and the number of days that vouch for it. */

@@ -1,9 +1,10 @@
 import type { Topic } from '@/constants/scales';
 import type { Measure, Period } from '@/types/summary';
 import { dayAboveTheWeek, isComparable } from '@/utils/comparison';
-import { nameWeek, type Reading, type Telling } from './describeSummary';
+import { dateIn, nameWeek, type Reading, type Telling } from './describeSummary';
 import { readHbiDay } from './hbiReadings';
 import { MEASURES } from './measures';
+import { listOf } from './phrases';
 
 export interface NamedReading extends Reading {
   name: string;
@@ -73,6 +74,17 @@ const CANDIDATES: Record<Topic, (telling: Telling) => Candidate[]> = {
     return [[t('insights.period.inRange'), { figure: String(count), word, detail: '' }]];
   },
 };
+
+/** The warning signs of the last 7 full days and today, each with its last date. */
+export function describeRecentSigns(telling: Telling): string {
+  const { t, summary } = telling;
+  const since = (summary.week ?? summary).range.start;
+  return listOf(
+    summary.warningSigns.flatMap(({ sign, last }) =>
+      last && last >= since ? `${t(`hbi.sign.${sign}`)} (${dateIn(telling, last)})` : [],
+    ),
+  );
+}
 
 /** A card's figures. The first is its headline. */
 export function describeInsight(topic: Topic, telling: Telling): NamedReading[] {

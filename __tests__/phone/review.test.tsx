@@ -52,6 +52,9 @@ test('Insights follows its range, and refuses a reversed one', async () => {
   await tap('tab-insights', 'range-7');
   expect(screen.getAllByTestId('insight-card')).toHaveLength(7);
   expect(screen.getByTestId('summary-hbi')).toHaveTextContent(/^6\*Mild, for nowToday so far/);
+  expect(screen.getByTestId('recent-signs')).toHaveTextContent(
+    /^Blood \(27 Feb\).*When to get help/,
+  );
   const [hbi] = screen.getAllByTestId('insight-card');
   expect(within(hbi).getByTestId('figures')).toHaveTextContent(/Average 3.7, 3 of 6 days/);
 

@@ -1,5 +1,5 @@
 import { diaryOf, EXAMPLES } from '@/scripts/exampleDiaries';
-import { describeInsight } from '@/wording/describeInsight';
+import { describeInsight, describeRecentSigns } from '@/wording/describeInsight';
 import { pagesOf, reportOf, summaryOf, TODAY, wordingOf } from '../support/summaries';
 
 const quiet = { formed: 1, pain: 0, wellBeing: 0, mass: 0 };
@@ -67,6 +67,20 @@ test('a flare that began today leads, though an older one was worse', () => {
   const diary = [{ ...quiet, liquid: 20 }, ...times(20, quiet), { ...quiet, liquid: 9, blood: 1 }];
   expect(coverOf(diary)).toContain('HBI, Today so far 9 Moderate, for now Last full day: 0');
   expect(cardOf('hbi', diary)[0]).toBe('Today so far | 9 Moderate, for now');
+});
+
+test('a morning does not lead a week that was worse', () => {
+  const diary = [...times(6, { ...quiet, liquid: 12 }), quiet, { ...quiet, liquid: 6 }];
+  expect(coverOf(diary)).toContain('HBI, Last full day 0 Remission');
+  expect(cardOf('hbi', diary)[0]).toContain('Last 7 full days | 10 Moderate');
+});
+
+test('Insights names the last week’s warning signs beside a low HBI', () => {
+  const abscess = { ...quiet, pain: 10, complications: ['abscess'] };
+  const diary = diaryOf([{ ...quiet, blood: 1 }, ...times(7, quiet), abscess, null], TODAY);
+  expect(describeRecentSigns({ ...wordingOf(), summary: summaryOf(diary, 10) })).toBe(
+    'Severe pain (2 Mar), abscess (2 Mar)',
+  );
 });
 
 test('a slide that the HBI misses is in large type', () => {

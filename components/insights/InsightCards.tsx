@@ -14,6 +14,7 @@ import { describeInsight } from '@/wording/describeInsight';
 import { describeIncomplete } from '@/wording/hbiReadings';
 import { Figures, Headline } from './Figures';
 import { PainMap } from './PainMap';
+import { RecentSigns } from './RecentSigns';
 import { TopicCharts, type TopicProps } from './TopicCharts';
 
 function Weather({ figure }: { figure: string }): ReactElement | null {
@@ -46,6 +47,7 @@ const InsightCard = memo(function InsightCard({ topic, summary }: TopicProps): R
           </AppText>
         </>
       )}
+      {topic === 'hbi' && <RecentSigns telling={telling} />}
       {headline && <TopicCharts topic={topic} summary={summary} />}
       {incomplete !== '' && (
         <AppText testID="incomplete-days" variant="small">
