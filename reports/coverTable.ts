@@ -65,7 +65,8 @@ function columnsOf(report: Report): Column[] {
 function cellOf({ figure, word, detail }: Reading, width: number): { html: Html; height: number } {
   const [said, aside] = [`${figure} ${word}`, detail && `(${detail})`];
   const isOneLine = cellHeight(`${said} ${aside}`, width) === TEXT.body.line;
-  const below = isOneLine || !aside ? 0 : cellHeight(aside, width, TEXT.small);
+  const below =
+    isOneLine || !aside ? 0 : cellHeight(aside, width, { ...TEXT.small, line: TEXT.body.line });
   return {
     html: tag('td', tag('b', figure), ` ${word} `, tag('span.aside.small.muted', aside)),
     height: cellHeight(said, width) + below,
