@@ -53,6 +53,7 @@ export function csvKey(zone: string, t: TFunction): string {
 export function firstRows(csv: string, count: number): { rows: string[][]; more: boolean } {
   const { data } = parse<string[]>(csv, {
     delimiter: ',',
+    newline: '\r\n',
     preview: count + 2,
     skipEmptyLines: true,
   });

@@ -1,4 +1,3 @@
-import { lightFormat } from 'date-fns/lightFormat';
 import type { TFunction } from 'i18next';
 import {
   BRISTOL_TYPES,
@@ -44,6 +43,11 @@ function each<Code extends Cell>(
   return (t) => codes.map((code) => [code, meaning(code, t)]);
 }
 
+const twoDigits = (value: number): string => String(value).padStart(2, '0');
+/** Several times quicker than a format pattern, over a diary's worth of rows. */
+const clockTime = (moment: Date): string =>
+  `${twoDigits(moment.getHours())}:${twoDigits(moment.getMinutes())}`;
+
 const NONE = 'none';
 
 const FLAG_CODES = each([true, false], (flag, t) => t(flag ? 'reports.key.yes' : 'reports.key.no'));
@@ -56,8 +60,7 @@ export const CSV_COLUMNS = {
   },
   date: { cell: (_, day) => day.date },
   time: {
-    cell: (entry) =>
-      'occurredAt' in entry ? lightFormat(new Date(entry.occurredAt), 'HH:mm') : null,
+    cell: (entry) => ('occurredAt' in entry ? clockTime(new Date(entry.occurredAt)) : null),
   },
   bristol_type: {
     cell: only('bowel', ({ bristolType }) => bristolType),

@@ -8,7 +8,7 @@ import { readDays } from './records';
 import { hbiSnapshots } from './schema';
 
 /** The most days that are read at once. */
-const SLICE_DAYS = 90;
+const SLICE_DAYS = 120;
 
 /** Cut along the days that have entries, so that empty years cost nothing. */
 async function slicesOf(range: DayRange): Promise<DayRange[]> {
@@ -33,11 +33,14 @@ async function slicesOf(range: DayRange): Promise<DayRange[]> {
  */
 export async function readInSlices(
   range: DayRange,
-  take: (days: DiaryDay[], done: number) => void | Promise<void>,
+  take: (days: DiaryDay[], done: number) => Promise<void>,
 ): Promise<void> {
   const slices = await slicesOf(range);
-  for (const [at, slice] of slices.entries()) {
-    await take(await read((db) => readDays(db, slice)), (at + 1) / slices.length);
+  const readSlice = async (at: number): Promise<DiaryDay[]> =>
+    at < slices.length ? read((db) => readDays(db, slices[at])) : [];
+  let days = await readSlice(0);
+  for (let done = 1; done <= slices.length; done += 1) {
+    [days] = await Promise.all([readSlice(done), take(days, done / slices.length)]);
   }
 }
 
@@ -48,7 +51,7 @@ export async function readSummary(
   signal: AbortSignal,
 ): Promise<RangeSummary> {
   const days: DiaryDay[] = [];
-  await readInSlices(range, (slice) => {
+  await readInSlices(range, async (slice) => {
     if (signal.aborted) throw new Error('The summary is no longer wanted.');
     days.push(...slice);
   });

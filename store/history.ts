@@ -37,9 +37,16 @@ export function changeHistory<Result>(job: () => Promise<Result>): Thunk<Promise
       return await job();
     } finally {
       changesUnderWay -= 1;
-      // The next reading of History tries again, and this must not hide the job's own outcome.
-      await read(reconcile).catch(() => {});
-      dispatch(diaryApi.util.invalidateTags(['Files']));
+      // A failure must not hide the job's own outcome. The next reading of History tries again.
+      await read(reconcile).then(
+        (value) =>
+          dispatch(
+            historyApi.util.upsertQueryEntries([
+              { endpointName: 'history', arg: undefined, value },
+            ]),
+          ),
+        () => dispatch(diaryApi.util.invalidateTags(['Files'])),
+      );
     }
   };
 }
@@ -61,7 +68,7 @@ export async function shareGenerated(file: GeneratedFile): Promise<void> {
   await shareHistoryFile(file.path, file.kind === 'pdf' ? REPORT_FORMAT.mimeType : 'text/csv');
 }
 
-export const { useHistoryQuery, useFileTextQuery } = diaryApi.injectEndpoints({
+const historyApi = diaryApi.injectEndpoints({
   endpoints: (build) => ({
     history: build.query<HistoryItem[], void>({
       queryFn: () => fromStorage(reconcile),
@@ -73,3 +80,5 @@ export const { useHistoryQuery, useFileTextQuery } = diaryApi.injectEndpoints({
     }),
   }),
 });
+
+export const { useHistoryQuery, useFileTextQuery } = historyApi;

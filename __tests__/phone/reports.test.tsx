@@ -124,14 +124,14 @@ test('a printing failure has its own message', async () => {
 
 test('an export reaches entries after today, and is whole across slices', async () => {
   setClock('2027-01-01T12:00:00Z');
-  const days = Array.from({ length: 100 }, (_, at) => new Date(2026, 2, 1 + at * 2, 9));
+  const days = Array.from({ length: 130 }, (_, at) => new Date(2026, 2, 1 + at, 9));
   await add(...days.map((day) => bowel(day, 4)));
   setClock('2026-03-03T14:00:00Z');
   await launchAndOnboard();
   await tap('tab-reports', 'export-csv', 'generate', 'share-csv');
   const lines = files.shared[0].text.trim().split('\r\n');
-  expect(lines).toHaveLength(101);
-  expect(lines.at(-1)).toContain('2026-09-15');
+  expect(lines).toHaveLength(131);
+  expect(lines.at(-1)).toContain('2026-07-08');
 });
 
 test('progress is shown until the file is made', async () => {

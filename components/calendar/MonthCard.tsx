@@ -9,7 +9,12 @@ import { LoadingOrRetry } from '@/components/ui/LoadingOrRetry';
 import { useIsNarrow } from '@/components/ui/useIsNarrow';
 import { space } from '@/constants/tokens';
 import { useChangeAnnouncement } from '@/device/announce';
-import { readAroundMonth, useDaysAheadQuery, useMonthQuery } from '@/store/calendar';
+import {
+  readAroundMonth,
+  useCachedMonth,
+  useDaysAheadQuery,
+  useMonthQuery,
+} from '@/store/calendar';
 import { useStoreDispatch, useToday, useWording } from '@/store/hooks';
 import type { Day } from '@/types/records';
 import { monthOf } from '@/utils/months';
@@ -35,7 +40,11 @@ export function MonthCard({ initial, chosen, onChoose }: MonthCardProps): ReactE
   const [turnedTo, setTurnedTo] = useState(initial);
   const month = turnedTo ?? monthOf(today);
   const monthName = formatDay(month, 'month', locale);
-  const query = useMonthQuery(month, { skip: !focused });
+  // A turn paints from the cache, and only then moves the subscription.
+  const [settled, setSettled] = useState(month);
+  const cached = useCachedMonth(month);
+  const query = useMonthQuery(cached ? settled : month, { skip: !focused });
+  const scores = cached ?? query.data;
   const ahead = useDaysAheadQuery(today, { skip: !focused }).data;
   const last = monthOf(ahead?.end ?? today);
   const turn = (day: Day): void => {
@@ -47,7 +56,10 @@ export function MonthCard({ initial, chosen, onChoose }: MonthCardProps): ReactE
   const dispatch = useStoreDispatch();
   useEffect(() => {
     if (!focused) return;
-    const timer = setTimeout(() => dispatch(readAroundMonth(month)), AFTER_PAINT_MS);
+    const timer = setTimeout(() => {
+      setSettled(month);
+      dispatch(readAroundMonth(month));
+    }, AFTER_PAINT_MS);
     return () => clearTimeout(timer);
   }, [dispatch, focused, month]);
 
@@ -58,8 +70,8 @@ export function MonthCard({ initial, chosen, onChoose }: MonthCardProps): ReactE
           {monthName}
         </AppText>
       </DateStepper>
-      {query.data && !query.isError ? (
-        <MonthGrid scores={query.data} chosen={chosen} onChoose={onChoose} />
+      {scores && !query.isError ? (
+        <MonthGrid scores={scores} chosen={chosen} onChoose={onChoose} />
       ) : (
         <LoadingOrRetry query={query} />
       )}

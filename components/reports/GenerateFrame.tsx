@@ -5,21 +5,23 @@ import { ProgressBar } from '@/components/ui/ProgressBar';
 import { SubScreen } from '@/components/ui/Screen';
 import { useLeaveGuard } from '@/components/ui/useLeaveGuard';
 import { useWording } from '@/store/hooks';
-import type { GenerationState } from './useGeneration';
+import { useGeneration, type Generate } from './useGeneration';
 
-interface GenerateFrameProps {
+interface GenerateFrameProps<Request> {
   kind: 'pdf' | 'csv';
-  generation: GenerationState;
+  /** What the form holds. */
+  request: Request;
+  generate: Generate<Request>;
   /** Whether leaving would lose typed text. */
   typed?: boolean;
   children: ReactNode;
 }
 
 /** What both forms share: the button, its progress and its failure. */
-export function GenerateFrame(props: GenerateFrameProps): ReactElement {
-  const { kind, generation, typed = false } = props;
+export function GenerateFrame<Request>(props: GenerateFrameProps<Request>): ReactElement {
+  const { kind, request, generate, typed = false } = props;
   const { t } = useWording();
-  const { start, share, problem, isMade } = generation;
+  const { start, share, problem, isMade } = useGeneration(request, generate);
   const { question } = useLeaveGuard(typed && !isMade);
   return (
     <SubScreen

@@ -11,7 +11,7 @@ export function HistoryFileScreen(): ReactElement {
   const { t } = useWording();
   // A data file that has just been made comes with its key.
   const { id, with: companionId } = useLocalSearchParams<{ id: string; with?: string }>();
-  const query = useHistoryQuery(undefined, { refetchOnMountOrArgChange: true });
+  const query = useHistoryQuery();
   const item = query.data?.find((file) => file.id === id);
   const companions = query.data?.filter((file) => file.id === companionId) ?? [];
   if (item && !item.missing) return <FileScreen files={[item, ...companions]} />;

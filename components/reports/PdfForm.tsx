@@ -15,7 +15,6 @@ import { toggleIn } from '@/utils/toggle';
 import { noteLength, tidyNote } from '@/utils/validation';
 import { GenerateFrame } from './GenerateFrame';
 import { RangeCard, usualRange } from './RangeCard';
-import { useGeneration } from './useGeneration';
 
 interface LimitedFieldProps {
   field: TypedField;
@@ -44,8 +43,7 @@ function LimitedField({ field, text, setText }: LimitedFieldProps): ReactElement
 }
 
 export function PdfForm(): ReactElement {
-  const wording = useWording();
-  const { t } = wording;
+  const { t } = useWording();
   const today = useToday();
   const { reportLabel, reportSections } = useStoreSelector((state) => state.settings);
   const [range, setRange] = useState(() => usualRange(today));
@@ -57,12 +55,9 @@ export function PdfForm(): ReactElement {
     ({ kind, createdAt }) => kind === 'pdf' && dayOf(createdAt) < today,
   );
   const request = { range, sections, label: tidyNote(label), comment: tidyNote(comment.text) };
-  const generation = useGeneration(request, (asked, onProgress) =>
-    generateReport(asked, wording, onProgress),
-  );
   const typed = request.label !== reportLabel || request.comment !== '';
   return (
-    <GenerateFrame kind="pdf" generation={generation} typed={typed}>
+    <GenerateFrame kind="pdf" request={request} generate={generateReport} typed={typed}>
       <DraftNotice draft={comment} />
       <RangeCard range={range} onChange={setRange} today={today} since={last?.rangeEnd} />
       <Card title={t('reports.pdf.sections')}>

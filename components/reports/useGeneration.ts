@@ -3,12 +3,19 @@ import isEqual from 'fast-deep-equal';
 import { useState } from 'react';
 import { useAction } from '@/components/ui/useAction';
 import type { Generation, OnProgress } from '@/store/generate';
-import { useStoreDispatch } from '@/store/hooks';
+import { useStoreDispatch, useWording } from '@/store/hooks';
+import type { Wording } from '@/wording/phrases';
 
 /** Progress moves in this many steps, so that it costs few renders. */
 const STEPS = 10;
 
-export interface GenerationState {
+export type Generate<Request> = (
+  request: Request,
+  wording: Wording,
+  onProgress: OnProgress,
+) => Generation;
+
+interface GenerationState {
   start(): void;
   /** How much is done, from 0 to 1. Null unless a file is being made. */
   share: number | null;
@@ -20,8 +27,9 @@ export interface GenerationState {
 /** Makes a form's files and opens them over it. A failure shows only while the form is unchanged. */
 export function useGeneration<Request>(
   request: Request,
-  generate: (request: Request, onProgress: OnProgress) => Generation,
+  generate: Generate<Request>,
 ): GenerationState {
+  const wording = useWording();
   const dispatch = useStoreDispatch();
   const navigation = useNavigation();
   const { run, busy, problem } = useAction();
@@ -32,7 +40,7 @@ export function useGeneration<Request>(
     setTried(request);
     setShare(0);
     const onProgress: OnProgress = (done) => setShare(Math.floor(done * STEPS) / STEPS);
-    const [shown, companion] = await dispatch(generate(request, onProgress));
+    const [shown, companion] = await dispatch(generate(request, wording, onProgress));
     if (!navigation.isFocused()) return;
     router.push({ pathname: '/report/[id]', params: { id: shown.id, with: companion?.id } });
   };
