@@ -18,7 +18,7 @@ import {
 
 /** A quiet range still shows the mild and moderate bands, so that small wobbles look small. */
 const LOWEST_TOP = 12;
-const LABEL_HEIGHT = 11;
+const TICK_ROOM = 11;
 const EDGE_WIDTH = 3;
 
 /** On white each band is darker than the last, even in grey. On dark, more would turn to mud. */
@@ -60,7 +60,7 @@ export function hbiChart({ hbi, charted }: RangeSummary, options: ChartOptions):
   const ticks: number[] = [];
   for (const value of [...HBI_BANDS.map(({ from }) => from).filter((from) => from < top), top]) {
     // A tick is left out where it would touch the one under it.
-    if (((value - (ticks.at(-1) ?? -top)) / top) * height >= LABEL_HEIGHT) ticks.push(value);
+    if (((value - (ticks.at(-1) ?? -top)) / top) * height >= TICK_ROOM) ticks.push(value);
   }
   const complete = hbi.totals?.fullDays ?? [];
   const lanes = crowdedMarks(complete);
