@@ -3,7 +3,7 @@ import { WELL_BEING_LEVELS } from '@/constants/scales';
 import { palettes } from '@/constants/tokens';
 import type { WeightUnit } from '@/types/settings';
 import type { RangeSummary, Trend } from '@/types/summary';
-import { formatWeight, KG_PER_LB } from '@/utils/weight';
+import { formatWeight, KG_PER_LB, LB_PER_STONE } from '@/utils/weight';
 import { formatFigure } from '@/wording/describeSummary';
 import { dashed, type Chart, type ChartOptions } from './drawing';
 import {
@@ -21,7 +21,11 @@ import {
 } from './plot';
 import type { Slot } from './timeAxis';
 
-const KG_PER_UNIT: Record<WeightUnit, number> = { kg: 1, lb: KG_PER_LB, st: 14 * KG_PER_LB };
+const KG_PER_UNIT: Record<WeightUnit, number> = {
+  kg: 1,
+  lb: KG_PER_LB,
+  st: LB_PER_STONE * KG_PER_LB,
+};
 
 function dailyOverlays(trend: Trend, plot: Plot): Overlay[] {
   return [trendOverlay(plot.slotsOf(trend.fullDays), plot), todayOverlay(trend, plot)];

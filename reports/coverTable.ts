@@ -112,8 +112,9 @@ export function verdictLine(report: Report): Block[] {
   const changes = [say('worse'), say('better')].filter(Boolean).join(' ');
   const text = changes || (say('same') ?? t('reports.page.were.unknown'));
   const lead = t('reports.page.against', { week: nameWeek(report) });
-  // The HBI's large figures would drown out a slide that the HBI does not show.
-  if (say('worse') && verdictOn('hbi', summary) !== 'worse') {
+  // The HBI's large figures would drown out a slide that its band does not show.
+  const isRemission = MEASURES.hbi.over(summary.week!, report)?.band === 'remission';
+  if (say('worse') && (isRemission || verdictOn('hbi', summary) !== 'worse')) {
     return [paragraph(text, { lead, selector: 'p.alert', style: TEXT.alert })];
   }
   return [paragraph(text, { lead, selector: 'p.verdict', style: TEXT.verdict })];

@@ -1,18 +1,17 @@
 import type { WeightUnit } from '@/types/settings';
 import { plainDigits } from './digits';
 import { Refusal } from './refusal';
+import { toTenths } from './trends';
 
 export const KG_PER_LB = 0.45359237;
 const WEIGHT_LIMITS_KG = { min: 20, max: 300 } as const;
-const LB_PER_STONE = 14;
+export const LB_PER_STONE = 14;
 
 /** What stands in the weight form. `pounds` is the second field, used with stone alone. */
 export interface WeightText {
   amount: string;
   pounds: string;
 }
-
-const toTenths = (value: number): number => Math.round(value * 10) / 10;
 
 function parseAmount(text: string, unit: WeightUnit): number {
   const pattern = new RegExp(`^(\\d+\\.?\\d*|\\.\\d+)\\s*(?:${unit}s?)?$`, 'i');

@@ -87,6 +87,8 @@ test('a slide that the HBI misses is in large type', () => {
   const isLoud = (name) =>
     reportOf(diaryOf(EXAMPLES[name], TODAY), 90).includes('<p class="alert">');
   expect(['slowSlide', 'passedFlare', 'newFlare'].filter(isLoud)).toEqual(['slowSlide']);
+  const withinRemission = [...times(77, quiet), ...times(13, { ...quiet, liquid: 4 })];
+  expect(reportOf(diaryOf(withinRemission, TODAY), 90)).toContain('<p class="alert">');
 });
 
 test('blood today stops the week before it being called better', () => {

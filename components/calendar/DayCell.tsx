@@ -13,7 +13,7 @@ import type { Wording } from '@/wording/phrases';
 /** Just under a seventh, so that rounding cannot push the last day onto the next row. */
 export const DAY_PERCENT = 14.28;
 const DATE_SCALE = 1.5;
-const SCORE_SCALE = 1.3;
+const SCORE_SCALE = 1.2;
 
 interface TileProps {
   date: number;
@@ -101,7 +101,12 @@ const OUTLINES = byBand('borderColor');
 const useStyles = themedStyles((palette) => {
   const cell = { width: `${DAY_PERCENT}%`, minHeight: 52 } as const;
   const date = typeStyle('caption', DATE_SCALE);
-  const score = { ...typeStyle('body', SCORE_SCALE), fontFamily: fonts.strong };
+  // Three characters may run over the tile's border, so that they do not wrap.
+  const score = {
+    ...typeStyle('body', SCORE_SCALE),
+    fontFamily: fonts.strong,
+    marginHorizontal: -3,
+  };
   return {
     cell: { ...cell, padding: 2.5 },
     chosen: {

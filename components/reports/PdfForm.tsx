@@ -1,11 +1,14 @@
 import { useState, type ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 import { AppText } from '@/components/ui/AppText';
 import { Card } from '@/components/ui/Card';
 import { ChoiceRow } from '@/components/ui/ChoiceRow';
 import { DraftNotice } from '@/components/ui/DraftNotice';
 import { TextField } from '@/components/ui/TextField';
 import { useDraft } from '@/components/ui/useDraft';
+import { useLargeText } from '@/components/ui/useLargeText';
 import { TOPICS, type Topic } from '@/constants/scales';
+import { space } from '@/constants/tokens';
 import { TEXT_LIMITS, type TypedField } from '@/reports/request';
 import { generateReport } from '@/store/generate';
 import { useHistoryQuery } from '@/store/history';
@@ -55,17 +58,20 @@ export function PdfForm(): ReactElement {
     ({ kind, createdAt }) => kind === 'pdf' && dayOf(createdAt) < today,
   );
   const request = { range, sections, label: tidyNote(label), comment: tidyNote(comment.text) };
+  // Large text needs the width for "Complications".
+  const tight = useLargeText() && styles.tight;
   const typed = request.label !== reportLabel || request.comment !== '';
   return (
     <GenerateFrame kind="pdf" request={request} generate={generateReport} typed={typed}>
       <DraftNotice draft={comment} />
       <RangeCard range={range} onChange={setRange} today={today} since={last?.rangeEnd} />
-      <Card title={t('reports.pdf.sections')}>
+      <Card title={t('reports.pdf.sections')} style={tight}>
         {TOPICS.map((section) => (
           <ChoiceRow
             key={section}
             testID={`section-${section}`}
             role="checkbox"
+            style={tight}
             title={t(`reports.section.${section}`)}
             checked={sections.includes(section)}
             onPress={() => setSections(toggleIn(TOPICS, sections, section))}
@@ -82,3 +88,5 @@ export function PdfForm(): ReactElement {
     </GenerateFrame>
   );
 }
+
+const styles = StyleSheet.create({ tight: { paddingHorizontal: space.xs } });
