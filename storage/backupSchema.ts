@@ -22,19 +22,17 @@ const inCalendar = z.refine<string>((text) => text >= '0001' && text < '9999');
 const id = z.string().check(z.minLength(1));
 const day = z.iso.date().check(inCalendar);
 
-/** As `toISOString` writes it, which nearly every instant already is. */
-const isCanonical = (text: string): boolean =>
-  text.length === 24 && text[10] === 'T' && text[23] === 'Z';
+const ISO_INSTANT = z.regexes.datetime({ offset: true });
 
-const instant = z.string().check(
+/** An instant as `toISOString` writes it, since they are compared as text. Empty if it is none. */
+function respell(text: string): string {
+  if (text.length === 24 && text.endsWith('Z') && ISO_INSTANT.test(text)) return text;
   // ISO 8601 also allows a space before the time, and an offset without its colon.
-  z.overwrite((text) =>
-    isCanonical(text) ? text : text.replace(' ', 'T').replace(/([+-]\d\d)(\d\d)$/, '$1:$2'),
-  ),
-  z.iso.datetime({ offset: true, abort: true }),
-  z.overwrite((text) => (isCanonical(text) ? text : new Date(text).toISOString())),
-  inCalendar,
-);
+  const strict = text.replace(' ', 'T').replace(/([+-]\d\d)(\d\d)$/, '$1:$2');
+  return ISO_INSTANT.test(strict) ? new Date(strict).toISOString() : '';
+}
+
+const instant = z.string().check(z.overwrite(respell), inCalendar);
 const orNull = <Schema extends z.ZodMiniType>(schema: Schema) =>
   z._default(z.nullable(schema), null);
 
