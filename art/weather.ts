@@ -17,7 +17,7 @@ function rays(x: number, y: number, from: number, to: number, eighths: readonly 
     .join('');
 }
 
-function sun(x: number, y: number, r: number, eighths: readonly number[]) {
+function sun(x: number, y: number, r: number, eighths: readonly number[]): string[] {
   const { base, light, ink } = skyTones.sun;
   return [
     stroke(rays(x, y, 1.32 * r, 1.6 * r, eighths), skyTones.rays, 6),
