@@ -7,12 +7,12 @@ import { read, type Db } from './database';
 import { readDays } from './records';
 import { hbiSnapshots } from './schema';
 
-/** The most days that are read at once. */
-const SLICE_DAYS = 120;
+/** A summary reads at most this many days at once. */
+const SUMMARY_SLICE_DAYS = 120;
 
 /** Cut along the days that have entries, so that empty years cost nothing. */
-async function slicesOf(range: DayRange): Promise<DayRange[]> {
-  if (countDays(range) <= SLICE_DAYS) return [range];
+async function slicesOf(range: DayRange, sliceDays: number): Promise<DayRange[]> {
+  if (countDays(range) <= sliceDays) return [range];
   const { date } = hbiSnapshots;
   const days = await read(async (db) =>
     db
@@ -21,9 +21,9 @@ async function slicesOf(range: DayRange): Promise<DayRange[]> {
       .where(between(date, range.start, range.end))
       .orderBy(date),
   );
-  return Array.from({ length: Math.ceil(days.length / SLICE_DAYS) }, (_, slice) => ({
-    start: days[slice * SLICE_DAYS].date,
-    end: days[Math.min((slice + 1) * SLICE_DAYS, days.length) - 1].date,
+  return Array.from({ length: Math.ceil(days.length / sliceDays) }, (_, slice) => ({
+    start: days[slice * sliceDays].date,
+    end: days[Math.min((slice + 1) * sliceDays, days.length) - 1].date,
   }));
 }
 
@@ -33,9 +33,10 @@ async function slicesOf(range: DayRange): Promise<DayRange[]> {
  */
 export async function readInSlices(
   range: DayRange,
+  sliceDays: number,
   take: (days: DiaryDay[], done: number) => Promise<void>,
 ): Promise<void> {
-  const slices = await slicesOf(range);
+  const slices = await slicesOf(range, sliceDays);
   const readSlice = async (at: number): Promise<DiaryDay[]> =>
     at < slices.length ? read((db) => readDays(db, slices[at])) : [];
   let days = await readSlice(0);
@@ -51,7 +52,7 @@ export async function readSummary(
   signal: AbortSignal,
 ): Promise<RangeSummary> {
   const days: DiaryDay[] = [];
-  await readInSlices(range, async (slice) => {
+  await readInSlices(range, SUMMARY_SLICE_DAYS, async (slice) => {
     if (signal.aborted) throw new Error('The summary is no longer wanted.');
     days.push(...slice);
   });

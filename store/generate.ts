@@ -22,6 +22,8 @@ import type { Thunk } from '.';
 import { changeHistory } from './history';
 import { saveSettings } from './settings';
 
+const CSV_SLICE_DAYS = 366;
+
 export type Generation = Thunk<Promise<GeneratedFile[]>>;
 /** Told the share of the work that is done, from 0 to 1. */
 export type OnProgress = (done: number) => void;
@@ -89,7 +91,7 @@ export function generateCsv(range: DayRange, { t }: Wording, onProgress: OnProgr
   const saveData = (name: string): Promise<number> =>
     streamHistoryFile(name, async (append) => {
       let header = CSV_HEADER;
-      await readInSlices(range, async (days, done) => {
+      await readInSlices(range, CSV_SLICE_DAYS, async (days, done) => {
         if (days.length === 0) return;
         await append(header + csvRows(days));
         header = '';

@@ -1,6 +1,7 @@
 import { fireEvent, screen } from 'expo-router/testing-library';
 import { Platform } from 'react-native';
 import { TOPICS } from '@/constants/scales';
+import { commitChanges } from '@/storage/changes';
 import { launchAndOnboard, pick, relaunch, tap, type, wait } from '../support/app';
 import { device, setClock } from '../support/device';
 import { add, bowel, note } from '../support/entries';
@@ -123,15 +124,15 @@ test('a printing failure has its own message', async () => {
 });
 
 test('an export reaches entries after today, and is whole across slices', async () => {
-  setClock('2027-01-01T12:00:00Z');
-  const days = Array.from({ length: 130 }, (_, at) => new Date(2026, 2, 1 + at, 9));
-  await add(...days.map((day) => bowel(day, 4)));
+  setClock('2028-01-01T12:00:00Z');
+  const days = Array.from({ length: 370 }, (_, at) => new Date(2026, 2, 1 + at, 9));
+  await commitChanges(days.map((day) => ({ before: null, after: bowel(day, 4) })));
   setClock('2026-03-03T14:00:00Z');
   await launchAndOnboard();
   await tap('tab-reports', 'export-csv', 'generate', 'share-csv');
   const lines = files.shared[0].text.trim().split('\r\n');
-  expect(lines).toHaveLength(131);
-  expect(lines.at(-1)).toContain('2026-07-08');
+  expect(lines).toHaveLength(371);
+  expect(lines.at(-1)).toContain('2027-03-05');
 });
 
 test('progress is shown until the file is made', async () => {

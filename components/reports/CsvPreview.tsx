@@ -8,18 +8,19 @@ import { useFileTextQuery } from '@/store/history';
 import { useWording } from '@/store/hooks';
 import type { GeneratedFile } from '@/types/records';
 
-/** Enough for the whole key. */
-const ROWS_SHOWN = 100;
+/** A taste of the data, and the whole key. */
+const ROWS_SHOWN = { data: 25, key: 100 };
 
 /** A row is a paragraph, since fifteen columns do not fit a phone. Its first cells are the title. */
 export function CsvPreview({ file }: { file: GeneratedFile }): ReactElement {
   const { t } = useWording();
   const query = useFileTextQuery(file.path);
-  const start = useMemo(() => firstRows(query.data ?? '', ROWS_SHOWN), [query.data]);
+  const isKey = file.kind === 'csv_key';
+  const count = ROWS_SHOWN[isKey ? 'key' : 'data'];
+  const start = useMemo(() => firstRows(query.data ?? '', count), [query.data, count]);
   if (query.data === undefined) return <LoadingOrRetry query={query} />;
 
   const [header, ...rows] = start.rows;
-  const isKey = file.kind === 'csv_key';
   const titleCells = isKey ? 2 : 3;
   const named = (cell: string, column: number): string =>
     cell && !isKey ? `${header[column]}: ${cell}` : cell;
