@@ -11,7 +11,6 @@ const RECENT_DAYS = 7;
 
 /** What a day's screen shows of the days before it. */
 export interface RecentDays {
-  day: Day;
   dayBefore: HbiSnapshot | null;
   lastChecks: Check[];
 }
@@ -20,7 +19,7 @@ async function readRecentDays(db: Db, day: Day): Promise<RecentDays> {
   const end = shiftDay(day, -1);
   const days = await readDays(db, { start: shiftDay(day, -RECENT_DAYS), end });
   const dayBefore = days.find((earlier) => earlier.day === end)?.snapshot ?? null;
-  return { day, dayBefore, lastChecks: lastChecks(days) };
+  return { dayBefore, lastChecks: lastChecks(days) };
 }
 
 /** Wraps a storage read as an endpoint's result. */

@@ -34,7 +34,7 @@ export function undoChanges(changes: Change[]): Thunk {
  * Saves a form's entries, all or none, in place of `original` if there is one. Rejects, with
  * nothing changed, if an entry is refused or the write fails.
  */
-export function saveEntries(
+export function commitForm(
   entries: Entry[],
   original: Entry | null,
   wording: Wording,

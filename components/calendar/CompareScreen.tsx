@@ -15,7 +15,7 @@ import { CompareTable } from './CompareTable';
 import { Disclaimer } from './Disclaimer';
 import { isDiaryDay } from './openDay';
 
-function WarningSigns({ day, records, snapshot }: DiaryDay): ReactElement | null {
+function WarningSigns({ day, snapshot }: DiaryDay): ReactElement | null {
   const { locale } = useWording();
   const today = useToday();
   if (snapshot.warningSigns.length === 0) return null;
@@ -24,7 +24,7 @@ function WarningSigns({ day, records, snapshot }: DiaryDay): ReactElement | null
       <View style={styles.date}>
         <Eyebrow>{shortDate(day, today, locale)}</Eyebrow>
       </View>
-      <HelpLink records={records} />
+      <HelpLink signs={snapshot.warningSigns} />
     </Card>
   );
 }

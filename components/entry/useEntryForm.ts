@@ -1,6 +1,6 @@
 import { useAction, type Action } from '@/components/ui/useAction';
 import { useLeaveGuard } from '@/components/ui/useLeaveGuard';
-import { deleteEntry, saveEntries } from '@/store/entries';
+import { deleteEntry, commitForm } from '@/store/entries';
 import { useStoreDispatch, useWording } from '@/store/hooks';
 import type { Entry, EntryKind, EntryOf } from '@/types/entry';
 import type { Day } from '@/types/records';
@@ -50,7 +50,7 @@ export function useEntryForm(options: FormOptions): EntryForm {
     save: (next = guard.leave) =>
       run(async () => {
         const entries = [options.build()].flat();
-        await dispatch(saveEntries(entries, options.original, wording, next));
+        await dispatch(commitForm(entries, options.original, wording, next));
         for (const entry of entries) options.onSaved?.(entry);
       }),
     remove: () =>

@@ -16,6 +16,7 @@ import { checkShortCuts, isFinding, type Check } from '@/utils/dayRows';
 import { phrasesOfCheck } from '@/wording/describeEntry';
 import { listOf } from '@/wording/phrases';
 import { QuickRow, useJustLogged } from './QuickRow';
+import { useRecentDays } from './useRecentDays';
 
 interface WordTileProps extends Pick<TapProps, 'testID' | 'onPress'> {
   text: string;
@@ -38,14 +39,13 @@ function WordTile({ text, label = text, look, ...tap }: WordTileProps): ReactEle
 interface ChecksRowProps {
   day: Day;
   answered: Check[];
-  /** Those of the last answered day in the week before. */
-  earlier: Check[];
   points: number | null;
 }
 
 /** The lump and the complications. Nothing is carried over from another day without a tap. */
 export const ChecksRow = memo(function ChecksRow(props: ChecksRowProps): ReactElement {
-  const { day, answered, earlier, points } = props;
+  const { day, answered, points } = props;
+  const earlier = useRecentDays(day)?.lastChecks ?? [];
   const styles = useStyles();
   const { t } = useWording();
   const dispatch = useStoreDispatch();

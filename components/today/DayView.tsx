@@ -1,10 +1,10 @@
-import type { ReactElement, ReactNode } from 'react';
+import { useDeferredValue, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/ui/AppText';
 import { Card } from '@/components/ui/Card';
 import { LoadingOrRetry } from '@/components/ui/LoadingOrRetry';
 import { space } from '@/constants/tokens';
-import { useDayQuery, useRecentDaysQuery } from '@/store/api';
+import { useDayQuery } from '@/store/api';
 import { useToday, useWording } from '@/store/hooks';
 import type { Day } from '@/types/records';
 import { checksOf, pointsOfRow } from '@/utils/dayRows';
@@ -15,7 +15,6 @@ import { EntryList } from './EntryList';
 import { HbiCard } from './HbiCard';
 import { PainRow } from './PainRow';
 import { WellBeingRow } from './WellBeingRow';
-import { YesterdayLink } from './YesterdayLink';
 
 interface DayViewProps {
   day: Day;
@@ -32,20 +31,15 @@ export function DayView({ day: wanted, onOpenDay, note, children }: DayViewProps
   const today = useToday();
   // While another day loads, the last one stays so that the screen does not blink, but takes no taps.
   const query = useDayQuery(wanted);
-  const { data: lastRead } = useRecentDaysQuery(wanted);
+  // The entries lie under the fold, so the rows are painted first.
+  const painted = useDeferredValue(true, false);
   if (!query.data || query.isError) return <LoadingOrRetry query={query} />;
 
   const { day, records, snapshot } = query.data;
-  const recent = lastRead?.day === day ? lastRead : undefined;
-  const yesterday = day === today && recent?.dayBefore;
   const entries = entriesOf(records);
   return (
     <View style={[styles.day, day !== wanted && styles.leaving]}>
-      <HbiCard
-        snapshot={snapshot}
-        records={records}
-        link={yesterday && <YesterdayLink snapshot={yesterday} onOpen={onOpenDay} />}
-      />
+      <HbiCard snapshot={snapshot} onOpenDay={onOpenDay} />
       {note}
       {day > today ? (
         <AppText testID="after-today" tone="muted" style={styles.remark}>
@@ -64,13 +58,12 @@ export function DayView({ day: wanted, onOpenDay, note, children }: DayViewProps
           <ChecksRow
             day={day}
             answered={checksOf(entries)}
-            earlier={recent?.lastChecks ?? []}
             points={pointsOfRow(snapshot, 'checks')}
           />
         </Card>
       )}
-      {children}
-      <EntryList entries={entries} />
+      {painted && children}
+      {painted && <EntryList entries={entries} />}
     </View>
   );
 }

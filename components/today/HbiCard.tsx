@@ -1,5 +1,6 @@
+import isEqual from 'fast-deep-equal';
 import { router } from 'expo-router';
-import type { ReactElement, ReactNode } from 'react';
+import { memo, type ReactElement } from 'react';
 import { StyleSheet, Text, View } from 'react-native';
 import { AppText, Eyebrow } from '@/components/ui/AppText';
 import { Card } from '@/components/ui/Card';
@@ -9,11 +10,12 @@ import { space, TOUCH_TARGET, typeScale } from '@/constants/tokens';
 import { useChangeAnnouncement } from '@/device/announce';
 import { useTextScale } from '@/device/textSize';
 import { useToday, useWording } from '@/store/hooks';
-import type { DiaryDay, HbiSnapshot } from '@/types/records';
+import type { Day, HbiSnapshot } from '@/types/records';
 import { pointsOf, pointsSoFar } from '@/utils/hbi';
 import { scoreCaveat } from '@/wording/phrases';
 import { HelpLink } from './HelpLink';
 import { ScoreRing } from './ScoreRing';
+import { YesterdayLink } from './YesterdayLink';
 
 const { small, body, heading } = typeScale;
 /** The tallest that the words get, which is always kept so that nothing below moves after a tap. */
@@ -75,13 +77,14 @@ function Verdict({ snapshot }: { snapshot: HbiSnapshot }): ReactElement {
   );
 }
 
-interface HbiCardProps extends Pick<DiaryDay, 'snapshot' | 'records'> {
-  /** Goes under the words, in room that is kept for it. */
-  link?: ReactNode;
+interface HbiCardProps {
+  snapshot: HbiSnapshot;
+  onOpenDay: (day: Day) => void;
 }
 
-export function HbiCard({ snapshot, records, link }: HbiCardProps): ReactElement {
+export const HbiCard = memo(function HbiCard({ snapshot, onOpenDay }: HbiCardProps): ReactElement {
   const { t } = useWording();
+  const today = useToday();
   const stacked = useLargeText();
   const scale = Math.min(useTextScale(), WORDS_MAX_SCALE);
   const minHeight = WORDS_HEIGHT * scale + TOUCH_TARGET + (stacked ? space.lg : 0);
@@ -98,13 +101,13 @@ export function HbiCard({ snapshot, records, link }: HbiCardProps): ReactElement
         <View style={[styles.words, stacked ? styles.below : styles.beside, { minHeight }]}>
           <Eyebrow>{t('today.score.title')}</Eyebrow>
           <Verdict snapshot={snapshot} />
-          {link}
+          {snapshot.date === today && <YesterdayLink today={today} onOpen={onOpenDay} />}
         </View>
       </View>
-      <HelpLink records={records} />
+      <HelpLink signs={snapshot.warningSigns} />
     </Card>
   );
-}
+}, isEqual);
 
 const styles = StyleSheet.create({
   card: { padding: 0, gap: 0 },

@@ -1,3 +1,4 @@
+import isEqual from 'fast-deep-equal';
 import { router } from 'expo-router';
 import { memo, type ReactElement } from 'react';
 import { AppText } from '@/components/ui/AppText';
@@ -5,16 +6,17 @@ import { Icon } from '@/components/ui/Icon';
 import { Tap } from '@/components/ui/Tap';
 import { themedStyles } from '@/components/ui/theme';
 import { useLargeText } from '@/components/ui/useLargeText';
+import type { WarningSign } from '@/constants/scales';
 import { corner, space } from '@/constants/tokens';
 import { useChangeAnnouncement } from '@/device/announce';
 import { useWording } from '@/store/hooks';
-import type { DiaryRecords } from '@/types/records';
-import { warningSignsOf } from '@/utils/warningSigns';
 import { listOf } from '@/wording/phrases';
 
-const SignsLink = memo(function SignsLink({ signs }: { signs: string }): ReactElement {
+/** Names what the HBI can miss, and leads to "When to get help". Quiet when there is nothing. */
+export const HelpLink = memo(function HelpLink(props: { signs: WarningSign[] }): ReactElement {
   const styles = useStyles();
   const { t } = useWording();
+  const signs = listOf(props.signs.map((sign) => t(`hbi.sign.${sign}`)));
   const tone = signs ? 'danger' : 'muted';
   const help = t('info.help.title');
   useChangeAnnouncement(signs);
@@ -38,13 +40,7 @@ const SignsLink = memo(function SignsLink({ signs }: { signs: string }): ReactEl
       <Icon name="chevron-forward" size={16} tone={tone} />
     </Tap>
   );
-});
-
-/** Names what the HBI can miss, and leads to "When to get help". Quiet when there is nothing. */
-export function HelpLink({ records }: { records: DiaryRecords }): ReactElement {
-  const { t } = useWording();
-  return <SignsLink signs={listOf(warningSignsOf(records).map((sign) => t(`hbi.sign.${sign}`)))} />;
-}
+}, isEqual);
 
 const useStyles = themedStyles((palette) => ({
   help: {

@@ -4,19 +4,24 @@ import { AppText } from '@/components/ui/AppText';
 import { Icon } from '@/components/ui/Icon';
 import { Tap } from '@/components/ui/Tap';
 import { useWording } from '@/store/hooks';
-import type { Day, HbiSnapshot } from '@/types/records';
+import type { Day } from '@/types/records';
 import { marksOf, missingParts } from '@/utils/hbi';
 import { scoreCaveat } from '@/wording/phrases';
+import { useRecentDays } from './useRecentDays';
 
 interface YesterdayLinkProps {
-  snapshot: HbiSnapshot;
+  today: Day;
   onOpen: (day: Day) => void;
 }
 
 /** The last finished day, or what it still needs. */
-export const YesterdayLink = memo(function YesterdayLink(props: YesterdayLinkProps): ReactElement {
-  const { snapshot, onOpen } = props;
+export const YesterdayLink = memo(function YesterdayLink(
+  props: YesterdayLinkProps,
+): ReactElement | null {
+  const { today, onOpen } = props;
   const { t } = useWording();
+  const snapshot = useRecentDays(today)?.dayBefore;
+  if (!snapshot) return null;
   const { total } = snapshot;
   const text =
     total === null
