@@ -29,6 +29,7 @@ export function installProbe() {
     window.clearTimeout = (timer: number) => timers.delete(timer) && cancel(timer);
   });
 
+  const launch = Math.random();
   let unanswered = 0;
   const { postMessage } = Worker.prototype;
   const answered = () => void (unanswered -= 1);
@@ -89,7 +90,11 @@ export function installProbe() {
     for (let quiet = 0; quiet < 4;) {
       const before = changes;
       await frame();
-      const working = !document.querySelector('[role=main]') || unanswered > 0 || timers.size > 0;
+      const working =
+        !document.querySelector('[role=main]') ||
+        document.querySelector('[role=progressbar]:not([aria-hidden])')?.checkVisibility() ||
+        unanswered > 0 ||
+        timers.size > 0;
       const moving = document.getAnimations().some(({ effect }) => {
         return effect.getTiming().iterations !== Infinity;
       });
@@ -99,6 +104,7 @@ export function installProbe() {
 
   (window as any).probe = {
     settle,
+    launch: () => launch,
     /** The route and the sheet that are in front, and their controls. */
     survey: () => ({
       route: withoutNumbers(location.pathname),

@@ -58,8 +58,11 @@ export class Sweeper {
 
   /** The second half lands once the first has done all that it will, and must change nothing. */
   private async check(key: string, point: { x: number; y: number }) {
+    const launch = await this.probe('launch');
     await this.tap(point, 1000);
     const single = await this.probe('outcome');
+    // The last tap is kept in memory, so the rule cannot reach across a restart.
+    if ((await this.probe('launch')) !== launch) return void this.trail.push(key);
     const stillThere = (await this.probe('survey')).controls.includes(key);
     await this.tap(point, 300);
     const double = await this.probe('outcome');
@@ -147,10 +150,13 @@ export class Sweeper {
 
   private async probe(method: string, ...input: unknown[]) {
     const call = ([name, values]) => (window as any).probe[name](...values);
-    const ask = () => this.diary.page.evaluate(call, [method, input]);
-    // A few controls restart the app.
-    return ask().catch((error) =>
-      /context was destroyed/.test(error) ? ask() : Promise.reject(error),
-    );
+    try {
+      return await this.diary.page.evaluate(call, [method, input]);
+    } catch (error) {
+      // A few controls restart the app.
+      if (!/context was destroyed/.test(error)) throw error;
+      await this.diary.page.waitForLoadState();
+      return this.probe(method, ...input);
+    }
   }
 }
