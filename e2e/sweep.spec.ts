@@ -7,7 +7,7 @@ import { Sweeper } from './sweep/sweeper';
 // `SWEEP=all` takes every control at every size. Otherwise each scene gets one size and a sample.
 const FULL = process.env.SWEEP === 'all';
 const SEED = 11;
-const SAMPLE = 2;
+const SAMPLE = 1;
 const SIZES = [
   { width: 320, height: 568 },
   { width: 375, height: 667 },
