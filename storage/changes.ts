@@ -14,10 +14,11 @@ import { noRecords } from '@/utils/records';
 import { Refusal } from '@/utils/refusal';
 import { stampAfter } from '@/utils/stamps';
 import { checkEntry } from '@/utils/validation';
-import { write, type Db } from './database';
+import { read, write, type Db } from './database';
 import { recordDeletion, stampForSave } from './deletions';
 import { putRecords } from './records';
-import { dailyAssessments, RECORD_TABLES } from './schema';
+import { putStatement } from './rows';
+import { dailyAssessments, hbiSnapshots, RECORD_TABLES } from './schema';
 import { rescoreDay } from './snapshots';
 
 export interface Committed {
@@ -108,5 +109,15 @@ export function revertChanges(changes: Change[]): Promise<Committed> {
       reverted.changes.every(({ before }, index) => saysTheSame(before, changes[index].after));
     if (!untouched) throw new Refusal('today.undoRefused');
     return reverted;
+  });
+}
+
+/** Readies what a one-tap log writes, so that the first after a start is as quick as the rest. */
+export function prepareForTaps(): Promise<void> {
+  const { bowelMovements, painReadings } = RECORD_TABLES;
+  return read(async ({ connection }) => {
+    for (const table of [bowelMovements, painReadings, dailyAssessments, hbiSnapshots]) {
+      await connection.prepare(putStatement(table, 1));
+    }
   });
 }

@@ -20,11 +20,6 @@ async function openDb(): Promise<Db> {
   return Object.assign(orm, { connection });
 }
 
-/** Lets SQLite start before anything needs it. The first job meets any failure. */
-export function startOpening(): void {
-  (opening ??= openDb()).catch(() => {});
-}
-
 async function opened(): Promise<Db> {
   try {
     return await (opening ??= openDb());

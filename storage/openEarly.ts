@@ -1,4 +1,4 @@
-import { startOpening } from './database';
+import { beginStartRead } from './startRead';
 
 // Imported ahead of the router, so that the two start side by side.
-startOpening();
+beginStartRead();

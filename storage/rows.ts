@@ -5,10 +5,14 @@ import type { Db } from './database';
 
 const ROWS_PER_STATEMENT = 500;
 
-/**
- * Inserts rows, replacing those with the same key. Drizzle's builder takes seconds over a whole
- * diary, so the statement is written here from its column definitions.
- */
+/** Drizzle's builder takes seconds over a whole diary, so this is written from its columns. */
+export function putStatement(table: SQLiteTable, rowCount: number): string {
+  const names = Object.values(getTableColumns(table)).map(({ name }) => name);
+  const slots = Array(rowCount).fill(`(${names.map(() => '?').join()})`);
+  return `INSERT OR REPLACE INTO ${getTableName(table)} (${names.join()}) VALUES ${slots.join()}`;
+}
+
+/** Inserts rows, replacing those with the same key. */
 export async function putRows<Table extends SQLiteTable>(
   db: Db,
   table: Table,
@@ -16,8 +20,6 @@ export async function putRows<Table extends SQLiteTable>(
   onProgress?: (rowsWritten: number) => void,
 ): Promise<void> {
   const columns = Object.entries(getTableColumns(table));
-  const names = columns.map(([, column]) => column.name).join();
-  const slots = `(${columns.map(() => '?').join()})`;
   for (let first = 0; first < rows.length; first += ROWS_PER_STATEMENT) {
     const batch = rows.slice(first, first + ROWS_PER_STATEMENT);
     const values: unknown[] = [];
@@ -26,10 +28,7 @@ export async function putRows<Table extends SQLiteTable>(
         values.push(row[field] === null ? null : column.mapToDriverValue(row[field]));
       }
     }
-    await db.connection.query(
-      `INSERT OR REPLACE INTO ${getTableName(table)} (${names}) VALUES ${batch.map(() => slots).join()}`,
-      values as SQLiteBindValue[],
-    );
+    await db.connection.query(putStatement(table, batch.length), values as SQLiteBindValue[]);
     onProgress?.(batch.length);
   }
 }

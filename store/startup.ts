@@ -1,10 +1,9 @@
 import { timeZoneFingerprint } from '@/device/region';
 import { restartApp } from '@/device/restart';
-import { closeDatabase, read, watchForDamage } from '@/storage/database';
+import { closeDatabase, watchForDamage } from '@/storage/database';
 import { hadDiary } from '@/storage/diaryFiles';
-import { readDay } from '@/storage/records';
-import { readSettingsAndZone } from '@/storage/settings';
 import { regroupDays } from '@/storage/snapshots';
+import { takeStartRead } from '@/storage/startRead';
 import { causeOf, Refusal } from '@/utils/refusal';
 import type { Thunk } from '.';
 import { diaryApi } from './api';
@@ -15,14 +14,10 @@ import { applySettings } from './settings';
 export function openDiary(): Thunk {
   return async (dispatch, getState) => {
     try {
-      const { today } = getState().session;
-      // Side by side, so that their round trips to SQLite overlap.
-      const [{ stored, zone: groupedIn }, value] = await read((db) =>
-        Promise.all([readSettingsAndZone(db), readDay(db, today)]),
-      );
+      const [{ stored, zone: groupedIn }, value] = await takeStartRead();
       if (!stored && hadDiary()) dispatch(diaryVanished());
       dispatch(applySettings(stored ?? getState().settings));
-      dispatch(diaryApi.util.upsertQueryEntries([{ endpointName: 'day', arg: today, value }]));
+      dispatch(diaryApi.util.upsertQueryEntries([{ endpointName: 'day', arg: value.day, value }]));
 
       const zone = timeZoneFingerprint();
       if (zone !== groupedIn) await regroupDays(zone, (share) => dispatch(daysRegrouped(share)));

@@ -1,6 +1,6 @@
 import { Inter_400Regular } from '@expo-google-fonts/inter/400Regular';
 import { Inter_600SemiBold } from '@expo-google-fonts/inter/600SemiBold';
-import { useFonts } from 'expo-font';
+import { loadAsync, useFonts } from 'expo-font';
 import { SplashScreen } from 'expo-router';
 import { useEffect, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -19,7 +19,11 @@ import { Themed } from './Themed';
 import { useClock } from './useClock';
 import { usePhoneServices } from './usePhoneServices';
 
+const FONTS = { Inter_400Regular, Inter_600SemiBold, ...iconFont };
+
 void SplashScreen.preventAutoHideAsync();
+// They load while the router starts. `useFonts` meets any failure.
+loadAsync(FONTS).catch(() => {});
 
 function OpenDiary(): ReactElement {
   useClock();
@@ -32,7 +36,7 @@ function Startup(): ReactElement {
   const status = useStoreSelector((state) => state.opening.status);
   const failure = useStoreSelector((state) => state.opening.failure);
   const appearance = useStoreSelector((state) => state.settings.appearance);
-  const [fontsLoaded, fontError] = useFonts({ Inter_400Regular, Inter_600SemiBold, ...iconFont });
+  const [fontsLoaded, fontError] = useFonts(FONTS);
   const ready = status !== 'opening' && (fontsLoaded || fontError !== null);
 
   useEffect(() => void dispatch(openDiary()), [dispatch]);

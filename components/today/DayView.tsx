@@ -1,4 +1,4 @@
-import { useDeferredValue, type ReactElement, type ReactNode } from 'react';
+import { useDeferredValue, useEffect, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/ui/AppText';
 import { Card } from '@/components/ui/Card';
@@ -6,6 +6,7 @@ import { LoadingOrRetry } from '@/components/ui/LoadingOrRetry';
 import { space } from '@/constants/tokens';
 import { useDayQuery } from '@/store/api';
 import { useToday, useWording } from '@/store/hooks';
+import { warmUpLogging } from '@/store/quickLog';
 import type { Day } from '@/types/records';
 import { checksOf, pointsOfRow } from '@/utils/dayRows';
 import { entriesOf } from '@/utils/entries';
@@ -33,6 +34,7 @@ export function DayView({ day: wanted, onOpenDay, note, children }: DayViewProps
   const query = useDayQuery(wanted);
   // The entries lie under the fold, so the rows are painted first.
   const painted = useDeferredValue(true, false);
+  useEffect(() => void (painted && warmUpLogging()), [painted]);
   if (!query.data || query.isError) return <LoadingOrRetry query={query} />;
 
   const { day, records, snapshot } = query.data;

@@ -25,6 +25,14 @@ export function typeStyle(variant: TypeVariant, maxScale?: number): TextStyle {
   };
 }
 
+const sizeStyles: Record<string, TextStyle> = {};
+
+function sizeStyle(variant: TypeVariant, maxScale?: number): TextStyle {
+  return (sizeStyles[`${variant} ${maxScale}`] ??= StyleSheet.create({
+    size: typeStyle(variant, maxScale),
+  }).size);
+}
+
 /** All of the app's text. */
 export function AppText({
   variant = 'body',
@@ -40,7 +48,7 @@ export function AppText({
     <Text
       maxFontSizeMultiplier={maxScale}
       style={[
-        maxScale ? typeStyle(variant, maxScale) : styles[variant],
+        sizeStyle(variant, maxScale),
         tones[tone],
         strong && styles.strong,
         centred && styles.centred,
@@ -68,13 +76,6 @@ export function Eyebrow({ children }: { children: string }): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  title: typeStyle('title'),
-  heading: typeStyle('heading'),
-  subheading: typeStyle('subheading'),
-  body: typeStyle('body'),
-  small: typeStyle('small'),
-  caption: typeStyle('caption'),
-  tab: typeStyle('tab'),
   strong: { fontFamily: fonts.strong },
   centred: { textAlign: 'center' },
   eyebrow: { textTransform: 'uppercase', letterSpacing: 0.4, flexShrink: 1 },

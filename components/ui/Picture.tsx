@@ -1,5 +1,5 @@
 import { memo, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { parse, SvgAst, type JsxAST } from 'react-native-svg';
 
 interface PictureProps {
@@ -26,11 +26,8 @@ export const Picture = memo(function Picture({
   width,
   height = width,
 }: PictureProps): ReactElement {
-  return (
-    <View aria-hidden style={styles.picture}>
-      <SvgAst ast={parseOnce(svg)} override={{ width, height }} />
-    </View>
-  );
+  const override = { width, height, 'aria-hidden': true, style: styles.picture };
+  return <SvgAst ast={parseOnce(svg)} override={override} />;
 });
 
-const styles = StyleSheet.create({ picture: { pointerEvents: 'none' } });
+const styles = StyleSheet.create({ picture: { pointerEvents: 'none', flexShrink: 0 } });
