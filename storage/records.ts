@@ -69,10 +69,6 @@ async function selectRecords(db: Db, range?: DayRange): Promise<DiaryRecords> {
   return records;
 }
 
-export function readAllRecords(db: Db): Promise<DiaryRecords> {
-  return selectRecords(db);
-}
-
 /** The days that have an entry, scored, in a range or in the whole diary. */
 export async function readDays(db: Db, range?: DayRange): Promise<DiaryDay[]> {
   const days = scoreDays(await selectRecords(db, range));

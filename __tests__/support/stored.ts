@@ -1,8 +1,14 @@
 import { read } from '@/storage/database';
-import { readAllRecords } from '@/storage/records';
+import { readDays } from '@/storage/records';
 import { readSnapshots } from '@/storage/snapshots';
+import { RECORD_LISTS } from '@/utils/records';
 
-export const storedRecords = () => read((db) => readAllRecords(db));
+export async function storedRecords(): Promise<any> {
+  const days = await read((db) => readDays(db));
+  return Object.fromEntries(
+    RECORD_LISTS.map((list) => [list, days.flatMap(({ records }) => records[list])]),
+  );
+}
 export const storedSnapshots = () =>
   read((db) => readSnapshots(db, { start: '0001-01-01', end: '9999-12-31' }));
 export const storedDiary = async () => ({

@@ -11,9 +11,10 @@ import { deleteEntry } from '@/store/entries';
 import { useStoreDispatch, useWording } from '@/store/hooks';
 import { orToast } from '@/store/toasts';
 import type { Entry } from '@/types/entry';
+import type { DiaryRecords } from '@/types/records';
 import { formatTime } from '@/wording/dateFormats';
 import { describeEntry } from '@/wording/describeEntry';
-import { saysTheSame, keyOf } from '@/utils/entries';
+import { entriesOf, saysTheSame, keyOf } from '@/utils/entries';
 
 const EntryRow = memo(
   function EntryRow({ entry }: { entry: Entry }): ReactElement {
@@ -60,7 +61,8 @@ const EntryRow = memo(
 );
 
 /** Timed entries, newest first, then what belongs to the whole day. */
-export function EntryList({ entries }: { entries: Entry[] }): ReactElement {
+export const EntryList = memo(function EntryList({ records }: { records: DiaryRecords }) {
+  const entries = entriesOf(records);
   const styles = useStyles();
   const { t } = useWording();
   const timed = entries.filter((entry) => 'occurredAt' in entry).reverse();
@@ -83,7 +85,7 @@ export function EntryList({ entries }: { entries: Entry[] }): ReactElement {
       )}
     </>
   );
-}
+});
 
 const useStyles = themedStyles((palette) => ({
   label: { paddingHorizontal: space.md, paddingTop: space.sm },
