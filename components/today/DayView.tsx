@@ -10,7 +10,6 @@ import { warmUpLogging } from '@/store/quickLog';
 import type { Day } from '@/types/records';
 import { checksOf, pointsOfRow } from '@/utils/dayRows';
 import { entriesOf } from '@/utils/entries';
-import { countRecords } from '@/utils/records';
 import { BowelRow } from './BowelRow';
 import { ChecksRow } from './ChecksRow';
 import { EntryList } from './EntryList';
@@ -33,15 +32,13 @@ export function DayView({ day: wanted, onOpenDay, note, children }: DayViewProps
   const today = useToday();
   // While another day loads, the last one stays so that the screen does not blink, but takes no taps.
   const query = useDayQuery(wanted);
-  // The entries lie under the fold, so the score and the rows are painted first.
-  const painted = useDeferredValue(query.data ?? null, null);
-  const listing = painted !== null;
-  useEffect(() => void (listing && warmUpLogging()), [listing]);
+  // The entries lie under the fold, so the rows are painted first.
+  const painted = useDeferredValue(true, false);
+  useEffect(() => void (painted && warmUpLogging()), [painted]);
   if (!query.data || query.isError) return <LoadingOrRetry query={query} />;
 
   const { day, records, snapshot } = query.data;
-  // Only a new row may wait. One that was swiped away must go at once.
-  const growing = painted?.day === day && countRecords(painted.records) < countRecords(records);
+  const entries = entriesOf(records);
   return (
     <View style={[styles.day, day !== wanted && styles.leaving]}>
       <HbiCard snapshot={snapshot} onOpenDay={onOpenDay} />
@@ -62,13 +59,13 @@ export function DayView({ day: wanted, onOpenDay, note, children }: DayViewProps
           <WellBeingRow day={day} value={snapshot.wellBeing} />
           <ChecksRow
             day={day}
-            answered={checksOf(entriesOf(records))}
+            answered={checksOf(entries)}
             points={pointsOfRow(snapshot, 'checks')}
           />
         </Card>
       )}
-      {listing && children}
-      {listing && <EntryList records={growing ? painted.records : records} />}
+      {painted && children}
+      {painted && <EntryList entries={entries} />}
     </View>
   );
 }

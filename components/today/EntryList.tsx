@@ -11,10 +11,9 @@ import { deleteEntry } from '@/store/entries';
 import { useStoreDispatch, useWording } from '@/store/hooks';
 import { orToast } from '@/store/toasts';
 import type { Entry } from '@/types/entry';
-import type { DiaryRecords } from '@/types/records';
 import { formatTime } from '@/wording/dateFormats';
 import { describeEntry } from '@/wording/describeEntry';
-import { entriesOf, saysTheSame, keyOf } from '@/utils/entries';
+import { saysTheSame, keyOf } from '@/utils/entries';
 
 const EntryRow = memo(
   function EntryRow({ entry }: { entry: Entry }): ReactElement {
@@ -61,8 +60,7 @@ const EntryRow = memo(
 );
 
 /** Timed entries, newest first, then what belongs to the whole day. */
-export const EntryList = memo(function EntryList({ records }: { records: DiaryRecords }) {
-  const entries = entriesOf(records);
+export function EntryList({ entries }: { entries: Entry[] }): ReactElement {
   const styles = useStyles();
   const { t } = useWording();
   const timed = entries.filter((entry) => 'occurredAt' in entry).reverse();
@@ -85,7 +83,7 @@ export const EntryList = memo(function EntryList({ records }: { records: DiaryRe
       )}
     </>
   );
-});
+}
 
 const useStyles = themedStyles((palette) => ({
   label: { paddingHorizontal: space.md, paddingTop: space.sm },
