@@ -46,7 +46,7 @@ export function wellBeingChart(summary: RangeSummary, options: ChartOptions): Ch
   if (!summary.wellBeing) return null;
   const ticks = WELL_BEING_LEVELS.map((value) => ({
     value,
-    text: `${options.wording.t(`insights.wellBeingTick.${value}`)} ${value}`,
+    text: `${options.wording.t(`scales.wellBeing.${value}.short`)} ${value}`,
   }));
   const plot = plotOf(summary.charted, { domain: [0, 4], ticks, height: 100 }, options);
   return finish(plot, dailyOverlays(summary.wellBeing, plot), allDaysOf(summary.wellBeing));

@@ -3,7 +3,7 @@ import { expect, test, type Page } from '@playwright/test';
 import { format, subDays } from 'date-fns';
 import { reportOf, TODAY, wordingOf } from '../__tests__/support/summaries';
 import { COMPLICATIONS } from '../constants/scales';
-import { diaryOf, EXAMPLES } from '../scripts/exampleDiaries';
+import { diaryOf, EXAMPLES } from '../__tests__/support/exampleDiaries';
 import { sampleDiary } from '../scripts/sampleDiary';
 
 /** The page box that WebKit prints into, which is smaller than Chromium's. */

@@ -1,5 +1,5 @@
 import { torsoPicture } from '../art/torso';
-import { diaryOf } from '../scripts/exampleDiaries';
+import { diaryOf } from '../__tests__/support/exampleDiaries';
 import { sampleDiary } from '../scripts/sampleDiary';
 import { expect, test } from './diary';
 

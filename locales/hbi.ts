@@ -4,8 +4,6 @@ export const hbi = area({
   short: 'HBI',
   name: 'Harvey-Bradshaw Index',
   soFar: 'HBI so far',
-  points_one: 'point',
-  points_other: 'points',
   pointCount_one: '{{count}} point',
   pointCount_other: '{{count}} points',
   spoken: '{{title}}: {{total}}, {{band}}',

@@ -82,7 +82,6 @@ export const insights = area({
     dailyPeak: 'Highest pain of each day',
     regions: 'Readings by place',
   },
-  wellBeingTick: { 0: 'Very well', 1: 'Below par', 2: 'Poor', 3: 'Very poor', 4: 'Terrible' },
   noRegions: 'No reading in this range says where it hurt.',
   openDay: 'Opens this day',
   openChart: '{{chart}}. Open {{day}}',

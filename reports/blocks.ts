@@ -26,7 +26,7 @@ export const HEADING_HEIGHT = 40;
 export const SUBHEADING_HEIGHT = 24;
 export const CELL_PADDING = 4;
 /** A row's padding and rule. */
-export const ROW_EXTRA = 5;
+const ROW_EXTRA = 5;
 /** What a box's padding and border take from its width, and add to its height. */
 export const BOX_EXTRA = { width: 24, height: 12 };
 

@@ -11,7 +11,7 @@ import type { Thunk } from '.';
 import { diaryApi } from './api';
 import { scheduleRestoredReminders } from './reminders';
 import { applySettings } from './settings';
-import { showToast } from './toasts';
+import { showToast, toastsCleared } from './toasts';
 
 export async function readBackupFile(file: PickedFile): Promise<Backup> {
   if (file.size > BACKUP_LIMIT_BYTES) throw new Refusal('backup.tooLarge');
@@ -27,6 +27,8 @@ export function restore(
     const { counts, settings } = await restoreBackup({ ...request, current });
     if (!settings) return counts;
 
+    // What an Undo or a follow-up remembers may be gone, or replaced.
+    dispatch(toastsCleared());
     dispatch(diaryApi.util.invalidateTags(['Day', 'OtherDays', 'Derived', 'Reminders']));
     dispatch(applySettings(settings));
     const lines = describeRestore(counts, 'did', { t: i18n.t, locale: settings.locale });

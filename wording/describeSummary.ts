@@ -29,7 +29,7 @@ export function formatFigure(value: number): string {
 }
 
 /** The unit of a weight change. Stones are too coarse, so they give way to pounds. */
-export function fineUnitOf(unit: WeightUnit): { name: 'kg' | 'lb'; kg: number } {
+function fineUnitOf(unit: WeightUnit): { name: 'kg' | 'lb'; kg: number } {
   return unit === 'kg' ? { name: 'kg', kg: 1 } : { name: 'lb', kg: KG_PER_LB };
 }
 

@@ -5,7 +5,7 @@ import { timeAxis } from '@/charts/timeAxis';
 import { painChart, weightChart, wellBeingChart } from '@/charts/trendCharts';
 import { bandColours, palettes } from '@/constants/tokens';
 import { i18n } from '@/locales';
-import { diaryOf } from '@/scripts/exampleDiaries';
+import { diaryOf } from '../support/exampleDiaries';
 import { sampleDiary } from '@/scripts/sampleDiary';
 import { lastDays } from '@/utils/ranges';
 import { noRecords } from '@/utils/records';

@@ -1,4 +1,4 @@
-import { diaryOf, EXAMPLES } from '@/scripts/exampleDiaries';
+import { diaryOf, EXAMPLES } from '../support/exampleDiaries';
 import { describeInsight, describeRecentSigns } from '@/wording/describeInsight';
 import { pagesOf, reportOf, summaryOf, TODAY, wordingOf } from '../support/summaries';
 

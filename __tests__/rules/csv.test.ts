@@ -5,7 +5,7 @@ import { BRISTOL_TYPES, COMPLICATIONS, PAIN_REGIONS, PAIN_SCORES } from '@/const
 import { i18n } from '@/locales';
 import { CSV_HEADER, csvKey, csvRows, firstRows } from '@/reports/csv';
 import { scoreDays } from '@/utils/hbi';
-import { diaryOf } from '@/scripts/exampleDiaries';
+import { diaryOf } from '../support/exampleDiaries';
 import { sampleDiary } from '@/scripts/sampleDiary';
 import { RECORD_TABLES } from '@/storage/schema';
 import { ENTRY_KINDS } from '@/types/entry';

@@ -1,7 +1,7 @@
 import { TOPICS } from '@/constants/scales';
 import { splitText, TEXT } from '@/reports/lines';
 import { checkRequest } from '@/reports/request';
-import { diaryOf, EXAMPLES } from '@/scripts/exampleDiaries';
+import { diaryOf, EXAMPLES } from '../support/exampleDiaries';
 import { lastDays } from '@/utils/ranges';
 import { noRecords } from '@/utils/records';
 import { weight } from '../support/entries';

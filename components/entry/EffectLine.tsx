@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { AppText } from '@/components/ui/AppText';
+import { LARGE_TEXT_SCALE } from '@/constants/tokens';
 import { useDayQuery } from '@/store/api';
 import { useWording } from '@/store/hooks';
 import type { Change } from '@/types/entry';
@@ -22,7 +23,7 @@ export function EffectLine({ day, changes, tally }: EffectLineProps): ReactEleme
   return (
     <>
       {tally && stored && (
-        <AppText testID="day-tally" variant="small" centred strong maxScale={1.3}>
+        <AppText testID="day-tally" variant="small" centred strong maxScale={LARGE_TEXT_SCALE}>
           {t('entry.bowel.soFar', { count: stored.snapshot.movements })}
         </AppText>
       )}
@@ -31,7 +32,7 @@ export function EffectLine({ day, changes, tally }: EffectLineProps): ReactEleme
         variant="small"
         centred
         tone={known ? 'text' : 'muted'}
-        maxScale={1.3}
+        maxScale={LARGE_TEXT_SCALE}
       >
         {known ? describeEffect(day, stored.records, changes, t) : t('entry.effect.unchosen')}
       </AppText>

@@ -1,3 +1,4 @@
+import { LARGE_TEXT_SCALE } from '@/constants/tokens';
 import { useCallback, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { BackupNudge } from '@/components/settings/BackupNudge';
@@ -35,10 +36,10 @@ export function TodayScreen(): ReactElement {
             label={`${pastTitle}. ${t('today.backToToday')}`}
             onPress={() => show(today)}
           >
-            <AppText variant="heading" maxScale={1.3}>
+            <AppText variant="heading" maxScale={LARGE_TEXT_SCALE}>
               {pastTitle}
             </AppText>
-            <AppText variant="small" tone="accent" strong maxScale={1.3}>
+            <AppText variant="small" tone="accent" strong maxScale={LARGE_TEXT_SCALE}>
               {t('today.backToToday')}
             </AppText>
           </Tap>
@@ -55,7 +56,7 @@ export function TodayScreen(): ReactElement {
             spoken={formatDay(day, 'long', locale)}
             onChange={show}
           >
-            <AppText variant="small" strong centred maxScale={1.3}>
+            <AppText variant="small" strong centred maxScale={LARGE_TEXT_SCALE}>
               {shortDate(day, today, locale)}
             </AppText>
           </DateStepper>

@@ -2,7 +2,7 @@ import { router, useIsFocused } from 'expo-router';
 import type { ReactElement, ReactNode, RefObject } from 'react';
 import { KeyboardAvoidingView, ScrollView, View, type ViewProps } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { COLUMN_WIDTH, DOCK_HEIGHT, space } from '@/constants/tokens';
+import { COLUMN_WIDTH, DOCK_HEIGHT, LARGE_TEXT_SCALE, space } from '@/constants/tokens';
 import { useTextScale } from '@/device/textSize';
 import { useWording } from '@/store/hooks';
 import { IconButton } from './Button';
@@ -52,7 +52,12 @@ export function TabScreen(props: TabScreenProps): ReactElement {
   const titleRow = (
     <Row style={[styles.titleRow, narrow && styles.narrow]}>
       {typeof title === 'string' ? (
-        <AppText role="heading" aria-level={1} variant="title" maxScale={pinned ? 1.3 : 1.5}>
+        <AppText
+          role="heading"
+          aria-level={1}
+          variant="title"
+          maxScale={pinned ? LARGE_TEXT_SCALE : 1.5}
+        >
           {title}
         </AppText>
       ) : (

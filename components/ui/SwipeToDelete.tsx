@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { space } from '@/constants/tokens';
+import { LARGE_TEXT_SCALE, space } from '@/constants/tokens';
 import { useWording } from '@/store/hooks';
 import { AppText } from './AppText';
 import { Icon } from './Icon';
@@ -14,7 +14,7 @@ function DeleteSign(): ReactElement {
   return (
     <View aria-hidden style={styles.sign}>
       <Icon name="trash-outline" tone="danger" />
-      <AppText variant="small" strong tone="danger" maxScale={1.3}>
+      <AppText variant="small" strong tone="danger" maxScale={LARGE_TEXT_SCALE}>
         {t('common.delete')}
       </AppText>
     </View>
