@@ -82,7 +82,7 @@ export const deletions = sqliteTable('deletions', {
   deletedAt: text('deleted_at').notNull(),
 });
 
-/** Text that was being typed, kept in case the app is killed. */
+/** A form that was being filled in, as JSON, kept in case the app is killed. */
 export const drafts = sqliteTable('drafts', {
   key: text('key').primaryKey(),
   text: text('text').notNull(),

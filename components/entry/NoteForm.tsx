@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { Card } from '@/components/ui/Card';
 import { AppText } from '@/components/ui/AppText';
 import { DraftNotice } from '@/components/ui/DraftNotice';
@@ -17,15 +17,28 @@ import { useTimedWhen } from './useWhen';
 export function NoteForm({ day, original }: FormProps<'note'>): ReactElement {
   const { t } = useWording();
   const when = useTimedWhen(day, original);
-  const draft = useDraft(original ? keyOf(original) : NEW_NOTE_DRAFT, original?.text ?? '');
-  const text = tidyNote(draft.text);
+  const opened = original?.text ?? '';
+  const [typed, setTyped] = useState(opened);
+  const text = tidyNote(typed);
   const length = noteLength(text);
+  const changed = text !== opened;
+
+  // A draft of a note for "now" comes back at the time that it was begun.
+  const [begun] = useState(() => new Date());
+  const draft = useDraft(
+    original ? keyOf(original) : NEW_NOTE_DRAFT,
+    changed ? { typed, at: (when.moment ?? begun).toISOString() } : null,
+    (kept) => {
+      setTyped(kept?.typed ?? opened);
+      when.setMoment(kept && new Date(kept.at));
+    },
+  );
 
   const form = useEntryForm({
     kind: 'note',
     original,
     when,
-    changed: text !== (original?.text ?? ''),
+    changed,
     build: () => ({ kind: 'note', ...stampRecord(when.resolve(), original), text }),
   });
 
@@ -39,9 +52,9 @@ export function NoteForm({ day, original }: FormProps<'note'>): ReactElement {
           multiline
           autoFocus={!original}
           invalid={form.valueProblem !== undefined}
-          value={draft.text}
+          value={typed}
           onChangeText={(next) => {
-            draft.setText(next);
+            setTyped(next);
             form.clearProblem();
           }}
         />

@@ -24,6 +24,8 @@ export interface TimedWhen extends When {
   shortCut: ShortCut | null;
   setShortCut(shortCut: ShortCut): void;
   setTime(clock: Date): void;
+  /** Null goes back to how the form opened. */
+  setMoment(moment: Date | null): void;
   resolve(): Date;
   /** Takes the current choice as the unchanged one, after a save that keeps the form open. */
   settle(): void;
@@ -87,6 +89,7 @@ export function useTimedWhen(initialDay: Day, original: TimedRecord | null): Tim
       else choose({ moment: atClockTime(next, moment), by: isRecent(by) ? 'picker' : by });
     },
     setTime: (clock) => choose({ moment: atTime(clock), by: 'picker' }),
+    setMoment: (next) => choose(next ? { moment: next, by: 'picker' } : initial),
     setShortCut: (shortCut) => choose({ moment: momentOf(shortCut), by: shortCut }),
   };
 }

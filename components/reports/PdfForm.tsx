@@ -7,9 +7,9 @@ import { DraftNotice } from '@/components/ui/DraftNotice';
 import { TextField } from '@/components/ui/TextField';
 import { useDraft } from '@/components/ui/useDraft';
 import { useLargeText } from '@/components/ui/useLargeText';
-import { TOPICS, type Topic } from '@/constants/scales';
+import { TOPICS } from '@/constants/scales';
 import { space } from '@/constants/tokens';
-import { TEXT_LIMITS, type TypedField } from '@/reports/request';
+import { TEXT_LIMITS, type ReportRequest, type TypedField } from '@/reports/request';
 import { generateReport } from '@/store/generate';
 import { useHistoryQuery } from '@/store/history';
 import { useStoreSelector, useToday, useWording } from '@/store/hooks';
@@ -49,22 +49,34 @@ export function PdfForm(): ReactElement {
   const { t } = useWording();
   const today = useToday();
   const { reportLabel, reportSections } = useStoreSelector((state) => state.settings);
-  const [range, setRange] = useState(() => usualRange(today));
-  const [sections, setSections] = useState<readonly Topic[]>(reportSections);
-  const [label, setLabel] = useState(reportLabel);
-  const comment = useDraft('report-comment', '');
+  const [opened] = useState<ReportRequest>(() => ({
+    range: usualRange(today),
+    sections: reportSections,
+    label: reportLabel,
+    comment: '',
+  }));
+  const [fields, setFields] = useState(opened);
+  const { range, sections, label, comment } = fields;
+  const change = (patch: Partial<ReportRequest>): void => setFields({ ...fields, ...patch });
   // One made today is a try at this report, and not the one before it.
   const last = useHistoryQuery().data?.find(
     ({ kind, createdAt }) => kind === 'pdf' && dayOf(createdAt) < today,
   );
-  const request = { range, sections, label: tidyNote(label), comment: tidyNote(comment.text) };
+  const request = { range, sections, label: tidyNote(label), comment: tidyNote(comment) };
   // Large text needs the width for "Complications".
   const tight = useLargeText() && styles.tight;
   const typed = request.label !== reportLabel || request.comment !== '';
+  // The whole form, or a section that was unticked would come back ticked.
+  const draft = useDraft('report', typed ? fields : null, (kept) => setFields(kept ?? opened));
   return (
     <GenerateFrame kind="pdf" request={request} generate={generateReport} typed={typed}>
-      <DraftNotice draft={comment} />
-      <RangeCard range={range} onChange={setRange} today={today} since={last?.rangeEnd} />
+      <DraftNotice draft={draft} />
+      <RangeCard
+        range={range}
+        onChange={(next) => change({ range: next })}
+        today={today}
+        since={last?.rangeEnd}
+      />
       <Card title={t('reports.pdf.sections')} style={tight}>
         {TOPICS.map((section) => (
           <ChoiceRow
@@ -74,7 +86,7 @@ export function PdfForm(): ReactElement {
             style={tight}
             title={t(`reports.section.${section}`)}
             checked={sections.includes(section)}
-            onPress={() => setSections(toggleIn(TOPICS, sections, section))}
+            onPress={() => change({ sections: toggleIn(TOPICS, sections, section) })}
           />
         ))}
         <AppText variant="small" tone="muted">
@@ -82,8 +94,12 @@ export function PdfForm(): ReactElement {
         </AppText>
       </Card>
       <Card title={t('reports.pdf.cover')}>
-        <LimitedField field="label" text={label} setText={setLabel} />
-        <LimitedField field="comment" text={comment.text} setText={comment.setText} />
+        <LimitedField field="label" text={label} setText={(text) => change({ label: text })} />
+        <LimitedField
+          field="comment"
+          text={comment}
+          setText={(text) => change({ comment: text })}
+        />
       </Card>
     </GenerateFrame>
   );

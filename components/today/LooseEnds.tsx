@@ -13,7 +13,7 @@ export const LooseEnds = memo(function LooseEnds(): ReactElement | null {
   const { t, locale } = useWording();
   const today = useToday();
   const laterDay = useNextDayQuery(today).data;
-  const draft = useDraftQuery(NEW_NOTE_DRAFT).data?.trim();
+  const draft = useDraftQuery(NEW_NOTE_DRAFT).data;
   if (!laterDay && !draft) return null;
   return (
     <Card>
