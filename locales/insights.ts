@@ -64,6 +64,7 @@ export const insights = area({
     week_one: 'Last full day',
     week_other: 'Last {{count}} full days',
     lastDay: 'Last full day',
+    lastWholeDay: 'Last day fully logged',
     whole: 'Whole range',
     worst: 'Worst day',
     today: 'Today so far',

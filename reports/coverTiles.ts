@@ -1,5 +1,5 @@
 import { PAGE_WIDTH } from '@/constants/paper';
-import { worseToday } from '@/utils/comparison';
+import { hiddenByGaps, worseToday } from '@/utils/comparison';
 import type { NamedReading } from '@/wording/describeInsight';
 import { nameWeek, type Reading } from '@/wording/describeSummary';
 import { readHbiDay } from '@/wording/hbiReadings';
@@ -38,9 +38,11 @@ function readings(report: Report): NamedReading[] {
   }
   const last = named(t('insights.period.lastDay'), lastFullDay(report));
   const rising = worseToday(summary);
+  const ahead = rising ?? hiddenByGaps(summary);
+  const name = t(rising ? 'insights.period.today' : 'insights.period.lastWholeDay');
   const detail = t('reports.page.afterLastDay', { ...last });
   return [
-    rising ? named(t('insights.period.today'), { ...readHbiDay(rising, report), detail }) : last,
+    ahead ? named(name, { ...readHbiDay(ahead, report), detail }) : last,
     ...(summary.week.fullDayCount > 1 ? [named(nameWeek(report), over(summary.week, report))] : []),
     named(t('insights.period.worst'), extreme(report)),
   ];

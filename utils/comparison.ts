@@ -13,6 +13,10 @@ function isInHigherBand(points: number, other: number): boolean {
   return rankOf(points) > rankOf(other);
 }
 
+function isClearlyAbove(points: number, other: number): boolean {
+  return isInHigherBand(points, other) || points - other >= SYMPTOMS.hbi.step;
+}
+
 export interface HbiAverage {
   value: number;
   days: number;
@@ -20,10 +24,10 @@ export interface HbiAverage {
   atLeast: boolean;
 }
 
-/** The average of the complete days, unless the incomplete ones show that band to be too low. */
+/** The average of the complete days, unless the incomplete ones show it to be too low. */
 export function hbiAverageOf({ points, totals }: HbiSummary): HbiAverage | null {
   if (points.average === null) return null;
-  if (!totals || totals.average === null || isInHigherBand(points.average, totals.average)) {
+  if (!totals || totals.average === null || isClearlyAbove(points.average, totals.average)) {
     return { value: points.average, days: points.fullDays.length, atLeast: true };
   }
   return { value: totals.average, days: totals.fullDays.length, atLeast: false };
@@ -32,17 +36,27 @@ export function hbiAverageOf({ points, totals }: HbiSummary): HbiAverage | null 
 const weekAverageOf = ({ week }: RangeSummary): number =>
   (week?.hbi && hbiAverageOf(week.hbi)?.value) ?? 0;
 
+/** The last fully logged day, if later ones with gaps would pass for a recovery from it. */
+export function hiddenByGaps({ week }: RangeSummary): ScoredDay | null {
+  const days = week?.hbi?.points.fullDays ?? [];
+  const whole = days.findLast(({ band, marks }) => band !== 'incomplete' && marks.length === 0);
+  return whole && isInHigherBand(whole.value, days.at(-1)!.value) ? whole : null;
+}
+
+const latestDayOf = (summary: RangeSummary): ScoredDay | undefined =>
+  hiddenByGaps(summary) ?? summary.week?.hbi?.points.fullDays.at(-1);
+
 /** Today, if it is already in a higher band than both the last full day and the last week. */
 export function worseToday(summary: RangeSummary): ScoredDay | null {
   const today = summary.hbi?.points.today;
-  const lastDay = summary.week?.hbi?.points.fullDays.at(-1)?.value ?? 0;
+  const lastDay = latestDayOf(summary)?.value ?? 0;
   const before = Math.max(lastDay, weekAverageOf(summary));
   return today && isInHigherBand(today.value, before) ? today : null;
 }
 
 /** Today or the last full day, if it is in a higher band than the last week's average. */
 export function dayAboveTheWeek(summary: RangeSummary): ScoredDay | null {
-  const day = worseToday(summary) ?? summary.week?.hbi?.points.fullDays.at(-1);
+  const day = worseToday(summary) ?? latestDayOf(summary);
   return day && isInHigherBand(day.value, weekAverageOf(summary)) ? day : null;
 }
 

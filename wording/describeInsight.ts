@@ -1,6 +1,6 @@
 import type { Topic } from '@/constants/scales';
 import type { Measure, Period } from '@/types/summary';
-import { dayAboveTheWeek, isComparable } from '@/utils/comparison';
+import { dayAboveTheWeek, hiddenByGaps, isComparable } from '@/utils/comparison';
 import { dateIn, nameWeek, type Reading, type Telling } from './describeSummary';
 import { readHbiDay } from './hbiReadings';
 import { MEASURES } from './measures';
@@ -20,7 +20,12 @@ function sharpRise(telling: Telling): Candidate[] {
   const reading = readHbiDay(day, telling);
   return day.day === summary.today
     ? [[t('insights.period.today'), { ...reading, detail: '' }]]
-    : [[t('insights.period.lastDay'), reading]];
+    : [
+        [
+          t(hiddenByGaps(summary) ? 'insights.period.lastWholeDay' : 'insights.period.lastDay'),
+          reading,
+        ],
+      ];
 }
 
 function course(measure: Measure, telling: Telling): Candidate[] {

@@ -63,7 +63,9 @@ test('Insights follows its range, and refuses a reversed one', async () => {
   expect(screen.getByTestId('problem')).toHaveTextContent(/start date is after the end date/);
   expect(screen.queryByTestId('insight-card')).toBeNull();
   await pick('range-end', new Date(2026, 2, 1));
-  expect(screen.getByTestId('summary-hbi')).toHaveTextContent(/Average 4.5, 2 of 3 days/);
+  // The 0 that follows has both marks, so it does not lead.
+  expect(screen.getByTestId('summary-hbi')).toHaveTextContent(/^9ModerateLast day fully logged/);
+  expect(screen.getAllByTestId('insight-card')[0]).toHaveTextContent(/Average 4.5, 2 of 3 days/);
 });
 
 test('entries after today are reached in the calendar, and feed no summary', async () => {

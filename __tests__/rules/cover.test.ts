@@ -182,3 +182,16 @@ test('a night stool is one from 00:00 to 05:59', () => {
   });
   expect(summaryOf(diary, 1).bowel.night).toEqual({ movements: 2, days: 1, last: TODAY });
 });
+
+test('a half-logged day does not hide the flare before it', () => {
+  const diary = [...times(30, quiet), { ...quiet, liquid: 18 }, { wellBeing: 4, mass: 0 }, null];
+  expect(coverOf(diary)).toContain('HBI, Last day fully logged 18 Severe Last full day: 4*');
+  expect(cardOf('hbi', diary)[0]).toBe('Last day fully logged | 18 Severe | 1 Mar');
+});
+
+test('a flare without its lump answers still lifts the whole range', () => {
+  const diary = [...times(4, { liquid: 15, wellBeing: 0 }), ...times(24, quiet), null];
+  expect(cardOf('hbi', diary)).toContainEqual(
+    expect.stringMatching(/^Whole range \| 2\+ Incomplete/),
+  );
+});
