@@ -85,6 +85,19 @@ test.describe('320 points wide', () => {
     });
   }
 
+  test('at 200% text the arrows stay put as the day changes', async ({ diary, page }) => {
+    const devtools = await page.context().newCDPSession(page);
+    await devtools.send('Page.setFontSizes', { fontSizes: { standard: 32 } });
+    await diary.start();
+    const first = await diary.get('previous-day').boundingBox();
+    for (const title of ['Yesterday', 'Earlier']) {
+      await diary.tap('previous-day');
+      await expect(diary.get('back-to-today')).toContainText(title);
+      const { x, y } = await diary.get('previous-day').boundingBox();
+      expect(Math.hypot(x - first.x, y - first.y)).toBeLessThan(12);
+    }
+  });
+
   test('at 200% text an edit form opens with its stored choice in view', async ({
     diary,
     page,

@@ -41,6 +41,7 @@ test(`killed ${KILLS} times while logging, the diary keeps all that it confirmed
       await expect(diary.get('hbi-card')).toBeVisible({ timeout: 2000 });
     }).toPass({ timeout: 30_000 });
 
+    await expect(diary.get('entry-row').first()).toBeVisible();
     const rows = await diary.get('entry-row').allTextContents();
     expect(rows.length).toBeGreaterThanOrEqual(confirmed);
     // The calendar shows the stored snapshot, where Today scores the entries themselves.

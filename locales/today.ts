@@ -2,7 +2,7 @@ import { area } from './area';
 
 export const today = area(
   {
-    pastTitle: 'Earlier day',
+    pastTitle: 'Earlier',
     backToToday: 'Back to today',
     score: {
       title: 'Symptom score',
@@ -11,6 +11,8 @@ export const today = area(
       noScore: 'No score yet',
       about: 'About the scales',
       yesterday: 'Yesterday {{total}}, {{band}}',
+      yesterdayHas_one: 'It has {{count}} point already',
+      yesterdayHas_other: 'It has {{count}} points already',
       yesterdayMarked: 'May be too low',
       yesterdayNeeds_one: 'Yesterday needs one answer',
       yesterdayNeeds_other: 'Yesterday needs two answers',

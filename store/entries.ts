@@ -30,13 +30,17 @@ export function undoChanges(changes: Change[]): Thunk {
   return async (dispatch) => dispatch(showCommitted(await revertChanges(changes)));
 }
 
-/**
- * Saves a form's entries, all or none, in place of `original` if there is one. Rejects, with
- * nothing changed, if an entry is refused or the write fails.
- */
+interface FormResult {
+  entries: Entry[];
+  /** The entry that they replace. */
+  original: Entry | null;
+  /** It may not have been meant, so Undo is offered. */
+  doubtful?: boolean;
+}
+
+/** Saves a form's entries, all or none. Rejects if one is refused or the write fails. */
 export function commitForm(
-  entries: Entry[],
-  original: Entry | null,
+  { entries, original, doubtful }: FormResult,
   wording: Wording,
   onCommitted: () => void,
 ): Thunk {
@@ -51,7 +55,7 @@ export function commitForm(
       addToast({
         message: words.here,
         elsewhere: { path: dayPath(day), message: words.elsewhere },
-        undo: moved || severalAlike ? undoChanges(committed.changes) : undefined,
+        undo: moved || severalAlike || doubtful ? undoChanges(committed.changes) : undefined,
       }),
     );
     // In the same turn, so that React draws the entry, the toast and the form's exit at once.

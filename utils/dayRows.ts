@@ -41,10 +41,9 @@ export function isFinding(check: Check): boolean {
   return check.kind === 'mass' ? check.value > 0 : check.value.length > 0;
 }
 
-/** The checks of the latest of these days that has any. */
+/** The latest answer to each question in these days. */
 export function lastChecks(days: DiaryDay[]): Check[] {
-  const each = days.map(({ records }) => checksOf(entriesOf(records)));
-  return each.filter((checks) => checks.length > 0).at(-1) ?? [];
+  return checksOf(days.flatMap(({ records }) => entriesOf(records)).reverse());
 }
 
 /** What one tap can answer on a day. Neither short cut touches an answer that the day has. */

@@ -1,4 +1,5 @@
 import type { TFunction } from 'i18next';
+import type { WarningSign } from '@/constants/scales';
 import type { Day, HbiSnapshot } from '@/types/records';
 import type { Locale, TimeHabits, WeightUnit } from '@/types/settings';
 import { formatDay } from './dateFormats';
@@ -37,6 +38,10 @@ export function nameDay(day: Day, today: Day, { t, locale }: Wording): string {
 export function dayInSentence(day: Day, today: Day, wording: Wording): string {
   const name = nameDay(day, today, wording);
   return day === today || day === shiftDay(today, -1) ? name.toLowerCase() : name;
+}
+
+export function nameSigns(signs: WarningSign[], t: TFunction): string {
+  return listOf(signs.map((sign) => t(`hbi.sign.${sign}`)));
 }
 
 /** What must be said wherever a day's score is shown: what it lacks, or what was not logged. */

@@ -47,7 +47,7 @@ test('a low morning is "so far", and is not green until the day is over', async 
 test('a yesterday that lacks an answer says so, until it has it', async () => {
   await add(wellBeing(YESTERDAY, 2));
   await launchAndOnboard();
-  expect(shown('yesterday')).toHaveTextContent(/^Yesterday needs one answer/);
+  expect(shown('yesterday')).toHaveTextContent(/^Yesterday needs one answerIt has 2 points/);
   await tap('yesterday', 'quick-neither', 'back-to-today');
   expect(shown('yesterday')).toHaveTextContent(/^Yesterday 2, remission/);
 });
@@ -72,6 +72,7 @@ test('a movement logged just before midnight can be given its Blood just after',
   await wait(MINUTE);
   await tap('quick-blood');
   expect((await storedRecords()).bowelMovements).toMatchObject([{ blood: true, loggedOn: TODAY }]);
+  expect(shown('yesterday')).toHaveTextContent(/Blood/);
 });
 
 test('each row undoes its own entry, and a replaced answer comes back', async () => {
@@ -95,6 +96,11 @@ test.each([
   ['a week ago', [mass('2026-02-24', 3)], 'Still: tender lump'],
   ['eight days ago', [mass('2026-02-23', 3)], null],
   ['a day since answered "neither"', [mass('2026-02-28', 2), mass('2026-03-01', 0)], null],
+  [
+    'a day since asked only about the lump',
+    [complications('2026-03-01', ['abscess']), mass(YESTERDAY, 0)],
+    'Still: abscess',
+  ],
   [
     'a day since left unanswered',
     [

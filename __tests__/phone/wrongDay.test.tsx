@@ -222,6 +222,18 @@ describe('a half-typed note', () => {
     expect(screen.queryByTestId('unsaved-note')).toBeNull();
   });
 
+  test('comes back on the day that it was for', async () => {
+    await launchAndOnboard();
+    await tap('previous-day', 'add', 'add-note');
+    await type('note-input', 'Cramps after');
+    await wait(500);
+    await relaunch();
+    await tap('unsaved-note', 'save');
+    expect((await storedRecords()).notes).toMatchObject([
+      { occurredAt: `${YESTERDAY}T12:00:00.000Z` },
+    ]);
+  });
+
   test('comes back to the note that was being edited, and can be dropped', async () => {
     await add(note(`${TODAY}T08:00Z`, 'Soup'));
     await launchAndOnboard();
@@ -233,6 +245,24 @@ describe('a half-typed note', () => {
     expect(shown('note-input')).toHaveDisplayValue('Soup, then cramps');
     await tap('discard-draft');
     expect(shown('note-input')).toHaveDisplayValue('Soup');
+    await wait(500);
     expect(drafts()).toEqual([]);
   });
+});
+
+test('a day opened from the calendar does not stay open overnight', async () => {
+  await launchAndOnboard();
+  await tap('tab-calendar', `day-${TODAY}`);
+  expect(shown('subtitle')).toHaveTextContent('Today');
+  jest.setSystemTime(new Date('2026-03-04T08:00:00Z'));
+  await comeToForeground();
+  expect(screen).toHavePathname('/calendar');
+});
+
+test('a Save that was meant as Done, after "Save and add another", can be undone', async () => {
+  await launchAndOnboard();
+  await tap('part-bowel', 'bristol-6', 'save-another', 'save');
+  expect((await storedRecords()).bowelMovements).toHaveLength(2);
+  await tap('undo');
+  expect((await storedRecords()).bowelMovements).toHaveLength(1);
 });

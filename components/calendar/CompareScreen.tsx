@@ -36,10 +36,10 @@ function Comparison({ first, second }: { first: Day; second: Day }): ReactElemen
   const days = queries.flatMap(({ data }) => data ?? []);
   return (
     <>
-      <CompareTable days={days} />
       {days.map((day) => (
         <WarningSigns key={day.day} {...day} />
       ))}
+      <CompareTable days={days} />
       <Disclaimer />
     </>
   );

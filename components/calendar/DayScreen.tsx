@@ -1,28 +1,39 @@
-import { Redirect, useLocalSearchParams } from 'expo-router';
-import { useState, type ReactElement } from 'react';
+import { Redirect, useIsFocused, useLocalSearchParams } from 'expo-router';
+import { useEffect, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { AddMenu } from '@/components/entry/AddMenu';
 import { DayView } from '@/components/today/DayView';
 import { Button } from '@/components/ui/Button';
-import { SubScreen } from '@/components/ui/Screen';
+import { leaveScreen, SubScreen } from '@/components/ui/Screen';
 import { useIsNarrow } from '@/components/ui/useIsNarrow';
 import { space } from '@/constants/tokens';
 import { useToday, useWording } from '@/store/hooks';
-import { dayPath } from '@/utils/days';
+import { dayPath, shiftDay } from '@/utils/days';
 import { formatDay } from '@/wording/dateFormats';
+import { nameDay } from '@/wording/phrases';
 import { Disclaimer } from './Disclaimer';
 import { isDiaryDay, openDay } from './openDay';
 
 export function DayScreen(): ReactElement {
   const { date } = useLocalSearchParams();
-  const { t, locale } = useWording();
+  const wording = useWording();
+  const { t, locale } = wording;
   const today = useToday();
   const narrow = useIsNarrow();
   const [adding, setAdding] = useState(false);
+  // Left open overnight, it would take the morning's answers.
+  const [openedOn] = useState(today);
+  const outdated = useIsFocused() && openedOn !== today;
+  useEffect(() => {
+    if (outdated) leaveScreen();
+  }, [outdated]);
   if (!isDiaryDay(date)) return <Redirect href="/calendar" />;
   return (
     <SubScreen
       title={formatDay(date, 'weekdayMedium', locale)}
+      subtitle={
+        date === today || date === shiftDay(today, -1) ? nameDay(date, today, wording) : undefined
+      }
       shownPath={dayPath(date)}
       action={
         date <= today && (

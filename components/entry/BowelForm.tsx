@@ -46,6 +46,7 @@ export function BowelForm({ day, original, tapped }: FormProps<'bowel'>): ReactE
     original,
     when,
     changed: !isEqual({ type, ...flags, count }, opened),
+    repeats: savedOne,
     build() {
       if (type === null) throw new Refusal('entry.bowel.unchosen');
       return entriesWith(type);

@@ -21,6 +21,8 @@ interface FormOptions {
   changed: boolean;
   /** The entry or entries as they stand. Throws a `Refusal` if they cannot be made yet. */
   build(): Entry | Entry[];
+  /** Whether the form has already saved what it opens with. */
+  repeats?: boolean;
   /** Follows the commit. */
   onSaved?(entry: Entry): void;
 }
@@ -40,7 +42,8 @@ export function useEntryForm(options: FormOptions): EntryForm {
   const dispatch = useStoreDispatch();
   const wording = useWording();
   const { run, problem, clear } = useAction({ brief: true });
-  const guard = useLeaveGuard(options.changed || options.when.changed);
+  const changed = options.changed || options.when.changed;
+  const guard = useLeaveGuard(changed);
   return {
     ...options,
     ...guard,
@@ -50,7 +53,11 @@ export function useEntryForm(options: FormOptions): EntryForm {
     save: (next = guard.leave) =>
       run(async () => {
         const entries = [options.build()].flat();
-        await dispatch(commitForm(entries, options.original, wording, next));
+        // As after "Save and add another", where Save may have been meant as Done.
+        const doubtful = options.repeats && !changed;
+        await dispatch(
+          commitForm({ entries, original: options.original, doubtful }, wording, next),
+        );
         for (const entry of entries) options.onSaved?.(entry);
       }),
     remove: () =>

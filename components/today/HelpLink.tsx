@@ -10,13 +10,13 @@ import type { WarningSign } from '@/constants/scales';
 import { corner, space } from '@/constants/tokens';
 import { useChangeAnnouncement } from '@/device/announce';
 import { useWording } from '@/store/hooks';
-import { listOf } from '@/wording/phrases';
+import { nameSigns } from '@/wording/phrases';
 
 /** Names what the HBI can miss, and leads to "When to get help". Quiet when there is nothing. */
 export const HelpLink = memo(function HelpLink(props: { signs: WarningSign[] }): ReactElement {
   const styles = useStyles();
   const { t } = useWording();
-  const signs = listOf(props.signs.map((sign) => t(`hbi.sign.${sign}`)));
+  const signs = nameSigns(props.signs, t);
   const tone = signs ? 'danger' : 'muted';
   const help = t('info.help.title');
   useChangeAnnouncement(signs);

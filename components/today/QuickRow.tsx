@@ -13,7 +13,7 @@ import { undoLogged } from '@/store/quickLog';
 import type { Entry } from '@/types/entry';
 import type { Day } from '@/types/records';
 import type { DayRow } from '@/utils/dayRows';
-import { isDaily } from '@/utils/entries';
+import { dayOfEntry, isDaily } from '@/utils/entries';
 import { RowWords } from './RowWords';
 
 /** The entry that a row has just logged, while it offers follow-ups on this day. */
@@ -77,6 +77,8 @@ export function QuickRow(props: QuickRowProps): ReactElement {
 
   const title = t(`today.row.${row}`);
   const spoken = points === null ? t('hbi.notRecorded') : t('hbi.pointCount', { count: points });
+  const entry = useJustLogged(row, day);
+  const fromYesterday = entry !== undefined && dayOfEntry(entry) !== day;
   const crowded = logged !== undefined && chips !== undefined && !stacked;
   const followUps = logged !== undefined && (
     <View style={[styles.followUps, !chips && styles.alone]}>
@@ -105,6 +107,7 @@ export function QuickRow(props: QuickRowProps): ReactElement {
             title={crowded ? logged : title}
             status={crowded ? props.briefStatus : status}
             points={points}
+            instead={crowded && fromYesterday ? t('common.yesterday') : undefined}
           />
           {(stacked || !followUps) && (
             <View style={styles.chevron}>

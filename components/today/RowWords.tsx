@@ -13,10 +13,13 @@ interface RowWordsProps {
   title: string;
   status: string | undefined;
   points: number | null;
+  /** Stands for the points and status, when the title is not about this day. */
+  instead?: string;
 }
 
 /** A row's heading. Each layout keeps one height whatever it says, so that a tap moves nothing. */
-export function RowWords({ layout, title, status, points }: RowWordsProps): ReactElement {
+export function RowWords(props: RowWordsProps): ReactElement {
+  const { layout, title, status, points, instead } = props;
   const { t } = useWording();
   const scale = Math.min(useTextScale(), STACKED_MAX_SCALE);
   const score = points === null ? '–' : t('today.points', { count: points });
@@ -60,7 +63,7 @@ export function RowWords({ layout, title, status, points }: RowWordsProps): Reac
         maxScale={stacked ? STACKED_MAX_SCALE : 1}
         style={stacked && { minHeight: 2 * typeScale.small.line * scale }}
       >
-        {status ? `${score} · ${status}` : score}
+        {instead ?? (status ? `${score} · ${status}` : score)}
       </AppText>
     </View>
   );

@@ -1,4 +1,3 @@
-import { LARGE_TEXT_SCALE } from '@/constants/tokens';
 import { useCallback, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { BackupNudge } from '@/components/settings/BackupNudge';
@@ -36,10 +35,10 @@ export function TodayScreen(): ReactElement {
             label={`${pastTitle}. ${t('today.backToToday')}`}
             onPress={() => show(today)}
           >
-            <AppText variant="heading" maxScale={LARGE_TEXT_SCALE}>
+            <AppText variant="heading" maxScale={1}>
               {pastTitle}
             </AppText>
-            <AppText variant="small" tone="accent" strong maxScale={LARGE_TEXT_SCALE}>
+            <AppText variant="small" tone="accent" strong maxScale={1.15}>
               {t('today.backToToday')}
             </AppText>
           </Tap>
@@ -56,7 +55,7 @@ export function TodayScreen(): ReactElement {
             spoken={formatDay(day, 'long', locale)}
             onChange={show}
           >
-            <AppText variant="small" strong centred maxScale={LARGE_TEXT_SCALE}>
+            <AppText variant="small" strong centred maxScale={1.15}>
               {shortDate(day, today, locale)}
             </AppText>
           </DateStepper>
@@ -71,4 +70,5 @@ export function TodayScreen(): ReactElement {
   );
 }
 
-const styles = StyleSheet.create({ stepper: { padding: 0, maxWidth: '100%' } });
+// One width for every date, so that the arrows stay under the thumb.
+const styles = StyleSheet.create({ stepper: { width: 184, padding: 0 } });

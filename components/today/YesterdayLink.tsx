@@ -5,8 +5,8 @@ import { Icon } from '@/components/ui/Icon';
 import { Tap } from '@/components/ui/Tap';
 import { useWording } from '@/store/hooks';
 import type { Day } from '@/types/records';
-import { marksOf, missingParts } from '@/utils/hbi';
-import { scoreCaveat } from '@/wording/phrases';
+import { marksOf, missingParts, pointsOf } from '@/utils/hbi';
+import { nameSigns, scoreCaveat } from '@/wording/phrases';
 import { useRecentDays } from './useRecentDays';
 
 interface YesterdayLinkProps {
@@ -27,13 +27,21 @@ export const YesterdayLink = memo(function YesterdayLink(
     total === null
       ? t('today.score.yesterdayNeeds', { count: missingParts(snapshot).length })
       : t('today.score.yesterday', { total, band: t(`hbi.band.${snapshot.band}`).toLowerCase() });
-  const marks = total === null ? [] : marksOf(snapshot);
   const caveat = scoreCaveat(snapshot, t);
+  const count = pointsOf(snapshot);
+  // One short line each, since the card keeps its height.
+  const gap =
+    total === null
+      ? count > 0 && t('today.score.yesterdayHas', { count })
+      : marksOf(snapshot).length > 1
+        ? t('today.score.yesterdayMarked')
+        : caveat;
+  const signs = nameSigns(snapshot.warningSigns, t);
   return (
     <Tap
       testID="yesterday"
       role="link"
-      label={caveat ? `${text}. ${caveat}` : text}
+      label={[text, total === null && gap, caveat, signs].filter(Boolean).join('. ')}
       onPress={() => onOpen(snapshot.date)}
       style={styles.link}
     >
@@ -41,9 +49,14 @@ export const YesterdayLink = memo(function YesterdayLink(
         <AppText variant="small" tone="accent" strong maxScale={1.5}>
           {text}
         </AppText>
-        {marks.length > 0 && (
-          <AppText variant="caption" tone="muted" maxScale={1.5}>
-            {marks.length > 1 ? t('today.score.yesterdayMarked') : caveat}
+        {!!gap && (
+          <AppText variant="caption" tone="muted" numberOfLines={1} maxScale={1.5}>
+            {gap}
+          </AppText>
+        )}
+        {signs !== '' && (
+          <AppText variant="caption" tone="danger" strong numberOfLines={1} maxScale={1.5}>
+            {signs}
           </AppText>
         )}
       </View>

@@ -2,7 +2,7 @@ import { router, useIsFocused } from 'expo-router';
 import type { ReactElement, ReactNode, RefObject } from 'react';
 import { KeyboardAvoidingView, ScrollView, View, type ViewProps } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { COLUMN_WIDTH, DOCK_HEIGHT, LARGE_TEXT_SCALE, space } from '@/constants/tokens';
+import { COLUMN_WIDTH, DOCK_HEIGHT, space } from '@/constants/tokens';
 import { useTextScale } from '@/device/textSize';
 import { useWording } from '@/store/hooks';
 import { IconButton } from './Button';
@@ -50,14 +50,9 @@ export function TabScreen(props: TabScreenProps): ReactElement {
   const narrow = useIsNarrow();
   const dock = insets.bottom + space.sm + DOCK_HEIGHT;
   const titleRow = (
-    <Row style={[styles.titleRow, narrow && styles.narrow]}>
+    <Row style={[styles.titleRow, pinned && styles.unwrapped, narrow && !pinned && styles.narrow]}>
       {typeof title === 'string' ? (
-        <AppText
-          role="heading"
-          aria-level={1}
-          variant="title"
-          maxScale={pinned ? LARGE_TEXT_SCALE : 1.5}
-        >
+        <AppText role="heading" aria-level={1} variant="title" maxScale={pinned ? 1.15 : 1.5}>
           {title}
         </AppText>
       ) : (
@@ -176,6 +171,8 @@ const useStyles = themedStyles((palette) => ({
   pinned: { paddingHorizontal: space.md, paddingBottom: space.sm },
   narrow: { paddingHorizontal: space.xs },
   titleRow: { minHeight: 46, marginTop: space.sm, justifyContent: 'space-between' },
+  // Or the date's arrows would jump as the title changes.
+  unwrapped: { flexWrap: 'nowrap', columnGap: space.xs },
   bar: { backgroundColor: palette.surface, borderColor: palette.line },
   header: { borderBottomWidth: 1 },
   headerRow: { minHeight: 56, flexDirection: 'row', alignItems: 'center', padding: space.xs },
