@@ -1,4 +1,3 @@
-import { addDays as addCalendarDays } from 'date-fns/addDays';
 import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import { formatISO } from 'date-fns/formatISO';
 import type { Day, DayRange, Instant } from '@/types/records';
@@ -7,11 +6,15 @@ export function dayOf(moment: Date | Instant): Day {
   return formatISO(new Date(moment), { representation: 'date' });
 }
 
-/** The first moment of a local day. */
-export function startOf(day: Day): Date {
+/** The first moment of a local day, or of one that is `daysLater`. */
+export function startOf(day: Day, daysLater = 0): Date {
   // Far quicker than parseISO. The constructor would read years under 100 as 19xx.
   const start = new Date(2000, 0, 1);
-  start.setFullYear(Number(day.slice(0, 4)), Number(day.slice(5, 7)) - 1, Number(day.slice(8)));
+  start.setFullYear(
+    Number(day.slice(0, 4)),
+    Number(day.slice(5, 7)) - 1,
+    Number(day.slice(8)) + daysLater,
+  );
   return start;
 }
 
@@ -20,7 +23,7 @@ export function isDay(text: string): boolean {
 }
 
 export function shiftDay(day: Day, days: number): Day {
-  return dayOf(addCalendarDays(startOf(day), days));
+  return dayOf(startOf(day, days));
 }
 
 export function countDays({ start, end }: DayRange): number {
@@ -29,7 +32,7 @@ export function countDays({ start, end }: DayRange): number {
 
 /** A range's first instant, and the first one after it. A local day can last 23 or 25 hours. */
 export function instantsOf({ start, end }: DayRange): { from: Instant; until: Instant } {
-  return { from: startOf(start).toISOString(), until: startOf(shiftDay(end, 1)).toISOString() };
+  return { from: startOf(start).toISOString(), until: startOf(end, 1).toISOString() };
 }
 
 /** The moment on `day` when the clock shows the same time as it does at `clock`. */

@@ -9,7 +9,7 @@ import {
   type ScoredBand,
 } from '@/constants/scales';
 import type { Day, DiaryDay, DiaryRecords, HbiSnapshot } from '@/types/records';
-import { groupByDay, noRecords } from './records';
+import { groupByDay, localDays, noRecords } from './records';
 import { warningSignsOf } from './warningSigns';
 
 export const HBI_PARTS = [
@@ -91,7 +91,7 @@ function partsOf(records: DiaryRecords): Pick<HbiSnapshot, HbiPart | 'peakPain'>
 }
 
 /** The Harvey-Bradshaw Index of one day. `asLogged` is that day before any change of time zone. */
-export function scoreDay(date: Day, records: DiaryRecords, asLogged = records): HbiSnapshot {
+export function scoreDay(date: Day, records: DiaryRecords, asLogged?: DiaryRecords): HbiSnapshot {
   const parts = partsOf(records);
   const total = missingParts(parts).length === 0 ? pointsOf(parts) : null;
   return {
@@ -100,18 +100,25 @@ export function scoreDay(date: Day, records: DiaryRecords, asLogged = records): 
     total,
     band: total === null ? 'incomplete' : bandOf(total),
     movements: records.bowelMovements.length,
-    pointsMoved: pointsOf(partsOf(asLogged)) > pointsOf(parts),
+    pointsMoved: asLogged !== undefined && pointsOf(partsOf(asLogged)) > pointsOf(parts),
     warningSigns: warningSignsOf(records),
   };
 }
 
 /** Groups records into local days, in date order, and scores each. */
 export function scoreDays(diary: DiaryRecords): DiaryDay[] {
-  const asLogged = groupByDay(diary, ({ loggedOn }) => loggedOn);
-  return [...groupByDay(diary)].map(([day, records]) => ({
+  const localDayOf = localDays();
+  let anyMoved = false;
+  const days = groupByDay(diary, (record) => {
+    const day = localDayOf(record);
+    anyMoved ||= day !== record.loggedOn;
+    return day;
+  });
+  const asLogged = anyMoved ? groupByDay(diary, ({ loggedOn }) => loggedOn) : undefined;
+  return [...days].map(([day, records]) => ({
     day,
     records,
-    snapshot: scoreDay(day, records, asLogged.get(day)),
+    snapshot: scoreDay(day, records, asLogged?.get(day)),
   }));
 }
 

@@ -22,7 +22,7 @@ export function isEmpty(records: DiaryRecords): boolean {
 }
 
 /** Finds a timed record's local day. */
-function localDays(): (record: TimedRecord) => Day {
+export function localDays(): (record: TimedRecord) => Day {
   // Neighbours usually share a day, and comparing text is far cheaper than local-time maths.
   const bounds = new Map<Day, ReturnType<typeof instantsOf>>();
   let day = '';
@@ -38,7 +38,7 @@ function localDays(): (record: TimedRecord) => Day {
 /** Splits records by day, in date order. Days without an entry are absent. */
 export function groupByDay(
   records: DiaryRecords,
-  dayOfTimed = localDays(),
+  dayOfTimed: (record: TimedRecord) => Day,
 ): Map<Day, DiaryRecords> {
   const days = new Map<Day, DiaryRecords>();
   for (const list of RECORD_LISTS) {
