@@ -3,6 +3,7 @@ import { area } from './area';
 export const hbi = area({
   short: 'HBI',
   name: 'Harvey-Bradshaw Index',
+  forNow: '{{band}}, for now',
   soFar: 'HBI so far',
   pointCount_one: '{{count}} point',
   pointCount_other: '{{count}} points',

@@ -53,7 +53,6 @@ export const insights = area({
   averageAtLeast: 'average at least {{average}}, {{days}}',
   averageOver: 'average over {{days}}',
   unfinished: 'Unfinished',
-  forNow: '{{band}}, for now',
   incomplete_one: '{{count}} incomplete day',
   incomplete_other: '{{count}} incomplete days',
   alreadyActive_one: '{{days}}, of which {{count}} already has {{points}} points or more',

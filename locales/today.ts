@@ -7,7 +7,6 @@ export const today = area(
     score: {
       title: 'Symptom score',
       soFar: '{{points}} so far',
-      forNow: '{{band}}, for now',
       noScore: 'No score yet',
       about: 'About the scales',
       yesterday: 'Yesterday {{total}}, {{band}}',

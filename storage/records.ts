@@ -1,4 +1,4 @@
-import { and, desc, getTableColumns, getTableName, gt, lte, ne } from 'drizzle-orm';
+import { and, desc, getTableColumns, getTableName, lte, ne } from 'drizzle-orm';
 import type { SQLiteColumn } from 'drizzle-orm/sqlite-core';
 import type { PainRegion } from '@/constants/scales';
 import type { Day, DayRange, DiaryDay, DiaryRecords, Instant } from '@/types/records';
@@ -7,7 +7,7 @@ import { blankDay, scoreDays } from '@/utils/hbi';
 import { noRecords, RECORD_LISTS } from '@/utils/records';
 import type { Db } from './database';
 import { putRows } from './rows';
-import { hbiSnapshots, painReadings, RECORD_TABLES } from './schema';
+import { painReadings, RECORD_TABLES } from './schema';
 
 /** No two time zones are further apart than this. */
 const ZONE_SPAN_DAYS = 2;
@@ -100,16 +100,4 @@ export async function readLastRegions(db: Db, now: Instant): Promise<PainRegion[
     .orderBy(desc(painReadings.occurredAt))
     .limit(1);
   return last?.regions ?? [];
-}
-
-/** The first day after `day` that has an entry. */
-export async function readNextDay(db: Db, day: Day): Promise<Day | null> {
-  const { date } = hbiSnapshots;
-  const [next] = await db
-    .select({ date })
-    .from(hbiSnapshots)
-    .where(gt(date, day))
-    .orderBy(date)
-    .limit(1);
-  return next?.date ?? null;
 }

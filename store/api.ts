@@ -1,8 +1,9 @@
 import { createApi, fakeBaseQuery } from '@reduxjs/toolkit/query/react';
 import type { PainRegion } from '@/constants/scales';
 import { read, type Db } from '@/storage/database';
-import { readDay, readDays, readLastRegions, readNextDay } from '@/storage/records';
-import type { Day, DiaryDay, HbiSnapshot } from '@/types/records';
+import { readDay, readDays, readLastRegions } from '@/storage/records';
+import { readDaysAhead } from '@/storage/summary';
+import type { Day, DayRange, DiaryDay, HbiSnapshot } from '@/types/records';
 import { lastChecks, type Check } from '@/utils/dayRows';
 import { shiftDay } from '@/utils/days';
 
@@ -48,8 +49,8 @@ export const diaryApi = createApi({
       queryFn: (day) => fromStorage((db) => readRecentDays(db, day)),
       providesTags: ['Day', 'OtherDays'],
     }),
-    nextDay: build.query<Day | null, Day>({
-      queryFn: (day) => fromStorage((db) => readNextDay(db, day)),
+    daysAhead: build.query<DayRange | null, Day>({
+      queryFn: (today) => fromStorage((db) => readDaysAhead(db, today)),
       providesTags: ['Day', 'OtherDays'],
     }),
     lastRegions: build.query<PainRegion[], void>({
@@ -59,4 +60,4 @@ export const diaryApi = createApi({
   }),
 });
 
-export const { useDayQuery, useRecentDaysQuery, useNextDayQuery, useLastRegionsQuery } = diaryApi;
+export const { useDayQuery, useRecentDaysQuery, useDaysAheadQuery, useLastRegionsQuery } = diaryApi;

@@ -1,6 +1,5 @@
 import { readSnapshots } from '@/storage/snapshots';
-import { readDaysAhead } from '@/storage/summary';
-import type { Day, DayRange, HbiSnapshot } from '@/types/records';
+import type { Day, HbiSnapshot } from '@/types/records';
 import { rangeOfMonth, shiftMonth } from '@/utils/months';
 import type { Thunk } from '.';
 import { diaryApi, fromStorage } from './api';
@@ -20,14 +19,10 @@ const calendarApi = diaryApi.injectEndpoints({
         })),
       providesTags: ['Derived'],
     }),
-    daysAhead: build.query<DayRange | null, Day>({
-      queryFn: (today) => fromStorage((db) => readDaysAhead(db, today)),
-      providesTags: ['Derived'],
-    }),
   }),
 });
 
-export const { useMonthQuery, useDaysAheadQuery } = calendarApi;
+export const { useMonthQuery } = calendarApi;
 
 /** A month that has been read already. Unlike the query, it dispatches nothing. */
 export function useCachedMonth(month: Day): MonthScores | undefined {

@@ -19,7 +19,7 @@ function scorePhrases(snapshot: HbiSnapshot, unfinished: boolean, { t }: Wording
     return [`${t('hbi.short')} ${band}`, ...soFar];
   }
   if (!unfinished) return [`${t('hbi.short')} ${snapshot.total}`, band];
-  return [`${t('hbi.soFar')} ${snapshot.total}`, t('insights.forNow', { band })];
+  return [`${t('hbi.soFar')} ${snapshot.total}`, t('hbi.forNow', { band })];
 }
 
 /** "3 March, HBI 10, moderate", and then the day's marks and warning signs. */

@@ -18,7 +18,7 @@ export function readHbiDay({ day, value, band, marks }: ScoredDay, telling: Tell
   const score = { figure: `${value}${caveat && '*'}`, detail, caveat };
   if (!isToday) return { ...score, word: t(`hbi.band.${band}`), band };
   if (band === 'remission') return { ...score, word: t('insights.unfinished') };
-  return { ...score, word: t('insights.forNow', { band: t(`hbi.band.${band}`) }), band };
+  return { ...score, word: t('hbi.forNow', { band: t(`hbi.band.${band}`) }), band };
 }
 
 /** "Pain not recorded on 2 days". Empty if no total has a mark. */

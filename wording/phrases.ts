@@ -40,6 +40,12 @@ export function dayInSentence(day: Day, today: Day, wording: Wording): string {
   return day === today || day === shiftDay(today, -1) ? name.toLowerCase() : name;
 }
 
+/** A day's band, which is only "for now" until the day is over. */
+export function nameStanding({ date, band, total }: HbiSnapshot, today: Day, t: TFunction): string {
+  const name = t(`hbi.band.${band}`);
+  return date >= today && total !== null ? t('hbi.forNow', { band: name }) : name;
+}
+
 export function nameSigns(signs: WarningSign[], t: TFunction): string {
   return listOf(signs.map((sign) => t(`hbi.sign.${sign}`)));
 }

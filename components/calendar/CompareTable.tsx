@@ -9,7 +9,7 @@ import { useToday, useWording } from '@/store/hooks';
 import type { DiaryDay } from '@/types/records';
 import { describePart } from '@/wording/describePart';
 import { HBI_PARTS, recordedPoints, type HbiPart } from '@/utils/hbi';
-import { capitalise, scoreCaveat, shortDate } from '@/wording/phrases';
+import { capitalise, nameStanding, scoreCaveat, shortDate } from '@/wording/phrases';
 
 /** Half a small screen holds "Incomplete" up to this size of text. */
 const HALF_WIDTH_SCALE = 1.5;
@@ -19,7 +19,6 @@ function Total({ day, snapshot }: DiaryDay): ReactElement {
   const { t, locale } = useWording();
   const today = useToday();
   const tone = snapshot.total === null ? 'muted' : 'text';
-  const band = t(`hbi.band.${snapshot.band}`);
   const caveat = scoreCaveat(snapshot, t);
   return (
     <View accessible testID={`total-${day}`} style={[styles.side, styles.total]}>
@@ -31,7 +30,7 @@ function Total({ day, snapshot }: DiaryDay): ReactElement {
       </AppText>
       <ScoreRing snapshot={snapshot} testID="compare-total" />
       <AppText strong centred tone={tone} maxScale={HALF_WIDTH_SCALE}>
-        {day >= today && snapshot.total !== null ? t('insights.forNow', { band }) : band}
+        {nameStanding(snapshot, today, t)}
       </AppText>
       {caveat !== '' && (
         <AppText variant="small" tone="muted" centred maxScale={HALF_WIDTH_SCALE}>

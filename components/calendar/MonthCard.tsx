@@ -9,12 +9,8 @@ import { LoadingOrRetry } from '@/components/ui/LoadingOrRetry';
 import { useIsNarrow } from '@/components/ui/useIsNarrow';
 import { space } from '@/constants/tokens';
 import { useChangeAnnouncement } from '@/device/announce';
-import {
-  readAroundMonth,
-  useCachedMonth,
-  useDaysAheadQuery,
-  useMonthQuery,
-} from '@/store/calendar';
+import { useDaysAheadQuery } from '@/store/api';
+import { readAroundMonth, useCachedMonth, useMonthQuery } from '@/store/calendar';
 import { useStoreDispatch, useToday, useWording } from '@/store/hooks';
 import type { Day } from '@/types/records';
 import { monthOf } from '@/utils/months';

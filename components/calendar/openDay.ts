@@ -1,9 +1,9 @@
 import { router } from 'expo-router';
 import type { Day } from '@/types/records';
-import { isDay } from '@/utils/days';
+import { dayPath, isDay } from '@/utils/days';
 
 export function openDay(date: Day): void {
-  router.push({ pathname: '/day/[date]', params: { date } });
+  router.push(dayPath(date));
 }
 
 /** Turns the calendar to a day's month. `visit` differs each time, so that it turns again. */

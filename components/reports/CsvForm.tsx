@@ -1,7 +1,7 @@
 import { useState, type ReactElement } from 'react';
 import { AppText } from '@/components/ui/AppText';
 import { Card } from '@/components/ui/Card';
-import { useDaysAheadQuery } from '@/store/calendar';
+import { useDaysAheadQuery } from '@/store/api';
 import { generateCsv } from '@/store/generate';
 import { useToday, useWording } from '@/store/hooks';
 import type { DayRange } from '@/types/records';

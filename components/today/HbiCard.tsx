@@ -12,7 +12,7 @@ import { useTextScale } from '@/device/textSize';
 import { useToday, useWording } from '@/store/hooks';
 import type { Day, HbiSnapshot } from '@/types/records';
 import { pointsOf, pointsSoFar } from '@/utils/hbi';
-import { scoreCaveat } from '@/wording/phrases';
+import { nameStanding, scoreCaveat } from '@/wording/phrases';
 import { HelpLink } from './HelpLink';
 import { ScoreRing } from './ScoreRing';
 import { YesterdayLink } from './YesterdayLink';
@@ -27,18 +27,18 @@ const openScales = (): void => router.push('/scales');
 /** An unfinished day leads with its points, and names its band second. */
 function Verdict({ snapshot }: { snapshot: HbiSnapshot }): ReactElement {
   const { t } = useWording();
-  const unfinished = snapshot.date >= useToday();
+  const today = useToday();
+  const unfinished = snapshot.date >= today;
   const { total } = snapshot;
   const points = pointsSoFar(snapshot);
-  const band = t(`hbi.band.${snapshot.band}`);
-  const standing = unfinished && total !== null ? t('today.score.forNow', { band }) : band;
+  const band = nameStanding(snapshot, today, t);
   const soFar = points === null ? t('today.score.noScore') : t('today.score.soFar', { points });
   const caveat = scoreCaveat(snapshot, t);
   const title = t(unfinished ? 'hbi.soFar' : 'hbi.short');
   const spoken =
     total === null
       ? t('hbi.spokenIncomplete', { points: t('hbi.pointCount', { count: pointsOf(snapshot) }) })
-      : t('hbi.spoken', { title, total, band: standing });
+      : t('hbi.spoken', { title, total, band });
   useChangeAnnouncement(spoken);
 
   return (
@@ -59,7 +59,7 @@ function Verdict({ snapshot }: { snapshot: HbiSnapshot }): ReactElement {
       </AppText>
       {unfinished && total !== null && (
         <AppText testID="hbi-band" maxScale={WORDS_MAX_SCALE}>
-          {standing}
+          {band}
         </AppText>
       )}
       {caveat !== '' && (

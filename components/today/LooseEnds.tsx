@@ -3,7 +3,7 @@ import { openDay } from '@/components/calendar/openDay';
 import { NEW_NOTE_DRAFT, openNewEntry } from '@/components/entry/openEntry';
 import { Card } from '@/components/ui/Card';
 import { LinkRow } from '@/components/ui/LinkRow';
-import { useNextDayQuery } from '@/store/api';
+import { useDaysAheadQuery } from '@/store/api';
 import { useDraftQuery } from '@/store/drafts';
 import { useToday, useWording } from '@/store/hooks';
 import { shortDate } from '@/wording/phrases';
@@ -12,7 +12,7 @@ import { shortDate } from '@/wording/phrases';
 export const LooseEnds = memo(function LooseEnds(): ReactElement | null {
   const { t, locale } = useWording();
   const today = useToday();
-  const laterDay = useNextDayQuery(today).data;
+  const laterDay = useDaysAheadQuery(today).data?.start;
   const draft = useDraftQuery(NEW_NOTE_DRAFT).data;
   if (!laterDay && !draft) return null;
   return (
