@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { PhoneOnly } from '@/components/settings/PhoneOnly';
-import { HealthScreen } from '@/components/settings/HealthScreen';
+import { HealthScreen } from '@/components/health/HealthScreen';
 
 export default function HealthRoute(): ReactElement {
   return (

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { PhoneOnly } from '@/components/settings/PhoneOnly';
-import { ReminderForm } from '@/components/settings/ReminderForm';
+import { ReminderForm } from '@/components/reminders/ReminderForm';
 
 export default function ReminderRoute(): ReactElement {
   return (

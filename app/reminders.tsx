@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { PhoneOnly } from '@/components/settings/PhoneOnly';
-import { RemindersScreen } from '@/components/settings/RemindersScreen';
+import { RemindersScreen } from '@/components/reminders/RemindersScreen';
 
 export default function RemindersRoute(): ReactElement {
   return (

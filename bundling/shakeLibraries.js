@@ -12,7 +12,7 @@ const IMPORTERS = [
   'charts/plot.ts',
   'charts/timeAxis.ts',
   'charts/trendCharts.ts',
-  'storage/backupSchema.ts',
+  'storage/validation.ts',
 ];
 
 const leaveTheRestToMetro = {

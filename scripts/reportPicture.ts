@@ -6,7 +6,7 @@ import { join } from 'node:path';
 import { chromium } from '@playwright/test';
 
 import { i18n } from '@/locales';
-import { reportHtml } from '@/reports/report';
+import { reportHtml } from '@/reports/pdf/report';
 import { chromiumPath } from '@/scripts/chromium';
 import { sampleDiary } from '@/scripts/sampleDiary';
 import { PAGE_MARGIN } from '@/constants/paper';

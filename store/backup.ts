@@ -1,12 +1,12 @@
 import { shareText } from '@/device/share';
-import { backUpDiary } from '@/storage/backup';
+import { backUpDiary } from '@/storage/backup/make';
 import { read } from '@/storage/database';
 import type { BackupFile } from '@/types/backup';
 import type { Instant } from '@/types/records';
 import { dayOf } from '@/utils/days';
 import { causeOf, Refusal } from '@/utils/refusal';
 import type { Thunk } from '.';
-import { damageShown } from './opening';
+import { damageShown } from './diaryStatus';
 import { saveSettings } from './settings';
 
 /** Offers a backup to the share sheet, and returns when it was made. */

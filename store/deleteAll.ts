@@ -7,17 +7,16 @@ import { dayOf } from '@/utils/days';
 import { explainFailure, Refusal } from '@/utils/refusal';
 import type { Thunk } from '.';
 import { diaryApi } from './api';
-import { diaryErased } from './opening';
+import { diaryErased, diaryReplaced } from './diaryStatus';
 import { rescheduleReminders } from './reminders';
 import { dayShown } from './session';
 import { applySettings, firstLaunchSettings } from './settings';
-import { toastsCleared } from './toasts';
 
 /** Removes the diary, its files and its reminders, then returns to first launch. */
 export function deleteAllData(): Thunk {
   return async (dispatch, getState) => {
     // First, so that no Undo can write an entry into the empty diary.
-    dispatch(toastsCleared());
+    dispatch(diaryReplaced());
     try {
       removeCopies();
       await clearAllFiles();

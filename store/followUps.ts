@@ -2,8 +2,8 @@ import { createSlice } from '@reduxjs/toolkit';
 import type { Change } from '@/types/entry';
 import { ROW_OF_KIND, type DayRow } from '@/utils/dayRows';
 import { dayOfEntry, isDaily, keyOf } from '@/utils/entries';
+import { diaryReplaced } from './diaryStatus';
 import { clockRead, withTime } from './session';
-import { toastsCleared } from './toasts';
 
 const LIFETIME_MS = 10 * 60_000;
 
@@ -38,7 +38,7 @@ export const followUpsSlice = createSlice({
   }),
   extraReducers: (builder) =>
     builder
-      .addCase(toastsCleared, () => ({}))
+      .addCase(diaryReplaced, () => ({}))
       .addCase(clockRead, (followUps, { meta }) => {
         for (const [row, { loggedAt }] of Object.entries(followUps)) {
           if (Math.abs(meta.now - loggedAt) >= LIFETIME_MS) delete followUps[row as DayRow];

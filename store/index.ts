@@ -1,7 +1,7 @@
 import { configureStore, type ThunkAction, type UnknownAction } from '@reduxjs/toolkit';
 import { diaryApi } from './api';
 import { followUpsSlice } from './followUps';
-import { openingSlice } from './opening';
+import { diaryStatusSlice } from './diaryStatus';
 import { sessionSlice } from './session';
 import { settingsSlice } from './settings';
 import { toastsSlice } from './toasts';
@@ -10,7 +10,7 @@ export function createStore() {
   return configureStore({
     reducer: {
       followUps: followUpsSlice.reducer,
-      opening: openingSlice.reducer,
+      diaryStatus: diaryStatusSlice.reducer,
       session: sessionSlice.reducer,
       settings: settingsSlice.reducer,
       toasts: toastsSlice.reducer,

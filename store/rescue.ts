@@ -1,7 +1,7 @@
 import { restartApp } from '@/device/restart';
-import { backUpLists } from '@/storage/backup';
+import { backUpLists } from '@/storage/backup/make';
 import { setDatabaseAside } from '@/storage/database';
-import { salvageDiary } from '@/storage/salvage';
+import { salvageDiary } from '@/storage/backup/salvage';
 import type { Loss } from '@/types/backup';
 import type { Instant } from '@/types/records';
 import { entriesOf } from '@/utils/entries';

@@ -2,16 +2,17 @@ import isEqual from 'fast-deep-equal';
 import { BACKUP_LIMIT_BYTES } from '@/constants/backup';
 import type { PickedFile } from '@/device/pickFile';
 import { i18n } from '@/locales';
-import { parseBackup } from '@/storage/parseBackup';
-import { restoreBackup, type RestoreRequest } from '@/storage/restore';
+import { parseBackup } from '@/storage/backup/parse';
+import { restoreBackup, type RestoreRequest } from '@/storage/backup/restore';
 import type { Backup, RestoreCounts } from '@/types/backup';
 import { Refusal, refuseAs } from '@/utils/refusal';
 import { describeRestore } from '@/wording/describeBackup';
 import type { Thunk } from '.';
 import { diaryApi } from './api';
+import { diaryReplaced } from './diaryStatus';
 import { scheduleRestoredReminders } from './reminders';
 import { applySettings } from './settings';
-import { showToast, toastsCleared } from './toasts';
+import { showToast } from './toasts';
 
 export async function readBackupFile(file: PickedFile): Promise<Backup> {
   if (file.size > BACKUP_LIMIT_BYTES) throw new Refusal('backup.tooLarge');
@@ -27,8 +28,7 @@ export function restore(
     const { counts, settings } = await restoreBackup({ ...request, current });
     if (!settings) return counts;
 
-    // What an Undo or a follow-up remembers may be gone, or replaced.
-    dispatch(toastsCleared());
+    dispatch(diaryReplaced());
     dispatch(diaryApi.util.invalidateTags(['Day', 'OtherDays', 'Derived', 'Reminders']));
     dispatch(applySettings(settings));
     const lines = describeRestore(counts, 'did', { t: i18n.t, locale: settings.locale });

@@ -1,7 +1,7 @@
 import { createSlice } from '@reduxjs/toolkit';
 import type { Day } from '@/types/records';
 import { dayOf } from '@/utils/days';
-import { diaryOpened } from './opening';
+import { diaryOpened } from './diaryStatus';
 
 /** An earlier day that is left this long gives way to today, so that no answer goes to it unseen. */
 const IDLE_MS = 10 * 60_000;

@@ -7,7 +7,7 @@ import { takeStartRead } from '@/storage/startRead';
 import { causeOf, Refusal } from '@/utils/refusal';
 import type { Thunk } from '.';
 import { diaryApi } from './api';
-import { damageFound, daysRegrouped, diaryFailed, diaryOpened, diaryVanished } from './opening';
+import { damageFound, daysRegrouped, diaryFailed, diaryOpened, diaryVanished } from './diaryStatus';
 import { applySettings } from './settings';
 
 /** Opens the database, and loads the settings and today's entries for the first paint. */

@@ -2,6 +2,7 @@ import { createSlice, nanoid, type PayloadAction } from '@reduxjs/toolkit';
 import { i18n } from '@/locales';
 import { explainFailure, Refusal } from '@/utils/refusal';
 import type { Thunk } from '.';
+import { diaryReplaced } from './diaryStatus';
 import { formOpened } from './session';
 
 export interface ToastContent {
@@ -54,12 +55,10 @@ export const toastsSlice = createSlice({
       if (toast && toast.phase !== 'gone') toast.phase = payload.phase;
       dropEmptyPlaces(toasts);
     },
-    toastsCleared: () => [],
   },
-  extraReducers: (builder) => builder.addCase(formOpened, giveWay),
+  extraReducers: (builder) => builder.addCase(formOpened, giveWay).addCase(diaryReplaced, () => []),
 });
 
-export const { toastsCleared } = toastsSlice.actions;
 const { toastAdded, toastFaded } = toastsSlice.actions;
 
 export function dismissToast(id: string): Thunk<void> {

@@ -2,7 +2,7 @@ import { readFileSync } from 'node:fs';
 import { screen } from 'expo-router/testing-library';
 import { sampleDiary } from '@/scripts/sampleDiary';
 import { closeDatabase } from '@/storage/database';
-import { parseBackup } from '@/storage/parseBackup';
+import { parseBackup } from '@/storage/backup/parse';
 import { regroupDays } from '@/storage/snapshots';
 import { timeZoneFingerprint } from '@/device/region';
 import { launch, launchAndOnboard, relaunch, tap, type, wait } from '../support/app';

@@ -3,7 +3,7 @@ import * as fc from 'fast-check';
 import { parse } from 'papaparse';
 import { BRISTOL_TYPES, COMPLICATIONS, PAIN_REGIONS, PAIN_SCORES } from '@/constants/scales';
 import { i18n } from '@/locales';
-import { CSV_HEADER, csvKey, csvRows, firstRows } from '@/reports/csv';
+import { CSV_HEADER, csvKey, csvRows, firstRows } from '@/reports/csv/file';
 import { scoreDays } from '@/utils/hbi';
 import { diaryOf } from '../support/exampleDiaries';
 import { sampleDiary } from '@/scripts/sampleDiary';

@@ -1,6 +1,6 @@
 import { TOPICS } from '@/constants/scales';
-import { splitText, TEXT } from '@/reports/lines';
-import { checkRequest } from '@/reports/request';
+import { splitText, TEXT } from '@/reports/pdf/lines';
+import { checkRequest } from '@/reports/pdf/request';
 import { diaryOf, EXAMPLES } from '../support/exampleDiaries';
 import { lastDays } from '@/utils/ranges';
 import { noRecords } from '@/utils/records';

@@ -2,7 +2,7 @@ import * as fc from 'fast-check';
 import { i18n } from '@/locales';
 import { sampleDiary } from '@/scripts/sampleDiary';
 import { destroyDatabase } from '@/storage/database';
-import { parseBackup } from '@/storage/parseBackup';
+import { parseBackup } from '@/storage/backup/parse';
 import { explainFailure } from '@/utils/refusal';
 import { tidyNote } from '@/utils/validation';
 import { backUp, fileOf, restore } from '../support/backups';

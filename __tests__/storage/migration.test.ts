@@ -1,6 +1,6 @@
 import { sampleDiary } from '@/scripts/sampleDiary';
 import { read } from '@/storage/database';
-import { parseBackup } from '@/storage/parseBackup';
+import { parseBackup } from '@/storage/backup/parse';
 import { readReminders } from '@/storage/reminders';
 import { regroupDays } from '@/storage/snapshots';
 import { backUp, fileOf, restore } from '../support/backups';

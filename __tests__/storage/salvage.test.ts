@@ -1,8 +1,8 @@
 import { sampleDiary } from '@/scripts/sampleDiary';
-import { backUpLists } from '@/storage/backup';
+import { backUpLists } from '@/storage/backup/make';
 import { closeDatabase } from '@/storage/database';
-import { parseBackup } from '@/storage/parseBackup';
-import { salvageDiary } from '@/storage/salvage';
+import { parseBackup } from '@/storage/backup/parse';
+import { salvageDiary } from '@/storage/backup/salvage';
 import { firstLaunchSettings } from '@/store/settings';
 import { countRecords, RECORD_LISTS } from '@/utils/records';
 import { causeOf } from '@/utils/refusal';

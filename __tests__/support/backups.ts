@@ -1,7 +1,7 @@
-import { backUpDiary } from '@/storage/backup';
+import { backUpDiary } from '@/storage/backup/make';
 import { closeDatabase, read } from '@/storage/database';
-import { parseBackup } from '@/storage/parseBackup';
-import { restoreBackup } from '@/storage/restore';
+import { parseBackup } from '@/storage/backup/parse';
+import { restoreBackup } from '@/storage/backup/restore';
 import { firstLaunchSettings } from '@/store/settings';
 import { noRecords } from '@/utils/records';
 import { disk } from './sqlite';

@@ -1,6 +1,6 @@
 import { TOPICS } from '@/constants/scales';
 import { i18n } from '@/locales';
-import { reportHtml } from '@/reports/report';
+import { reportHtml } from '@/reports/pdf/report';
 import { scoreDays } from '@/utils/hbi';
 import { lastDays } from '@/utils/ranges';
 import { summariseDays } from '@/utils/summary';

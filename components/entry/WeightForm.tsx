@@ -1,6 +1,6 @@
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { HealthImport } from '@/components/settings/HealthImport';
+import { HealthImport } from '@/components/health/HealthImport';
 import { Card } from '@/components/ui/Card';
 import { Problem } from '@/components/ui/Problem';
 import { TextField } from '@/components/ui/TextField';

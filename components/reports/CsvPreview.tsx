@@ -3,7 +3,7 @@ import { View } from 'react-native';
 import { Card } from '@/components/ui/Card';
 import { AppText } from '@/components/ui/AppText';
 import { LoadingOrRetry } from '@/components/ui/LoadingOrRetry';
-import { firstRows } from '@/reports/csv';
+import { firstRows } from '@/reports/csv/file';
 import { useFileTextQuery } from '@/store/history';
 import { useWording } from '@/store/hooks';
 import type { GeneratedFile } from '@/types/records';

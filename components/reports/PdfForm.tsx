@@ -9,7 +9,7 @@ import { useDraft } from '@/components/ui/useDraft';
 import { useLargeText } from '@/components/ui/useLargeText';
 import { TOPICS } from '@/constants/scales';
 import { space } from '@/constants/tokens';
-import { TEXT_LIMITS, type ReportRequest, type TypedField } from '@/reports/request';
+import { TEXT_LIMITS, type ReportRequest, type TypedField } from '@/reports/pdf/request';
 import { generateReport } from '@/store/generate';
 import { useHistoryQuery } from '@/store/history';
 import { useStoreSelector, useToday, useWording } from '@/store/hooks';

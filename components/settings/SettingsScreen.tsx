@@ -9,7 +9,7 @@ import { useStoreDispatch, useWording } from '@/store/hooks';
 import { saveSettings } from '@/store/settings';
 import { orToast } from '@/store/toasts';
 import type { Settings } from '@/types/settings';
-import { BackupCard } from './BackupCard';
+import { BackupCard } from '@/components/backup/BackupCard';
 import { SettingChoice } from './SettingChoice';
 
 function link(route: string, icon: IconName, title: string, detail?: string): ReactElement {

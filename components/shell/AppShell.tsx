@@ -14,7 +14,7 @@ import { useStoreDispatch, useStoreSelector } from '@/store/hooks';
 import { openDiary } from '@/store/startup';
 import { WordingProvider } from '@/store/wording';
 import { RegroupingScreen } from './RegroupingScreen';
-import { RescueScreen } from './RescueScreen';
+import { RescueScreen } from '@/components/backup/RescueScreen';
 import { Themed } from './Themed';
 import { useClock } from './useClock';
 import { usePhoneServices } from './usePhoneServices';
@@ -33,8 +33,8 @@ function OpenDiary(): ReactElement {
 
 function Startup(): ReactElement {
   const dispatch = useStoreDispatch();
-  const status = useStoreSelector((state) => state.opening.status);
-  const failure = useStoreSelector((state) => state.opening.failure);
+  const status = useStoreSelector((state) => state.diaryStatus.status);
+  const failure = useStoreSelector((state) => state.diaryStatus.failure);
   const appearance = useStoreSelector((state) => state.settings.appearance);
   const [fontsLoaded, fontError] = useFonts(FONTS);
   const ready = status !== 'opening' && (fontsLoaded || fontError !== null);

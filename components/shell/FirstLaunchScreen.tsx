@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { appMark } from '@/art/appMark';
-import { RestoreButton } from '@/components/settings/RestoreButton';
+import { RestoreButton } from '@/components/backup/RestoreButton';
 import { SettingChoice } from '@/components/settings/SettingChoice';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
@@ -19,7 +19,7 @@ export function FirstLaunchScreen(): ReactElement {
   const { t } = useWording();
   const dispatch = useStoreDispatch();
   const settings = useStoreSelector((state) => state.settings);
-  const { vanished, leftover } = useStoreSelector((state) => state.opening);
+  const { vanished, leftover } = useStoreSelector((state) => state.diaryStatus);
   const start = useAction();
   const preview = (patch: Partial<Settings>): void =>
     dispatch(applySettings({ ...settings, ...patch }));

@@ -8,7 +8,7 @@ import { useStoreSelector, useWording } from '@/store/hooks';
 /** Shown while a long diary is regrouped, after a change of time zone or an upgrade. */
 export function RegroupingScreen(): ReactElement {
   const title = useWording().t('startup.regrouping');
-  const share = useStoreSelector((state) => state.opening.progress);
+  const share = useStoreSelector((state) => state.diaryStatus.progress);
   return (
     <PlainScreen>
       <Card>

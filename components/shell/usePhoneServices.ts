@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
 import { useEffect } from 'react';
 import { useStore } from 'react-redux';
-import { useWhenInFront } from '@/components/settings/useWhenInFront';
+import { useWhenInFront } from '@/components/ui/useWhenInFront';
 import { keepOutOfCloudBackup } from '@/device/cloudBackup';
 import { watchReminders } from '@/device/notifications';
 import { i18n } from '@/locales';

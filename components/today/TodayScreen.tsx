@@ -1,6 +1,6 @@
 import { useCallback, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import { BackupNudge } from '@/components/settings/BackupNudge';
+import { BackupNudge } from '@/components/backup/BackupNudge';
 import { AppText } from '@/components/ui/AppText';
 import { Card } from '@/components/ui/Card';
 import { DateStepper } from '@/components/ui/DateStepper';

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
-import { Button } from '@/components/ui/Button';
-import { Card } from '@/components/ui/Card';
-import { AppText } from '@/components/ui/AppText';
-import { usePalette } from '@/components/ui/theme';
+import { Button } from './Button';
+import { Card } from './Card';
+import { AppText } from './AppText';
+import { usePalette } from './theme';
 import { useAnnouncement } from '@/device/announce';
 
 interface BannerProps {

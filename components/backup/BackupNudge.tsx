@@ -4,7 +4,7 @@ import { AppText } from '@/components/ui/AppText';
 import { Tap } from '@/components/ui/Tap';
 import { UNSAVED_DAYS } from '@/constants/backup';
 import { useWording } from '@/store/hooks';
-import { useBackupDue } from '@/store/unsavedDays';
+import { useBackupDue } from '@/store/backupDue';
 
 /** One quiet line, only when a backup is due. It leads to Settings unless it is `plain`. */
 export function BackupNudge({ plain }: { plain?: boolean }): ReactElement | null {

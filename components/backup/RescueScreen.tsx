@@ -1,5 +1,5 @@
 import { useState, type ReactElement } from 'react';
-import { BackupButton } from '@/components/settings/BackupButton';
+import { BackupButton } from './BackupButton';
 import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
@@ -7,11 +7,11 @@ import { ConfirmSheet } from '@/components/ui/ConfirmSheet';
 import { Problem } from '@/components/ui/Problem';
 import { useAction } from '@/components/ui/useAction';
 import { useStoreDispatch, useWording } from '@/store/hooks';
-import { damageDismissed, type OpeningFailure } from '@/store/opening';
+import { damageDismissed, type DiaryFailure } from '@/store/diaryStatus';
 import { restartWhenIdle } from '@/store/startup';
 import type { Instant } from '@/types/records';
 import { describeRescue } from '@/wording/describeBackup';
-import { FailureScreen } from './FailureScreen';
+import { FailureScreen } from '@/components/shell/FailureScreen';
 
 const EXPLANATIONS = {
   damaged: 'startup.damaged',
@@ -20,7 +20,7 @@ const EXPLANATIONS = {
   otherTab: 'common.failure.otherTab',
   unreachable: 'common.failure.unreachable',
   unknown: 'common.failure.unknown',
-} as const satisfies Record<OpeningFailure, string>;
+} as const satisfies Record<DiaryFailure, string>;
 
 // Loaded on demand, to keep validation off the start-up path.
 const loadRescue = () => import('@/store/rescue');
@@ -86,7 +86,7 @@ function SetAside(): ReactElement {
 }
 
 interface RescueScreenProps {
-  failure: OpeningFailure;
+  failure: DiaryFailure;
   /** The damage was found in use, so the rest of the diary still works. */
   diaryIsOpen: boolean;
 }

@@ -1,8 +1,8 @@
 import { BACKUP_FORMAT, BACKUP_VERSION } from '@/constants/backup';
 import type { Backup } from '@/types/backup';
 import { Refusal } from '@/utils/refusal';
-import { backupSchema } from './backupSchema';
-import { fromFormat1 } from './upgradeBackup';
+import { backupSchema } from '../validation';
+import { fromFormat1 } from './upgrade';
 
 function parseJson(text: string): { format?: unknown; version?: unknown } | null {
   try {

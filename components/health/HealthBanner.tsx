@@ -3,7 +3,7 @@ import { openHealthSettings } from '@/device/health';
 import { HEALTH_APP } from '@/store/health';
 import { useWording } from '@/store/hooks';
 import type { HealthAccess } from '@/types/health';
-import { Banner } from './Banner';
+import { Banner } from '@/components/ui/Banner';
 
 interface HealthBannerProps {
   access: HealthAccess;

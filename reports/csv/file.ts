@@ -3,7 +3,7 @@ import { parse, unparse } from 'papaparse';
 import type { DiaryDay } from '@/types/records';
 import { entriesOf } from '@/utils/entries';
 import { infoSections } from '@/wording/infoPages';
-import { CSV_COLUMN_NAMES, CSV_COLUMNS, type Cell } from './csvColumns';
+import { CSV_COLUMN_NAMES, CSV_COLUMNS, type Cell } from './columns';
 
 /** Without it, Excel does not read the file as UTF-8. */
 const BYTE_ORDER_MARK = '\uFEFF';

@@ -3,9 +3,9 @@ import type { SQLiteColumn, SQLiteTable } from 'drizzle-orm/sqlite-core';
 import { BACKUP_FORMAT, BACKUP_VERSION } from '@/constants/backup';
 import type { BackupFile, BackupList, BackupLists } from '@/types/backup';
 import type { Settings } from '@/types/settings';
-import type { Db } from './database';
-import { readReminders } from './reminders';
-import { deletions, importedSamples, RECORD_TABLES } from './schema';
+import type { Db } from '../database';
+import { readReminders } from '../reminders';
+import { deletions, importedSamples, RECORD_TABLES } from '../schema';
 
 function asJson({ name, dataType }: SQLiteColumn): string {
   if (dataType === 'boolean') return `json(iif(${name}, 'true', 'false'))`;

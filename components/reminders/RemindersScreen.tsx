@@ -10,9 +10,9 @@ import { useStoreDispatch, useWording } from '@/store/hooks';
 import { syncReminders, useRemindersQuery } from '@/store/reminders';
 import type { Reminder } from '@/types/records';
 import { isScheduled } from '@/utils/reminders';
-import { Banner } from './Banner';
+import { Banner } from '@/components/ui/Banner';
 import { ReminderCard } from './ReminderCard';
-import { useWhenInFront } from './useWhenInFront';
+import { useWhenInFront } from '@/components/ui/useWhenInFront';
 
 export function RemindersScreen(): ReactElement {
   const { t } = useWording();

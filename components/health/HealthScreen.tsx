@@ -19,7 +19,7 @@ import { useStoreDispatch, useStoreSelector, useWording } from '@/store/hooks';
 import type { HealthAccess } from '@/types/health';
 import type { HealthUse } from '@/utils/health';
 import { HealthBanner } from './HealthBanner';
-import { useWhenInFront } from './useWhenInFront';
+import { useWhenInFront } from '@/components/ui/useWhenInFront';
 
 export function HealthScreen(): ReactElement {
   const { t } = useWording();

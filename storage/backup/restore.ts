@@ -6,13 +6,13 @@ import { entriesOf, isDaily, keyOf, recordsOf } from '@/utils/entries';
 import { scoreDays } from '@/utils/hbi';
 import { mergeDiaries, type Item, type Merge, type Version } from '@/utils/mergeDiaries';
 import { countRecords, RECORD_LISTS } from '@/utils/records';
-import { readLists } from './backup';
-import { write, type Db } from './database';
-import { putRecords } from './records';
-import { putReminders, reminderKey } from './reminders';
-import { putRows, removeRows } from './rows';
-import { deletions, hbiSnapshots, importedSamples, RECORD_TABLES, reminders } from './schema';
-import { patchSettings } from './settings';
+import { readLists } from './make';
+import { write, type Db } from '../database';
+import { putRecords } from '../records';
+import { putReminders, reminderKey } from '../reminders';
+import { putRows, removeRows } from '../rows';
+import { deletions, hbiSnapshots, importedSamples, RECORD_TABLES, reminders } from '../schema';
+import { patchSettings } from '../settings';
 
 export interface RestoreRequest {
   backup: Backup;

@@ -3,11 +3,11 @@ import type { SQLiteColumn, SQLiteTable } from 'drizzle-orm/sqlite-core';
 import type { BackupList, BackupLists, Loss } from '@/types/backup';
 import { dayOf, isDay } from '@/utils/days';
 import { Refusal } from '@/utils/refusal';
-import { ITEM_SCHEMAS } from './backupSchema';
-import type { Connection } from './connection';
-import { readDamaged } from './database';
-import { deletions, importedSamples, RECORD_TABLES, reminders } from './schema';
-import { fromFormat1 } from './upgradeBackup';
+import { ITEM_SCHEMAS } from '../validation';
+import type { Connection } from '../connection';
+import { readDamaged } from '../database';
+import { deletions, importedSamples, RECORD_TABLES, reminders } from '../schema';
+import { fromFormat1 } from './upgrade';
 
 type Key = string | number;
 type Row = unknown[];
