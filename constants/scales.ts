@@ -66,14 +66,34 @@ export type HbiBand = ScoredBand | 'incomplete';
 export const HBI_MARKS = ['noPain', 'noMovements', 'pointsMoved'] as const;
 export type HbiMark = (typeof HBI_MARKS)[number];
 
-/** What is named beside the score, because a low HBI can hide it. */
+/** Why a day's score may be too low. */
+export type HbiDoubt =
+  | 'dayNotOver'
+  | 'noWellBeing'
+  | 'noPain'
+  | 'noMovements'
+  | 'noMass'
+  | 'noComplications'
+  | 'pointsMoved';
+
+/** What a day's score is called. `low` is a total under 5 that must not pass for remission. */
+export type Standing = HbiBand | 'low';
+
+/** Ticked for a day, and never scored. `blockage` is a swollen tummy with nothing passing. */
+export const SIGNS = ['fever', 'vomiting', 'blockage'] as const;
+export type Sign = (typeof SIGNS)[number];
+
+/** What is named beside the score, because a low HBI can hide it. The most urgent comes first. */
 export const WARNING_SIGNS = [
-  'blood',
+  'blockage',
   'severePain',
+  'blood',
+  'fever',
+  'vomiting',
   'tenderMass',
-  'uveitis',
-  'newFistula',
   'abscess',
+  'newFistula',
+  'uveitis',
 ] as const;
 export type WarningSign = (typeof WARNING_SIGNS)[number];
 
@@ -88,3 +108,7 @@ export const TOPICS = [
   'notes',
 ] as const;
 export type Topic = (typeof TOPICS)[number];
+
+/** What a report can hold. Pinned notes can be sent without the others. */
+export const SECTIONS = [...TOPICS, 'pinnedNotes'] as const;
+export type Section = (typeof SECTIONS)[number];

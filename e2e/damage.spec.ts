@@ -141,7 +141,7 @@ test.describe('out of quota', () => {
     await diary.start();
     await diary.tap('quick-bristol-4', 'tab-settings');
     await diary.chooseBackup(
-      JSON.stringify({ format: 'crohns-diary-backup', version: 2, ...YEAR }),
+      JSON.stringify({ format: 'crohns-diary-backup', version: 3, ...YEAR }),
     );
     await diary.tap('confirm');
     await expect(diary.get('problem')).toContainText('Not enough storage');

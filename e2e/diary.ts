@@ -113,7 +113,7 @@ export class Diary {
 
   chooseRecords(records: object) {
     return this.chooseBackup(
-      JSON.stringify({ format: 'crohns-diary-backup', version: 2, ...records }),
+      JSON.stringify({ format: 'crohns-diary-backup', version: 3, ...records }),
     );
   }
 

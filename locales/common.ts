@@ -23,6 +23,7 @@ export const common = area({
   save: 'Save',
   undo: 'Undo',
   undoThis: 'Undo: {{what}}',
+  andMore: '{{shown}} and {{more}} more',
   retry: 'Try again',
   loading: 'Loading',
   progress: '{{percent}}% done. Keep the app open.',

@@ -8,6 +8,8 @@ export const entry = area(
       'well-being': 'Well-being',
       complications: 'Complications',
       mass: 'Abdominal mass',
+      signs: 'Fever or sickness',
+      'no-movement': 'No bowel movement',
       weight: 'Weight',
       note: 'Note',
     },
@@ -18,6 +20,7 @@ export const entry = area(
       'well-being': 'How you feel overall',
       complications: 'Joints, eyes, skin, mouth and more',
       mass: 'Can you feel a lump?',
+      signs: 'Fever, vomiting or a swollen tummy',
       weight: 'Track it over time',
       note: 'Food, medicines or anything else',
     },
@@ -107,6 +110,10 @@ export const entry = area(
       none: 'None of these',
       nonePhrase: 'no complications',
     },
+    signs: {
+      question: 'Any of these warning signs?',
+      hint: 'They add nothing to the HBI, and are named beside it.',
+    },
     weight: {
       field: { kg: 'Weight (kg)', lb: 'Weight (lb)', st: 'Stone' },
       pounds: 'Pounds',
@@ -130,6 +137,7 @@ export const entry = area(
   {
     menuHint: {
       pain: 'In your belly: how bad, and where',
+      signs: 'Fever, vomiting or a swollen belly',
       note: 'Food, medications or anything else',
     },
     pain: { question: 'How bad is your belly pain?' },

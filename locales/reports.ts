@@ -36,6 +36,7 @@ export const reports = area({
     complications: 'Complications',
     weight: 'Weight',
     notes: 'Notes',
+    pinnedNotes: 'Pinned notes',
   },
   making: 'Making the file',
   noEntries: 'No entries in this range',
@@ -60,6 +61,7 @@ export const reports = area({
       complications: 'complications',
       weight: 'weight',
       notes: 'notes',
+      pinnedNotes: 'pinned notes',
     },
     allSections: 'All sections, notes included',
     created: 'Created {{day}}, {{time}}',
@@ -100,6 +102,9 @@ export const reports = area({
     signDays_one: '{{sign}} on {{count}} day, {{last}}',
     signDays_other: '{{sign}} on {{count}} days, last {{last}}',
     sign: {
+      blockage: 'distension with no flatus or stool',
+      fever: 'fever',
+      vomiting: 'vomiting',
       blood: 'blood',
       severePain: 'severe pain',
       tenderMass: 'tender mass',
@@ -192,11 +197,13 @@ export const reports = area({
     yes: 'Yes',
     no: 'No, or not marked',
     none: 'The patient answered that there were no complications that day',
+    unscored: 'It adds nothing to the HBI',
+    noMovement: 'The patient answered that there was no bowel movement that day',
     incomplete: 'No total, because well-being or abdominal mass was not recorded',
     column: {
-      type: 'What the row records. Each entry is one row, and columns that do not apply are blank.',
+      type: 'What the row records. Each entry is one row, and so is each warning sign that was ticked. Columns that do not apply are blank.',
       date: 'The local day, as YYYY-MM-DD.',
-      time: 'The 24-hour time, as HH:MM, in the time zone of the device at export ({{zone}}). Blank for well-being, abdominal mass, complications and weight, which belong to the whole day.',
+      time: 'The 24-hour time, as HH:MM, in the time zone of the device at export ({{zone}}). Only bowel movements, pain and notes have one. The other rows belong to the whole day.',
       bristol_type: 'The form of the stool on the Bristol Stool Scale, from 1 to 7.',
       urgent: 'Whether the bowel movement was urgent.',
       blood: 'Whether there was blood.',
@@ -209,8 +216,9 @@ export const reports = area({
       weight_kg: 'Weight in kilograms, whichever unit the app shows.',
       note: "The text of a note. One that starts with =, +, -, @, a tab, a carriage return or ' has an extra ' in front, so that a spreadsheet does not run it as a formula. Remove the first ' to get the note as written.",
       hbi_total:
-        'The Harvey-Bradshaw Index is per day: it is repeated on every row of that day, so do not add it up. Blank for an incomplete day. A day without a pain, bowel_movement or complications row counts that part as 0, so its total may be too low. So may that of an unfinished day, or of one that lost entries to a change of time zone.',
-      hbi_band: 'The band of the day’s total.',
+        'The Harvey-Bradshaw Index is per day: it is repeated on every row of that day, so do not add it up. Blank for an incomplete day. A day with no row on pain, on bowel movements or on complications counts that part as 0, so its total may be too low. So may that of an unfinished day, or of one that lost entries to a change of time zone.',
+      hbi_band:
+        'The range that the day’s total falls in, and no more. A total under 5 does not show remission on a day with a warning sign (blockage, pain of 7 or more, blood, fever, vomiting, a tender mass, an abscess, a new fistula or uveitis), or when it may be too low.',
     },
   },
 });

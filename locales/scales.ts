@@ -72,6 +72,15 @@ export const scales = area(
         phrase: 'tender lump',
       },
     },
+    sign: {
+      fever: { name: 'Fever', term: 'Fever', detail: '38 °C (100.4 °F) or more' },
+      vomiting: { name: 'Vomiting', term: 'Vomiting', detail: 'Being sick, not just feeling sick' },
+      blockage: {
+        name: 'Swollen tummy',
+        term: 'Distension with no flatus or stool',
+        detail: 'With no wind or stool passing',
+      },
+    },
     complication: {
       arthralgia: {
         name: 'Joint pain',
@@ -122,6 +131,15 @@ export const scales = area(
     },
     pain: { 2: 'A twinge that is easy to ignore.' },
     region: { umbilical: { name: 'around the belly button' } },
+    sign: {
+      fever: { detail: '100.4 °F (38 °C) or more' },
+      vomiting: { detail: 'Throwing up, not just nausea' },
+      blockage: {
+        name: 'Swollen belly',
+        term: 'Distention with no flatus or stool',
+        detail: 'With no gas or stool passing',
+      },
+    },
     complication: { aphthous_ulcers: { name: 'Canker sores' } },
   },
 );

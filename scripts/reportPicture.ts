@@ -10,7 +10,7 @@ import { reportHtml } from '@/reports/pdf/report';
 import { chromiumPath } from '@/scripts/chromium';
 import { sampleDiary } from '@/scripts/sampleDiary';
 import { PAGE_MARGIN } from '@/constants/paper';
-import { TOPICS } from '@/constants/scales';
+import { SECTIONS } from '@/constants/scales';
 import { scoreDays } from '@/utils/hbi';
 import { lastDays } from '@/utils/ranges';
 
@@ -21,7 +21,7 @@ async function drawCover() {
   const html = reportHtml(
     {
       range: lastDays(DAYS, LAST_DAY),
-      sections: TOPICS,
+      sections: SECTIONS,
       label: 'Generated example',
       comment: 'I would like to talk about my last flare, and what to do when the next one starts.',
     },

@@ -8,7 +8,8 @@ import {
   type WellBeingLevel,
 } from '@/constants/scales';
 import type { Day, DiaryRecords, TimedRecord } from '@/types/records';
-import { shiftDay, startOf } from '@/utils/days';
+import { shiftDay, startOf, utcOffsetAt } from '@/utils/days';
+import { assessmentOf } from '@/utils/entries';
 import { noRecords } from '@/utils/records';
 
 const CALM_NOTES = [
@@ -70,6 +71,7 @@ function logDay(diary: DiaryRecords, date: Day, activity: number, kg: number, di
         id: dice.id(),
         occurredAt: time,
         loggedOn: date,
+        utcOffset: utcOffsetAt(time),
         createdAt: time,
         updatedAt: time,
       }));
@@ -89,7 +91,8 @@ function logDay(diary: DiaryRecords, date: Day, activity: number, kg: number, di
     diary.painReadings.push({ ...stamp, score, regions });
   }
   for (const stamp of stamps(chance(0.15 + activity / 3) ? 1 : 0, 0)) {
-    diary.notes.push({ ...stamp, text: oneOf(activity > 0.3 ? FLARE_NOTES : CALM_NOTES) });
+    const text = oneOf(activity > 0.3 ? FLARE_NOTES : CALM_NOTES);
+    diary.notes.push({ ...stamp, text, pinned: false });
   }
   if (chance(0.96)) {
     const common = ['arthralgia', 'aphthous_ulcers'];
@@ -100,7 +103,7 @@ function logDay(diary: DiaryRecords, date: Day, activity: number, kg: number, di
     );
     const answeredAt = at(19, 23);
     diary.dailyAssessments.push({
-      date,
+      ...assessmentOf(date, []),
       wellBeing,
       wellBeingAt: answeredAt,
       abdominalMass: mass,

@@ -1,15 +1,8 @@
 import { eq } from 'drizzle-orm';
+import { KINDS } from '@/constants/kinds';
 import type { Change, Entry, RecordEntry } from '@/types/entry';
 import type { Day, DiaryDay } from '@/types/records';
-import {
-  dayOfEntry,
-  entriesOf,
-  isDaily,
-  keyOf,
-  LIST_OF_KIND,
-  recordsOf,
-  saysTheSame,
-} from '@/utils/entries';
+import { dayOfEntry, entriesOf, isDaily, keyOf, recordsOf, saysTheSame } from '@/utils/entries';
 import { noRecords } from '@/utils/records';
 import { Refusal } from '@/utils/refusal';
 import { stampAfter } from '@/utils/stamps';
@@ -28,12 +21,12 @@ export interface Committed {
   days: DiaryDay[];
 }
 
-/** The row that holds an entry. A day's three answers share one. */
+/** The row that holds an entry. A day's answers share one. */
 function rowOf(entry: Entry) {
   if (isDaily(entry)) {
     return { list: 'dailyAssessments', match: eq(dailyAssessments.date, entry.date) } as const;
   }
-  const list = LIST_OF_KIND[entry.kind];
+  const list = KINDS[entry.kind].list;
   return { list, match: eq(RECORD_TABLES[list].id, entry.id) };
 }
 

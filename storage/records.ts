@@ -1,10 +1,11 @@
 import { and, desc, getTableColumns, getTableName, lte, ne } from 'drizzle-orm';
 import type { SQLiteColumn } from 'drizzle-orm/sqlite-core';
+import { RECORD_LISTS } from '@/constants/kinds';
 import type { PainRegion } from '@/constants/scales';
 import type { Day, DayRange, DiaryDay, DiaryRecords, Instant } from '@/types/records';
 import { instantsOf, shiftDay } from '@/utils/days';
 import { blankDay, scoreDays } from '@/utils/hbi';
-import { noRecords, RECORD_LISTS } from '@/utils/records';
+import { noRecords } from '@/utils/records';
 import type { Db } from './database';
 import { putRows } from './rows';
 import { painReadings, RECORD_TABLES } from './schema';

@@ -6,12 +6,13 @@ import type {
   MassLevel,
   PainRegion,
   PainScore,
-  Topic,
+  Section,
+  Sign,
   WarningSign,
   WellBeingLevel,
 } from '@/constants/scales';
 import type { DiaryRecords, GeneratedFile, WeightEntry } from '@/types/records';
-import type { Appearance, Locale, WeightUnit } from '@/types/settings';
+import type { Appearance, Locale, Preference, WeightUnit } from '@/types/settings';
 
 // These describe the tables to queries. The migrations create them, with their constraints.
 
@@ -25,6 +26,7 @@ const timedColumns = () => ({
   id: text('id').primaryKey(),
   occurredAt: text('occurred_at').notNull(),
   loggedOn: text('logged_on').notNull(),
+  utcOffset: integer('utc_offset').notNull(),
   createdAt: text('created_at').notNull(),
   updatedAt: text('updated_at').notNull(),
 });
@@ -42,7 +44,11 @@ export const painReadings = sqliteTable('pain_readings', {
   regions: list<PainRegion>('regions'),
 });
 
-export const notes = sqliteTable('notes', { ...timedColumns(), text: text('text').notNull() });
+export const notes = sqliteTable('notes', {
+  ...timedColumns(),
+  text: text('text').notNull(),
+  pinned: flag('pinned'),
+});
 
 export const dailyAssessments = sqliteTable('daily_assessments', {
   date: text('date').primaryKey(),
@@ -52,6 +58,10 @@ export const dailyAssessments = sqliteTable('daily_assessments', {
   abdominalMassAt: text('abdominal_mass_at'),
   complications: listOrNull<Complication>('complications'),
   complicationsAt: text('complications_at'),
+  signs: listOrNull<Sign>('signs'),
+  signsAt: text('signs_at'),
+  noMovement: integer('no_movement', { mode: 'boolean' }).$type<true>(),
+  noMovementAt: text('no_movement_at'),
 });
 
 export const weightEntries = sqliteTable('weight_entries', {
@@ -108,7 +118,7 @@ export const hbiSnapshots = sqliteTable('hbi_snapshots', {
   total: integer('total'),
   band: text('band').$type<HbiBand>().notNull(),
   peakPain: integer('peak_pain').$type<PainScore>(),
-  movements: integer('movements').notNull(),
+  movements: integer('movements'),
   pointsMoved: flag('points_moved'),
   warningSigns: list<WarningSign>('warning_signs'),
 });
@@ -136,7 +146,7 @@ export const generatedFiles = sqliteTable('generated_files', {
   path: text('path').notNull(),
   sizeBytes: integer('size_bytes').notNull(),
   label: text('label'),
-  sections: listOrNull<Topic>('sections'),
+  sections: listOrNull<Section>('sections'),
   createdAt: text('created_at').notNull(),
 });
 
@@ -145,11 +155,13 @@ export const settings = sqliteTable('settings', {
   locale: text('locale').$type<Locale>().notNull(),
   weightUnit: text('weight_unit').$type<WeightUnit>().notNull(),
   appearance: text('appearance').$type<Appearance>().notNull(),
+  ownPreferences: list<Preference>('own_preferences'),
   healthLinked: flag('health_linked'),
   healthRead: flag('health_read'),
   healthWrite: flag('health_write'),
   onboarded: flag('onboarded'),
   lastBackupAt: text('last_backup_at'),
+  damageSeen: flag('damage_seen'),
   reportLabel: text('report_label').notNull(),
-  reportSections: list<Topic>('report_sections'),
+  reportSections: list<Section>('report_sections'),
 });

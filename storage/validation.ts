@@ -1,20 +1,23 @@
 import * as z from 'zod/mini';
+import { DAILY_KINDS, KINDS, type DailyKind } from '@/constants/kinds';
 import {
   BRISTOL_TYPES,
   COMPLICATIONS,
   MASS_LEVELS,
   PAIN_REGIONS,
   PAIN_SCORES,
+  SIGNS,
   WELL_BEING_LEVELS,
 } from '@/constants/scales';
 import type { Backup, BackupList } from '@/types/backup';
 import type { TimedRecord } from '@/types/records';
 import { APPEARANCES, LOCALES, WEIGHT_UNITS } from '@/types/settings';
-import { dayOf } from '@/utils/days';
+import { dayOf, utcOffsetAt } from '@/utils/days';
 import { NOTE_LIMIT, noteLength, tidyNote } from '@/utils/validation';
 import { isWeightInRange } from '@/utils/weight';
 
-const DAY_MS = 24 * 3_600_000;
+const DAY_MINUTES = 24 * 60;
+const DAY_MS = DAY_MINUTES * 60_000;
 
 /** Dates are compared as text, so each needs a year of four digits in every time zone. */
 const inCalendar = z.refine<string>((text) => text >= '0001' && text < '9999');
@@ -46,6 +49,7 @@ const timed = {
   id,
   occurredAt: instant,
   loggedOn: z.optional(z.iso.date()),
+  utcOffset: z.optional(z.int().check(z.gt(-DAY_MINUTES), z.lt(DAY_MINUTES))),
   createdAt: instant,
   updatedAt: instant,
 };
@@ -61,13 +65,14 @@ const fitsSomeZone = z.refine<Sparse>(
   { path: ['loggedOn'] },
 );
 
-/** Without `loggedOn`, as in format 1, a record counts as logged in the phone's time zone. */
+/** Without `loggedOn` or `utcOffset`, as in earlier formats, a record counts as logged in the phone's time zone. */
 const timedRecord = <Fields extends Sparse>(schema: z.ZodMiniType<Fields>) =>
   z.pipe(
     schema.check(fitsSomeZone),
     z.transform((record: Fields) =>
       Object.assign(record, {
         loggedOn: record.loggedOn ?? dayOf(record.occurredAt),
+        utcOffset: record.utcOffset ?? utcOffsetAt(record.occurredAt),
         createdAt: record.createdAt ?? record.occurredAt,
         updatedAt: record.updatedAt ?? record.occurredAt,
       }),
@@ -82,6 +87,7 @@ const note = z.object({
     z.overwrite(tidyNote),
     z.refine((text) => text !== '' && noteLength(text) <= NOTE_LIMIT),
   ),
+  pinned: z._default(z.boolean(), false),
 });
 
 const answers = z.object({
@@ -92,12 +98,19 @@ const answers = z.object({
   abdominalMassAt: orNull(instant),
   complications: orNull(codes(COMPLICATIONS)),
   complicationsAt: orNull(instant),
+  signs: orNull(codes(SIGNS).check(z.minLength(1))),
+  signsAt: orNull(instant),
+  noMovement: orNull(z.literal(true)),
+  noMovementAt: orNull(instant),
 });
 
-const stamped = (answer: 'wellBeing' | 'abdominalMass' | 'complications') =>
-  z.refine<z.infer<typeof answers>>((row) => row[answer] === null || row[`${answer}At`] !== null, {
-    path: [`${answer}At`],
+function stamped(kind: DailyKind) {
+  const { answer } = KINDS[kind];
+  const path = `${answer}At` as const;
+  return z.refine<z.infer<typeof answers>>((row) => row[answer] === null || row[path] !== null, {
+    path: [path],
   });
+}
 
 const weight = z.pipe(
   z.object({
@@ -128,11 +141,7 @@ export const ITEM_SCHEMAS = {
   painReadings: timedRecord(
     z.object({ ...timed, score: z.literal(PAIN_SCORES), regions: codes(PAIN_REGIONS) }),
   ),
-  dailyAssessments: answers.check(
-    stamped('wellBeing'),
-    stamped('abdominalMass'),
-    stamped('complications'),
-  ),
+  dailyAssessments: answers.check(...DAILY_KINDS.map(stamped)),
   weightEntries: weight,
   notes: timedRecord(note),
   deletions: z.object({ key: id, deletedAt: instant }),

@@ -1,5 +1,5 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
-import { TOPICS } from '@/constants/scales';
+import { SECTIONS } from '@/constants/scales';
 import { deviceLanguageAndUnit } from '@/device/region';
 import { i18n } from '@/locales';
 import { write } from '@/storage/database';
@@ -12,13 +12,15 @@ export function firstLaunchSettings(): Settings {
   return {
     ...deviceLanguageAndUnit(),
     appearance: 'system',
+    ownPreferences: [],
     healthLinked: false,
     healthRead: false,
     healthWrite: false,
     onboarded: false,
     lastBackupAt: null,
+    damageSeen: false,
     reportLabel: '',
-    reportSections: [...TOPICS],
+    reportSections: [...SECTIONS],
   };
 }
 

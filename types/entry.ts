@@ -1,30 +1,22 @@
-import type { Complication, MassLevel, WellBeingLevel } from '@/constants/scales';
-import type { BowelMovement, Day, Instant, Note, PainReading, WeightEntry } from './records';
+import type { DailyKind, EntryKind, KINDS } from '@/constants/kinds';
+import type { DailyAssessment, Day, DiaryRecords, Instant } from './records';
 
-export const ENTRY_KINDS = [
-  'bowel',
-  'pain',
-  'well-being',
-  'complications',
-  'mass',
-  'weight',
-  'note',
-] as const;
-export type EntryKind = (typeof ENTRY_KINDS)[number];
+export type { DailyKind, EntryKind };
+type RecordKind = Exclude<EntryKind, DailyKind>;
 
 /** One field of a day's assessment, which the user adds, edits and deletes on its own. */
-export type DailyEntry = { date: Day; updatedAt: Instant } & (
-  | { kind: 'well-being'; value: WellBeingLevel }
-  | { kind: 'mass'; value: MassLevel }
-  | { kind: 'complications'; value: Complication[] }
-);
-export type DailyKind = DailyEntry['kind'];
+export type DailyEntry = {
+  [Kind in DailyKind]: {
+    kind: Kind;
+    date: Day;
+    value: NonNullable<DailyAssessment[(typeof KINDS)[Kind]['answer']]>;
+    updatedAt: Instant;
+  };
+}[DailyKind];
 
-export type RecordEntry =
-  | ({ kind: 'bowel' } & BowelMovement)
-  | ({ kind: 'pain' } & PainReading)
-  | ({ kind: 'note' } & Note)
-  | ({ kind: 'weight' } & WeightEntry);
+export type RecordEntry = {
+  [Kind in RecordKind]: { kind: Kind } & DiaryRecords[(typeof KINDS)[Kind]['list']][number];
+}[RecordKind];
 
 /** One row of the diary, as the user sees it. */
 export type Entry = RecordEntry | DailyEntry;

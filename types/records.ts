@@ -5,8 +5,9 @@ import type {
   MassLevel,
   PainRegion,
   PainScore,
+  Section,
+  Sign,
   WarningSign,
-  Topic,
   WellBeingLevel,
 } from '@/constants/scales';
 
@@ -26,6 +27,8 @@ export interface TimedRecord {
   occurredAt: Instant;
   /** The day of `occurredAt` in the time zone where it was logged. */
   loggedOn: Day;
+  /** How many minutes the clock there was ahead of UTC. */
+  utcOffset: number;
   createdAt: Instant;
   updatedAt: Instant;
 }
@@ -43,9 +46,11 @@ export interface PainReading extends TimedRecord {
 
 export interface Note extends TimedRecord {
   text: string;
+  /** It marks a change of treatment, a result or an operation. */
+  pinned: boolean;
 }
 
-/** A day's three answers, each with the time it was given. Both are null while it is unanswered. */
+/** A day's answers, each with the time it was given. Both are null while it is unanswered. */
 export interface DailyAssessment {
   date: Day;
   wellBeing: WellBeingLevel | null;
@@ -55,6 +60,12 @@ export interface DailyAssessment {
   /** An empty list is the answer "none". */
   complications: Complication[] | null;
   complicationsAt: Instant | null;
+  /** Never empty: the signs have no "none". */
+  signs: Sign[] | null;
+  signsAt: Instant | null;
+  /** It counts only while the day has no movement. */
+  noMovement: true | null;
+  noMovementAt: Instant | null;
 }
 
 export interface WeightEntry {
@@ -102,7 +113,8 @@ export interface HbiSnapshot {
   band: HbiBand;
   /** The highest reading, or null without one. */
   peakPain: PainScore | null;
-  movements: number;
+  /** 0 is the answer "No bowel movement", and null is not recorded. */
+  movements: number | null;
   /** A change of time zone has regrouped some of the day's points onto another day. */
   pointsMoved: boolean;
   warningSigns: WarningSign[];
@@ -129,6 +141,6 @@ export interface GeneratedFile {
   sizeBytes: number;
   /** A report's label and sections. Null for a CSV, and for a report made by format 1. */
   label: string | null;
-  sections: Topic[] | null;
+  sections: Section[] | null;
   createdAt: Instant;
 }

@@ -1,4 +1,4 @@
-import type { Topic } from '@/constants/scales';
+import type { Section } from '@/constants/scales';
 import type { Instant } from './records';
 
 export const LOCALES = ['en-GB', 'en-US'] as const;
@@ -10,18 +10,26 @@ export type WeightUnit = (typeof WEIGHT_UNITS)[number];
 export const APPEARANCES = ['light', 'dark', 'system'] as const;
 export type Appearance = (typeof APPEARANCES)[number];
 
+/** The settings that a backup carries. */
+export const PREFERENCES = ['locale', 'weightUnit', 'appearance'] as const;
+export type Preference = (typeof PREFERENCES)[number];
+
 export interface Settings {
   locale: Locale;
   weightUnit: WeightUnit;
   appearance: Appearance;
+  /** Those that the user has changed in Settings here, which a restore leaves alone. */
+  ownPreferences: Preference[];
   healthLinked: boolean;
   healthRead: boolean;
   healthWrite: boolean;
   onboarded: boolean;
   lastBackupAt: Instant | null;
+  /** The user was told that the diary is damaged, and carried on. */
+  damageSeen: boolean;
   /** What the last report was made with, which the next one starts from. */
   reportLabel: string;
-  reportSections: Topic[];
+  reportSections: Section[];
 }
 
 /** How the user tells the time, which follows the phone and not the wording. */

@@ -14,10 +14,12 @@ export type DayRow = keyof typeof PARTS_OF_ROW;
 
 export const ROW_OF_KIND: Record<EntryKind, DayRow | null> = {
   bowel: 'bowel',
+  'no-movement': 'bowel',
   pain: 'pain',
   'well-being': 'well-being',
   mass: 'checks',
   complications: 'checks',
+  signs: null,
   weight: null,
   note: null,
 };

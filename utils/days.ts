@@ -1,6 +1,6 @@
 import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import { formatISO } from 'date-fns/formatISO';
-import type { Day, DayRange, Instant } from '@/types/records';
+import type { Day, DayRange, Instant, TimedRecord } from '@/types/records';
 
 export function dayOf(moment: Date | Instant): Day {
   return formatISO(new Date(moment), { representation: 'date' });
@@ -51,9 +51,22 @@ export function atHour(day: Day, hour: number): Date {
   return moment;
 }
 
-/** From 00:00 to 05:59. */
-export function isNight(moment: Date | Instant): boolean {
-  return new Date(moment).getHours() < 6;
+/** How many minutes the phone's clock is ahead of UTC at a moment. */
+export function utcOffsetAt(moment: Date | Instant): number {
+  // Subtracted from 0, so that UTC itself is not -0.
+  return 0 - Math.round(new Date(moment).getTimezoneOffset());
+}
+
+const NIGHT_ENDS_AT = 6;
+
+/** From 00:00 to 05:59 by the phone's clock. */
+export function isNight(moment: Date): boolean {
+  return moment.getHours() < NIGHT_ENDS_AT;
+}
+
+/** From 00:00 to 05:59 by the clock where it was logged, so that travel makes no night stools. */
+export function loggedAtNight({ occurredAt, utcOffset }: TimedRecord): boolean {
+  return new Date(Date.parse(occurredAt) + utcOffset * 60_000).getUTCHours() < NIGHT_ENDS_AT;
 }
 
 /** The address of a day's own screen. */

@@ -1,24 +1,9 @@
 import isEqual from 'fast-deep-equal';
-import type {
-  Change,
-  DailyEntry,
-  DailyKind,
-  Entry,
-  EntryKind,
-  EntryOf,
-  RecordEntry,
-} from '@/types/entry';
+import { DAILY_KINDS, ENTRY_KINDS, KINDS } from '@/constants/kinds';
+import type { Change, DailyEntry, DailyKind, Entry, EntryKind, EntryOf } from '@/types/entry';
 import type { DailyAssessment, Day, DiaryRecords } from '@/types/records';
 import { dayOf } from './days';
 import { noRecords } from './records';
-
-/** The list that holds each kind of entry that is a record of its own. */
-export const LIST_OF_KIND = {
-  bowel: 'bowelMovements',
-  pain: 'painReadings',
-  note: 'notes',
-  weight: 'weightEntries',
-} as const satisfies Record<RecordEntry['kind'], keyof DiaryRecords>;
 
 export function isDaily(entry: Entry): entry is DailyEntry {
   return !('id' in entry);
@@ -54,48 +39,43 @@ export function answerFor<Kind extends DailyKind>(
 }
 
 function answersOf(assessment: DailyAssessment): DailyEntry[] {
-  const { date } = assessment;
-  const answers = [
-    { kind: 'well-being', date, value: assessment.wellBeing, updatedAt: assessment.wellBeingAt },
-    { kind: 'mass', date, value: assessment.abdominalMass, updatedAt: assessment.abdominalMassAt },
-    {
-      kind: 'complications',
-      date,
-      value: assessment.complications,
-      updatedAt: assessment.complicationsAt,
-    },
-  ];
-  return answers.filter((answer): answer is DailyEntry => answer.value !== null);
+  return DAILY_KINDS.flatMap((kind) => {
+    const { answer } = KINDS[kind];
+    const [value, updatedAt] = [assessment[answer], assessment[`${answer}At`]];
+    return value === null ? [] : ({ kind, date: assessment.date, value, updatedAt } as DailyEntry);
+  });
 }
 
-function assessmentOf(date: Day, answers: DailyEntry[]): DailyAssessment {
-  const wellBeing = findEntry(answers, 'well-being');
-  const mass = findEntry(answers, 'mass');
-  const complications = findEntry(answers, 'complications');
-  return {
-    date,
-    wellBeing: wellBeing?.value ?? null,
-    wellBeingAt: wellBeing?.updatedAt ?? null,
-    abdominalMass: mass?.value ?? null,
-    abdominalMassAt: mass?.updatedAt ?? null,
-    complications: complications?.value ?? null,
-    complicationsAt: complications?.updatedAt ?? null,
-  };
+/** A day's assessment that holds these answers, and no others. */
+export function assessmentOf(date: Day, answers: DailyEntry[]): DailyAssessment {
+  const assessment = { date } as DailyAssessment;
+  for (const kind of DAILY_KINDS) {
+    const { answer } = KINDS[kind];
+    const given = findEntry(answers, kind);
+    Object.assign(assessment, {
+      [answer]: given?.value ?? null,
+      [`${answer}At`]: given?.updatedAt ?? null,
+    });
+  }
+  return assessment;
 }
 
 /** Records as rows: first those that belong to a whole day, then the timed ones in order. */
 export function entriesOf(records: DiaryRecords): Entry[] {
-  const rows = {
-    dailyAssessments: records.dailyAssessments.flatMap(answersOf),
-    weightEntries: records.weightEntries.map((record) => ({ kind: 'weight', ...record })),
-    bowelMovements: records.bowelMovements.map((record) => ({ kind: 'bowel', ...record })),
-    painReadings: records.painReadings.map((record) => ({ kind: 'pain', ...record })),
-    notes: records.notes.map((record) => ({ kind: 'note', ...record })),
-  } satisfies Record<keyof DiaryRecords, Entry[]>;
+  const ownRecords = ENTRY_KINDS.flatMap((kind) => {
+    const { list } = KINDS[kind];
+    return list === 'dailyAssessments' ? [] : records[list].map((row) => ({ kind, ...row }));
+  });
   const time = (entry: Entry): string => ('occurredAt' in entry ? entry.occurredAt : '');
-  return Object.values<Entry[]>(rows)
-    .flat()
-    .sort((a, b) => Number(time(a) > time(b)) - Number(time(a) < time(b)));
+  return [...records.dailyAssessments.flatMap(answersOf), ...(ownRecords as Entry[])].sort(
+    (a, b) => Number(time(a) > time(b)) - Number(time(a) < time(b)),
+  );
+}
+
+/** One day's entries as the user sees them: "No bowel movement" gives way to a movement. */
+export function entriesShown(day: DiaryRecords): Entry[] {
+  const moved = day.bowelMovements.length > 0;
+  return entriesOf(day).filter(({ kind }) => !(moved && kind === 'no-movement'));
 }
 
 /** The records that entries make up, in the order given. */
@@ -107,7 +87,7 @@ export function recordsOf(entries: Entry[]): DiaryRecords {
       answers.set(entry.date, [...(answers.get(entry.date) ?? []), entry]);
     } else {
       const { kind, ...record } = entry;
-      (records[LIST_OF_KIND[kind]] as (typeof record)[]).push(record);
+      (records[KINDS[kind].list] as (typeof record)[]).push(record);
     }
   }
   records.dailyAssessments = [...answers].map(([date, own]) => assessmentOf(date, own));

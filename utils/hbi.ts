@@ -3,10 +3,12 @@ import {
   HBI_BANDS,
   PAIN_LEVELS,
   type BristolType,
+  type HbiDoubt,
   type HbiMark,
   type PainLevel,
   type PainScore,
   type ScoredBand,
+  type Standing,
 } from '@/constants/scales';
 import type { Day, DiaryDay, DiaryRecords, HbiSnapshot } from '@/types/records';
 import { groupByDay, localDays, noRecords } from './records';
@@ -56,7 +58,7 @@ export function missingParts(parts: Pick<HbiSnapshot, HbiPart>): (typeof REQUIRE
 /** A part's points, or null if nothing was logged for it. */
 export function recordedPoints(snapshot: HbiSnapshot, part: HbiPart): number | null {
   if (part === 'pain' && snapshot.peakPain === null) return null;
-  if (part === 'liquidStools' && snapshot.movements === 0) return null;
+  if (part === 'liquidStools' && snapshot.movements === null) return null;
   return snapshot[part];
 }
 
@@ -66,10 +68,37 @@ export function pointsSoFar(snapshot: HbiSnapshot): number | null {
   return anyLogged ? pointsOf(snapshot) : null;
 }
 
+const DOUBT_WITHOUT = {
+  wellBeing: 'noWellBeing',
+  pain: 'noPain',
+  liquidStools: 'noMovements',
+  mass: 'noMass',
+  complicationsCount: 'noComplications',
+} satisfies Record<HbiPart, HbiDoubt>;
+
+/** Each reason why a day's score may be too low. Empty if it is not in doubt. */
+export function doubtsOf(snapshot: HbiSnapshot, today: Day): HbiDoubt[] {
+  const unrecorded = HBI_PARTS.filter((part) => recordedPoints(snapshot, part) === null);
+  const doubts: HbiDoubt[] = unrecorded.map((part) => DOUBT_WITHOUT[part]);
+  if (snapshot.date >= today) doubts.unshift('dayNotOver');
+  if (snapshot.pointsMoved) doubts.push('pointsMoved');
+  return doubts;
+}
+
+export function mayBeTooLow(snapshot: HbiSnapshot, today: Day): boolean {
+  return doubtsOf(snapshot, today).length > 0;
+}
+
+/** A score can only rise, so any band but remission holds whatever the doubt. */
+export function standingOf(snapshot: HbiSnapshot, today: Day): Standing {
+  const reassuring = !mayBeTooLow(snapshot, today) && snapshot.warningSigns.length === 0;
+  return snapshot.band === 'remission' && !reassuring ? 'low' : snapshot.band;
+}
+
 export function marksOf(snapshot: HbiSnapshot): HbiMark[] {
   const marks: HbiMark[] = [];
   if (snapshot.peakPain === null) marks.push('noPain');
-  if (snapshot.movements === 0) marks.push('noMovements');
+  if (snapshot.movements === null) marks.push('noMovements');
   if (snapshot.pointsMoved) marks.push('pointsMoved');
   return marks;
 }
@@ -93,13 +122,14 @@ function partsOf(records: DiaryRecords): Pick<HbiSnapshot, HbiPart | 'peakPain'>
 /** The Harvey-Bradshaw Index of one day. `asLogged` is that day before any change of time zone. */
 export function scoreDay(date: Day, records: DiaryRecords, asLogged?: DiaryRecords): HbiSnapshot {
   const parts = partsOf(records);
+  const saidNone = records.dailyAssessments.at(0)?.noMovement;
   const total = missingParts(parts).length === 0 ? pointsOf(parts) : null;
   return {
     date,
     ...parts,
     total,
     band: total === null ? 'incomplete' : bandOf(total),
-    movements: records.bowelMovements.length,
+    movements: records.bowelMovements.length || (saidNone ? 0 : null),
     pointsMoved: asLogged !== undefined && pointsOf(partsOf(asLogged)) > pointsOf(parts),
     warningSigns: warningSignsOf(records),
   };

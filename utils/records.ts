@@ -1,17 +1,13 @@
+import { RECORD_LISTS } from '@/constants/kinds';
 import type { Day, DiaryRecords, TimedRecord } from '@/types/records';
 import { dayOf, instantsOf } from './days';
 
 export function noRecords(): DiaryRecords {
-  return {
-    bowelMovements: [],
-    painReadings: [],
-    dailyAssessments: [],
-    weightEntries: [],
-    notes: [],
-  };
+  // A list that no kind of entry names is missing here, and does not compile.
+  const records = {} as Record<(typeof RECORD_LISTS)[number], never[]>;
+  for (const list of RECORD_LISTS) records[list] = [];
+  return records;
 }
-
-export const RECORD_LISTS = Object.keys(noRecords()) as (keyof DiaryRecords)[];
 
 export function countRecords(records: DiaryRecords): number {
   return Object.values(records).reduce((sum: number, list: unknown[]) => sum + list.length, 0);

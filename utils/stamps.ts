@@ -1,15 +1,17 @@
 import type { Instant, TimedRecord } from '@/types/records';
-import { dayOf } from './days';
+import { dayOf, utcOffsetAt } from './days';
 import { newId } from './ids';
 
 /** The id and times of a record saved now. An edit keeps the original's id and creation time. */
 export function stampRecord(moment: Date, original?: TimedRecord | null): TimedRecord {
   const now = new Date().toISOString();
   const occurredAt = moment.toISOString();
+  const unmoved = original?.occurredAt === occurredAt ? original : null;
   return {
     id: original?.id ?? newId(),
     occurredAt,
-    loggedOn: original?.occurredAt === occurredAt ? original.loggedOn : dayOf(moment),
+    loggedOn: unmoved?.loggedOn ?? dayOf(moment),
+    utcOffset: unmoved?.utcOffset ?? utcOffsetAt(moment),
     createdAt: original?.createdAt ?? now,
     updatedAt: now,
   };

@@ -21,7 +21,7 @@ import type {
   Trend,
   WeightSummary,
 } from '@/types/summary';
-import { countDays, isNight, shiftDay } from './days';
+import { countDays, loggedAtNight, shiftDay } from './days';
 import { bandOf, marksOf, pointsSoFar } from './hbi';
 import { lastDays } from './ranges';
 import { countEach, tallyOf, trendOf } from './trends';
@@ -61,14 +61,12 @@ function summariseHbi(days: DiaryDay[], today: Day): HbiSummary | null {
   };
 }
 
-/** A day's movements are in time order, so its night ones come first. */
 export function countAtNight(movements: BowelMovement[]): number {
-  const firstByDay = movements.findIndex(({ occurredAt }) => !isNight(occurredAt));
-  return firstByDay < 0 ? movements.length : firstByDay;
+  return movements.filter(loggedAtNight).length;
 }
 
 function summariseBowel(allDays: DiaryDay[], today: Day): BowelSummary | null {
-  const days = allDays.filter(({ snapshot }) => snapshot.movements > 0);
+  const days = allDays.filter(({ snapshot }) => snapshot.movements !== null);
   const perDay = (count: 'movements' | 'liquidStools'): Trend | null =>
     trendOf(
       valuesOf(days, ({ snapshot }) => snapshot[count]),

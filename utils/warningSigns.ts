@@ -2,6 +2,7 @@ import {
   PAIN_LEVELS,
   WARNING_SIGNS,
   type Complication,
+  type Sign,
   type WarningSign,
 } from '@/constants/scales';
 import type { DiaryRecords } from '@/types/records';
@@ -14,7 +15,15 @@ const hasComplication =
   ({ dailyAssessments }: DiaryRecords): boolean =>
     dailyAssessments.some(({ complications }) => complications?.includes(code));
 
-const SIGNS = {
+const hasSign =
+  (code: Sign) =>
+  ({ dailyAssessments }: DiaryRecords): boolean =>
+    dailyAssessments.some(({ signs }) => signs?.includes(code));
+
+const TESTS = {
+  blockage: hasSign('blockage'),
+  fever: hasSign('fever'),
+  vomiting: hasSign('vomiting'),
   blood: ({ bowelMovements }) => bowelMovements.some(({ blood }) => blood),
   severePain: ({ painReadings }) => painReadings.some(({ score }) => score >= SEVERE_PAIN),
   tenderMass: ({ dailyAssessments }) =>
@@ -25,5 +34,5 @@ const SIGNS = {
 } satisfies Record<WarningSign, (records: DiaryRecords) => boolean>;
 
 export function warningSignsOf(records: DiaryRecords): WarningSign[] {
-  return WARNING_SIGNS.filter((sign) => SIGNS[sign](records));
+  return WARNING_SIGNS.filter((sign) => TESTS[sign](records));
 }

@@ -61,6 +61,12 @@ export function describeEntry(
     }
     case 'complications':
       return { title: nameComplications(entry.value, t), detail: kind };
+    case 'signs': {
+      const names = entry.value.map((sign) => t(`scales.sign.${sign}.name`).toLowerCase());
+      return { title: listOf(names), detail: kind };
+    }
+    case 'no-movement':
+      return { title: kind, detail: '' };
     case 'weight': {
       const detail = entry.source === 'health' ? t('entry.weight.fromHealth') : kind;
       return { title: formatWeight(entry.kg, weightUnit), detail };

@@ -12,7 +12,8 @@ export function describePart(part: HbiPart, { snapshot, records }: DiaryDay, t: 
     case 'pain':
       return peakPain === null ? '' : t('calendar.peakPain', { score: peakPain });
     case 'liquidStools':
-      return movements > 0 ? t('calendar.liquidOf', { liquidStools, count: movements }) : '';
+      if (movements === 0) return t('entry.kind.no-movement');
+      return movements ? t('calendar.liquidOf', { liquidStools, count: movements }) : '';
     case 'mass':
       return mass === null ? '' : t('entry.mass.row', { answer: t(`scales.mass.${mass}.name`) });
     case 'complicationsCount': {

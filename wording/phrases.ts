@@ -22,6 +22,13 @@ export function listOf(phrases: string[]): string {
   return capitalise(phrases.join(', '));
 }
 
+/** Joins at most `most` phrases, and counts the rest: "blood, fever and 2 more". */
+export function firstFew(phrases: string[], most: number, t: TFunction): string {
+  const shown = phrases.slice(0, most).join(', ');
+  const more = phrases.length - most;
+  return more > 0 ? t('common.andMore', { shown, more }) : shown;
+}
+
 /** A weekday and date, with the year only when it is not this one. */
 export function shortDate(day: Day, today: Day, locale: Locale): string {
   const thisYear = day.slice(0, 4) === today.slice(0, 4);

@@ -17,7 +17,7 @@ describe.each([
   [
     'newFlare',
     [
-      'Warning signs: Blood on 5 days, last 2 Mar; severe pain on 3 days, last 2 Mar.',
+      'Warning signs: Severe pain on 3 days, last 2 Mar; blood on 5 days, last 2 Mar.',
       'HBI, Last full day 22 Severe 2 Mar',
       'HBI, Last 7 full days 15 Moderate Average 14.6, 7 of 7 days',
       'Worse for HBI, stools, liquid stools, night stools, urgency, blood',

@@ -8,9 +8,10 @@ import { scoreDays } from '@/utils/hbi';
 import { diaryOf } from '../support/exampleDiaries';
 import { sampleDiary } from '@/scripts/sampleDiary';
 import { RECORD_TABLES } from '@/storage/schema';
-import { ENTRY_KINDS } from '@/types/entry';
+import { ENTRY_KINDS } from '@/constants/kinds';
+import { assessmentOf, recordsOf } from '@/utils/entries';
 import { noRecords } from '@/utils/records';
-import { bowel, note, pain, weight } from '../support/entries';
+import { bowel, mass, noMovement, note, pain, signs, weight, wellBeing } from '../support/entries';
 
 const csvOf = (records) => CSV_HEADER + csvRows(scoreDays(records));
 
@@ -26,7 +27,12 @@ test('a day is written with a BOM, CRLF, local times and its HBI on every row', 
     bowelMovements: [bowel('2026-06-30T23:30Z', 7, { blood: true })],
     painReadings: [pain('2026-07-01T14:05Z', 0), pain('2026-07-02T08:00Z', 5, ['RLQ', 'LLQ'])],
     dailyAssessments: [
-      { date: '2026-07-01', wellBeing: 0, abdominalMass: 0, complications: ['uveitis', 'abscess'] },
+      {
+        ...assessmentOf('2026-07-01', []),
+        wellBeing: 0,
+        abdominalMass: 0,
+        complications: ['uveitis', 'abscess'],
+      },
     ],
     weightEntries: [weight('2026-07-01', 66.67807839)],
     notes: [note('2026-07-01T20:00Z', '=1+1, "so"\nthere')],
@@ -70,7 +76,7 @@ test('a parser gets every entry and note back, and no cell is a formula', () => 
         painReadings: days.map(({ date, score, regions }) =>
           pain(`${date}T08:00Z`, score, regions),
         ),
-        dailyAssessments: days,
+        dailyAssessments: days.map((values) => ({ ...assessmentOf(values.date, []), ...values })),
         weightEntries: days.map(({ date, kg }) => weight(date, kg)),
         notes: days.map(({ date, text }) => note(`${date}T09:00Z`, text)),
       }),
@@ -105,11 +111,38 @@ test('"none" is written out, and a day that was not answered has no row', () => 
   ]);
 });
 
+test('a blocked bowel is a row for each sign, and the key says that its band is no remission', () => {
+  const day = '2026-03-03';
+  const entries = [
+    ...[wellBeing(day, 2), mass(day, 0), pain(`${day}T09:00Z`, 6), noMovement(day)],
+    signs(day, ['fever', 'vomiting', 'blockage']),
+  ];
+  expect(csvOf(recordsOf(entries)).split('\r\n').slice(1, -1)).toEqual([
+    '"no_bowel_movement","2026-03-03",,,,,,,,,,,,4,"remission"',
+    '"well_being","2026-03-03",,,,,,,2,,,,,4,"remission"',
+    '"abdominal_mass","2026-03-03",,,,,,,,0,,,,4,"remission"',
+    '"fever","2026-03-03",,,,,,,,,,,,4,"remission"',
+    '"vomiting","2026-03-03",,,,,,,,,,,,4,"remission"',
+    '"blockage","2026-03-03",,,,,,,,,,,,4,"remission"',
+    '"pain","2026-03-03","09:00",,,,6,,,,,,,4,"remission"',
+  ]);
+  const key = csvKey('Europe/London', i18n.t);
+  expect(key).toContain('"type","blockage","Swollen tummy. With no wind or stool passing.');
+  expect(key).toContain('does not show remission on a day with a warning sign');
+});
+
+test('"no bowel movement" has no row once the day has a movement', () => {
+  const entries = [noMovement('2026-03-03'), bowel('2026-03-03T22:00Z', 4)];
+  expect(rowsOf(csvOf(recordsOf(entries))).map(({ type }) => type)).toEqual(['bowel_movement']);
+});
+
 describe('nothing is forgotten', () => {
   const diary = sampleDiary({ seed: 1, days: 20, lastDay: '2026-03-03' });
+  Object.assign(diary.dailyAssessments[0], { signs: ['fever'], noMovement: true });
   const BOOKKEEPING = [
     ...['id', 'loggedOn', 'createdAt', 'updatedAt', 'recordedAt', 'source', 'externalId'],
-    ...['wellBeingAt', 'abdominalMassAt', 'complicationsAt'],
+    ...['wellBeingAt', 'abdominalMassAt', 'complicationsAt', 'signsAt', 'noMovementAt'],
+    ...['utcOffset', 'pinned'],
   ];
   const fields = Object.entries(RECORD_TABLES).flatMap(([list, table]) =>
     Object.keys(getTableColumns(table))
@@ -117,7 +150,7 @@ describe('nothing is forgotten', () => {
       .map((field) => [list, field]),
   );
   const altered = (value) => {
-    if (typeof value === 'boolean') return !value;
+    if (typeof value === 'boolean') return value ? null : true;
     if (typeof value === 'number') return value + 1;
     return Array.isArray(value) ? [...value, 'other'] : `${value}`.replace(/^2026|$/, '2025');
   };
@@ -133,7 +166,10 @@ describe('nothing is forgotten', () => {
   });
 
   test('each kind of entry has rows of its own type', () => {
-    const types = new Set(rowsOf(csvOf(diary)).map(({ type }) => type));
+    const quiet = { ...diary.dailyAssessments[0], date: '2026-01-01' };
+    const types = new Set(
+      rowsOf(csvOf({ ...diary, dailyAssessments: [quiet] })).map(({ type }) => type),
+    );
     expect([...types].filter(Boolean)).toHaveLength(ENTRY_KINDS.length);
   });
 });

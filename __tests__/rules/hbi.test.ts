@@ -2,6 +2,7 @@ import { COMPLICATIONS } from '@/constants/scales';
 import { i18n } from '@/locales';
 import { describeEffect } from '@/wording/describeEffect';
 import { bandOf, marksOf, painLevelOf, pointsOf, scoreDay } from '@/utils/hbi';
+import { assessmentOf } from '@/utils/entries';
 import { noRecords } from '@/utils/records';
 import { warningSignsOf } from '@/utils/warningSigns';
 import { scoreCaveat } from '@/wording/phrases';
@@ -12,7 +13,9 @@ const NOON = `${DAY}T12:00:00Z`;
 
 const day = ({ feel = 0, lump = 0, pains = [], stools = [], ticked = [], blood = false }: any) => ({
   ...noRecords(),
-  dailyAssessments: [{ date: DAY, wellBeing: feel, abdominalMass: lump, complications: ticked }],
+  dailyAssessments: [
+    { ...assessmentOf(DAY, []), wellBeing: feel, abdominalMass: lump, complications: ticked },
+  ],
   painReadings: pains.map((score) => pain(NOON, score)),
   bowelMovements: stools.map((type) => bowel(NOON, type, { blood })),
 });
@@ -68,7 +71,7 @@ test('every part adds to the total', () => {
     peakPain: 10,
     movements: 2,
     pointsMoved: false,
-    warningSigns: ['severePain', 'tenderMass', 'uveitis', 'newFistula', 'abscess'],
+    warningSigns: ['severePain', 'tenderMass', 'abscess', 'newFistula', 'uveitis'],
   });
 });
 
@@ -95,7 +98,7 @@ test.each([
   [{ stools: [4], blood: true }, ['blood']],
   [{ pains: [7] }, ['severePain']],
   [{ lump: 3 }, ['tenderMass']],
-  [{ ticked: ['uveitis', 'new_fistula'] }, ['uveitis', 'newFistula']],
+  [{ ticked: ['uveitis', 'new_fistula'] }, ['newFistula', 'uveitis']],
 ])('%j names the warning signs %j', (parts, signs) => {
   expect(warningSignsOf(day(parts))).toEqual(signs);
 });

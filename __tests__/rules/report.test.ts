@@ -22,7 +22,7 @@ test('each day has a row that names its complications, and a run of empty days i
   expect(textOf(html(diary()))).toContain(
     [
       'Wed 25 Feb 2026: nothing recorded for these columns',
-      'Thu 26 Feb 2026 9 Moderate 2 3 1 1 1 1 8 2 Blood, severe pain, abscess, arthralgia',
+      'Thu 26 Feb 2026 9 Moderate 2 3 1 1 1 1 8 2 Severe pain, blood, abscess, arthralgia',
       'Fri 27 Feb 2026 to Sun 1 Mar 2026: nothing recorded for these columns (3 days)',
       'Mon 2 Mar 2026 0* Remission 0 – – 0 – – – – Pain not recorded, no bowel movements recorded',
       'Tue 3 Mar 2026 2+ so far – – 2 – 2 0 – – Well-being not answered, mass not answered',

@@ -86,7 +86,7 @@ test.each([
   ['type,date\r\nnote,2026-03-03', 'not a Crohn’s Diary backup'],
   ['null', 'not a Crohn’s Diary backup'],
   [JSON.stringify({ entries: [], preferences: {} }), 'not a Crohn’s Diary backup'],
-  [fileOf({}, 3), 'newer version'],
+  [fileOf({}, 4), 'newer version'],
   [fileOf({}, null), 'its version number cannot be read'],
   [fileOf({ exportedAt: 'yesterday' }), 'its date cannot be read'],
   [fileOf({ notes: undefined }), 'its notes cannot be read'],

@@ -3,9 +3,20 @@ import { commitChanges, revertChanges } from '@/storage/changes';
 import { closeDatabase, read } from '@/storage/database';
 import { readDay, readLastRegions } from '@/storage/records';
 import { entriesOf, keyOf } from '@/utils/entries';
-import { ENTRY_KINDS } from '@/types/entry';
+import { ENTRY_KINDS } from '@/constants/kinds';
 import { setClock } from '../support/device';
-import { add, bowel, complications, mass, note, pain, weight, wellBeing } from '../support/entries';
+import {
+  add,
+  bowel,
+  complications,
+  mass,
+  noMovement,
+  note,
+  pain,
+  signs,
+  weight,
+  wellBeing,
+} from '../support/entries';
 import { disk } from '../support/sqlite';
 import { storedRecords, storedSnapshots, storedTotals } from '../support/stored';
 
@@ -149,11 +160,13 @@ test('every field of every kind comes back as it was saved', async () => {
   const entries = [
     bowel(at, 6, { blood: true }),
     pain(at, 4, ['RLQ']),
+    noMovement(DAY),
     wellBeing(DAY, 0),
-    complications(DAY, []),
     mass(DAY, 3),
+    complications(DAY, []),
+    signs(DAY, ['fever', 'blockage']),
     weight(DAY, 70.25),
-    note(at, 'Soup'),
+    note(at, 'Soup', true),
   ];
   expect(entries.map(({ kind }) => kind)).toEqual(ENTRY_KINDS);
   await add(...entries);

@@ -65,7 +65,7 @@ function freshSnapshots({ bowelMovements, painReadings, notes, dailyAssessments,
       total,
       band: total === null ? 'incomplete' : band,
       peakPain,
-      movements: on(bowelMovements).length,
+      movements: on(bowelMovements).length || null,
       pointsMoved: false,
       warningSigns: Object.keys(signs).filter((sign) => signs[sign]),
     };

@@ -1,3 +1,4 @@
+import { BACKUP_VERSION } from '@/constants/backup';
 import { backUpDiary } from '@/storage/backup/make';
 import { closeDatabase, read } from '@/storage/database';
 import { parseBackup } from '@/storage/backup/parse';
@@ -6,7 +7,7 @@ import { firstLaunchSettings } from '@/store/settings';
 import { noRecords } from '@/utils/records';
 import { disk } from './sqlite';
 
-export const fileOf = (content, version = 2) =>
+export const fileOf = (content, version = BACKUP_VERSION) =>
   JSON.stringify({ format: 'crohns-diary-backup', version, ...noRecords(), ...content });
 
 export const backUp = async () => (await read((db) => backUpDiary(db, firstLaunchSettings()))).text;

@@ -1,5 +1,5 @@
 import { commitChange } from './changes';
-import { dayOf } from '@/utils/days';
+import { dayOf, utcOffsetAt } from '@/utils/days';
 import { newId } from '@/utils/ids';
 
 const timed = (at: string) => {
@@ -8,6 +8,7 @@ const timed = (at: string) => {
     id: newId(),
     occurredAt,
     loggedOn: dayOf(occurredAt),
+    utcOffset: utcOffsetAt(occurredAt),
     createdAt: occurredAt,
     updatedAt: occurredAt,
   };
@@ -22,7 +23,7 @@ export const bowel = (at, bristolType, flags = {}) => ({
   ...flags,
 });
 export const pain = (at, score, regions = []) => ({ kind: 'pain', ...timed(at), score, regions });
-export const note = (at, text) => ({ kind: 'note', ...timed(at), text });
+export const note = (at, text, pinned = false) => ({ kind: 'note', ...timed(at), text, pinned });
 const answer = (kind) => (date, value) => ({
   kind,
   date,
@@ -32,6 +33,8 @@ const answer = (kind) => (date, value) => ({
 export const wellBeing = answer('well-being');
 export const mass = answer('mass');
 export const complications = answer('complications');
+export const signs = answer('signs');
+export const noMovement = (date) => answer('no-movement')(date, true);
 export const weight = (date, kg, recordedAt = `${date}T08:00:00.000Z`) => ({
   kind: 'weight',
   id: newId(),

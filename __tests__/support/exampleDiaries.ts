@@ -6,7 +6,8 @@ import type {
   WellBeingLevel,
 } from '@/constants/scales';
 import type { Day, DiaryRecords, TimedRecord } from '@/types/records';
-import { shiftDay, startOf } from '@/utils/days';
+import { shiftDay, startOf, utcOffsetAt } from '@/utils/days';
+import { assessmentOf } from '@/utils/entries';
 import { noRecords } from '@/utils/records';
 
 /** What was logged on a day. Whatever is absent was not. */
@@ -29,7 +30,14 @@ function addDay(diary: DiaryRecords, date: Day, sketch: DaySketch): void {
   const { formed = 0, liquid = 0, night = 0, blood = 0, urgent = 0, pain, kg, note } = sketch;
   const stamp = (name: string, hour: number, minute = 0): TimedRecord => {
     const at = new Date(startOf(date).setHours(hour, minute)).toISOString();
-    return { id: `${date}-${name}`, occurredAt: at, loggedOn: date, createdAt: at, updatedAt: at };
+    return {
+      id: `${date}-${name}`,
+      occurredAt: at,
+      loggedOn: date,
+      utcOffset: utcOffsetAt(at),
+      createdAt: at,
+      updatedAt: at,
+    };
   };
   for (let at = 0; at < liquid + formed; at += 1) {
     diary.bowelMovements.push({
@@ -42,7 +50,7 @@ function addDay(diary: DiaryRecords, date: Day, sketch: DaySketch): void {
   if (pain !== undefined) {
     diary.painReadings.push({ ...stamp('pain', 8), score: pain, regions: pain ? ['RLQ'] : [] });
   }
-  if (note) diary.notes.push({ ...stamp('note', 8), text: note });
+  if (note) diary.notes.push({ ...stamp('note', 8), text: note, pinned: false });
   const { id, updatedAt } = stamp('weight', 8);
   if (kg) {
     const origin = { source: 'manual', externalId: null } as const;
@@ -51,7 +59,7 @@ function addDay(diary: DiaryRecords, date: Day, sketch: DaySketch): void {
   const { wellBeing = null, mass = null, complications = null } = sketch;
   if (wellBeing === null && mass === null && complications === null) return;
   diary.dailyAssessments.push({
-    date,
+    ...assessmentOf(date, []),
     wellBeing,
     wellBeingAt: wellBeing === null ? null : updatedAt,
     abdominalMass: mass,

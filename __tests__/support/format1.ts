@@ -2,7 +2,7 @@ import { toFormat1 } from '@/storage/migrations/format1';
 
 /** Records as format 1 held them: no day of logging, and one stamp for a day's answers. */
 export function asFormat1(records) {
-  const plain = (list) => list.map(({ loggedOn, kind, ...record }) => record);
+  const plain = (list) => list.map(({ loggedOn, utcOffset, pinned, kind, ...record }) => record);
   return {
     bowelMovements: plain(records.bowelMovements),
     painReadings: plain(records.painReadings),

@@ -1,7 +1,7 @@
+import { RECORD_LISTS } from '@/constants/kinds';
 import { read } from '@/storage/database';
 import { readDays } from '@/storage/records';
 import { readSnapshots } from '@/storage/snapshots';
-import { RECORD_LISTS } from '@/utils/records';
 
 export async function storedRecords(): Promise<any> {
   const days = await read((db) => readDays(db));

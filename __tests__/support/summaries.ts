@@ -1,4 +1,4 @@
-import { TOPICS } from '@/constants/scales';
+import { SECTIONS } from '@/constants/scales';
 import { i18n } from '@/locales';
 import { reportHtml } from '@/reports/pdf/report';
 import { scoreDays } from '@/utils/hbi';
@@ -20,7 +20,7 @@ export const summaryOf = (records, days, lastDay = TODAY) =>
 /** A report made today. Its range ends today, unless `asked` has another. */
 export const reportOf = (records, days, asked = {}, wording = wordingOf()) =>
   reportHtml(
-    { range: lastDays(days, TODAY), sections: TOPICS, label: '', comment: '', ...asked },
+    { range: lastDays(days, TODAY), sections: SECTIONS, label: '', comment: '', ...asked },
     scoreDays(records),
     { today: TODAY, timeZone: 'Europe/London', pageMargin: 42 },
     wording,

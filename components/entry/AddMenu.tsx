@@ -2,11 +2,21 @@ import type { ReactElement } from 'react';
 import { LinkRow } from '@/components/ui/LinkRow';
 import { Sheet } from '@/components/ui/Sheet';
 import { useToday, useWording } from '@/store/hooks';
-import { ENTRY_KINDS } from '@/types/entry';
 import type { Day } from '@/types/records';
 import { shortDate } from '@/wording/phrases';
 import { EntryPicture } from './EntryPicture';
 import { openNewEntry } from './openEntry';
+
+const MENU = [
+  'bowel',
+  'pain',
+  'well-being',
+  'complications',
+  'mass',
+  'signs',
+  'weight',
+  'note',
+] as const;
 
 export function AddMenu({ day, onClose }: { day: Day; onClose: () => void }): ReactElement {
   const { t, locale } = useWording();
@@ -17,7 +27,7 @@ export function AddMenu({ day, onClose }: { day: Day; onClose: () => void }): Re
       : t('today.addTo', { day: shortDate(day, today, locale) });
   return (
     <Sheet title={title} onClose={onClose}>
-      {ENTRY_KINDS.map((kind) => (
+      {MENU.map((kind) => (
         <LinkRow
           key={kind}
           testID={`add-${kind}`}

@@ -24,7 +24,7 @@ export function EffectLine({ day, changes, tally }: EffectLineProps): ReactEleme
     <>
       {tally && stored && (
         <AppText testID="day-tally" variant="small" centred strong maxScale={LARGE_TEXT_SCALE}>
-          {t('entry.bowel.soFar', { count: stored.snapshot.movements })}
+          {t('entry.bowel.soFar', { count: stored.records.bowelMovements.length })}
         </AppText>
       )}
       <AppText

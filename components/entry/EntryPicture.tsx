@@ -20,6 +20,8 @@ const DRAWINGS: { [Kind in EntryKind]: Drawing<Kind> } = {
   'well-being': (entry, scheme) => wellBeingPicture(entry?.value ?? 1, scheme),
   complications: 'medkit-outline',
   mass: 'hand-left-outline',
+  signs: 'thermometer-outline',
+  'no-movement': 'remove-circle-outline',
   weight: 'scale-outline',
   note: 'create-outline',
 };

@@ -3,9 +3,10 @@ import { useState, type ComponentType, type ReactElement } from 'react';
 import { AppText } from '@/components/ui/AppText';
 import { SubScreen } from '@/components/ui/Screen';
 import { LoadingOrRetry } from '@/components/ui/LoadingOrRetry';
+import { ENTRY_KINDS } from '@/constants/kinds';
 import { useDayQuery } from '@/store/api';
 import { useToday, useWording } from '@/store/hooks';
-import { ENTRY_KINDS, type Entry, type EntryKind } from '@/types/entry';
+import type { Entry, EntryKind } from '@/types/entry';
 import { isDay } from '@/utils/days';
 import { entriesOf, keyOf } from '@/utils/entries';
 import { BowelForm } from './BowelForm';
@@ -22,6 +23,8 @@ const FORMS: { [Kind in EntryKind]: ComponentType<FormProps<Kind>> } = {
   'well-being': (props) => <DailyForm kind="well-being" {...props} />,
   complications: (props) => <DailyForm kind="complications" {...props} />,
   mass: (props) => <DailyForm kind="mass" {...props} />,
+  signs: (props) => <DailyForm kind="signs" {...props} />,
+  'no-movement': (props) => <DailyForm kind="no-movement" {...props} />,
   weight: WeightForm,
   note: NoteForm,
 };

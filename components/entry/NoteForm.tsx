@@ -39,7 +39,12 @@ export function NoteForm({ day, original }: FormProps<'note'>): ReactElement {
     original,
     when,
     changed,
-    build: () => ({ kind: 'note', ...stampRecord(when.resolve(), original), text }),
+    build: () => ({
+      kind: 'note',
+      ...stampRecord(when.resolve(), original),
+      text,
+      pinned: original?.pinned ?? false,
+    }),
   });
 
   return (

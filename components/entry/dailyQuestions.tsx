@@ -5,7 +5,7 @@ import { ChoiceRow } from '@/components/ui/ChoiceRow';
 import { Picture } from '@/components/ui/Picture';
 import { Revealed } from '@/components/ui/RevealingScroll';
 import { useScheme } from '@/components/ui/theme';
-import { COMPLICATIONS, MASS_LEVELS, WELL_BEING_LEVELS } from '@/constants/scales';
+import { COMPLICATIONS, MASS_LEVELS, SIGNS, WELL_BEING_LEVELS } from '@/constants/scales';
 import { useWording } from '@/store/hooks';
 import type { DailyKind, EntryOf } from '@/types/entry';
 import { Question } from './Question';
@@ -107,10 +107,49 @@ function ComplicationsQuestion(props: QuestionProps<'complications'>): ReactElem
   );
 }
 
+function SignsQuestion({ value, onEdit }: QuestionProps<'signs'>): ReactElement {
+  const { t } = useWording();
+  return (
+    <Question role="group" text={t('entry.signs.question')} hint={t('entry.signs.hint')}>
+      {SIGNS.map((code) => {
+        const ticked = value?.includes(code) ?? false;
+        const flip: Edit<'signs'> = (held) =>
+          SIGNS.filter((other) => (other === code ? !ticked : held?.includes(other)));
+        return (
+          <ChoiceRow
+            key={code}
+            testID={`sign-${code}`}
+            role="checkbox"
+            checked={ticked}
+            title={t(`scales.sign.${code}.name`)}
+            detail={t(`scales.sign.${code}.detail`)}
+            onPress={() => onEdit(flip)}
+          />
+        );
+      })}
+    </Question>
+  );
+}
+
+function NoMovementQuestion({ value, onEdit }: QuestionProps<'no-movement'>): ReactElement {
+  const { t } = useWording();
+  return (
+    <ChoiceRow
+      testID="no-movement"
+      role="checkbox"
+      checked={value === true}
+      title={t('entry.kind.no-movement')}
+      onPress={() => onEdit(() => true)}
+    />
+  );
+}
+
 export const DAILY_QUESTIONS: { [Kind in DailyKind]: ComponentType<QuestionProps<Kind>> } = {
   'well-being': WellBeingQuestion,
   mass: MassQuestion,
   complications: ComplicationsQuestion,
+  signs: SignsQuestion,
+  'no-movement': NoMovementQuestion,
 };
 
 const styles = StyleSheet.create({ pictured: { paddingVertical: 6 } });

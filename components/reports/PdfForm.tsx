@@ -7,7 +7,7 @@ import { DraftNotice } from '@/components/ui/DraftNotice';
 import { TextField } from '@/components/ui/TextField';
 import { useDraft } from '@/components/ui/useDraft';
 import { useLargeText } from '@/components/ui/useLargeText';
-import { TOPICS } from '@/constants/scales';
+import { SECTIONS } from '@/constants/scales';
 import { space } from '@/constants/tokens';
 import { TEXT_LIMITS, type ReportRequest, type TypedField } from '@/reports/pdf/request';
 import { generateReport } from '@/store/generate';
@@ -78,7 +78,7 @@ export function PdfForm(): ReactElement {
         since={last?.rangeEnd}
       />
       <Card title={t('reports.pdf.sections')} style={tight}>
-        {TOPICS.map((section) => (
+        {SECTIONS.map((section) => (
           <ChoiceRow
             key={section}
             testID={`section-${section}`}
@@ -86,7 +86,7 @@ export function PdfForm(): ReactElement {
             style={tight}
             title={t(`reports.section.${section}`)}
             checked={sections.includes(section)}
-            onPress={() => change({ sections: toggleIn(TOPICS, sections, section) })}
+            onPress={() => change({ sections: toggleIn(SECTIONS, sections, section) })}
           />
         ))}
         <AppText variant="small" tone="muted">

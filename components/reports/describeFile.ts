@@ -1,4 +1,4 @@
-import { TOPICS } from '@/constants/scales';
+import { SECTIONS } from '@/constants/scales';
 import type { GeneratedFile } from '@/types/records';
 import { formatDay, formatRange, formatTime } from '@/wording/dateFormats';
 import { dayOf } from '@/utils/days';
@@ -12,7 +12,7 @@ export function describeFile(
   return {
     kind: t(`reports.kind.${file.kind}`),
     range: formatRange({ start: file.rangeStart, end: file.rangeEnd }, locale),
-    sections: names.length === TOPICS.length ? t('reports.history.allSections') : listOf(names),
+    sections: names.length === SECTIONS.length ? t('reports.history.allSections') : listOf(names),
     created: t('reports.history.created', {
       day: formatDay(dayOf(file.createdAt), 'medium', locale),
       time: formatTime(file.createdAt, { uses24HourClock }),

@@ -9,7 +9,7 @@ import { useToday, useWording } from '@/store/hooks';
 import { warmUpLogging } from '@/store/quickLog';
 import type { Day } from '@/types/records';
 import { checksOf, pointsOfRow } from '@/utils/dayRows';
-import { entriesOf } from '@/utils/entries';
+import { entriesShown } from '@/utils/entries';
 import { BowelRow } from './BowelRow';
 import { ChecksRow } from './ChecksRow';
 import { EntryList } from './EntryList';
@@ -38,7 +38,7 @@ export function DayView({ day: wanted, onOpenDay, note, children }: DayViewProps
   if (!query.data || query.isError) return <LoadingOrRetry query={query} />;
 
   const { day, records, snapshot } = query.data;
-  const entries = entriesOf(records);
+  const entries = entriesShown(records);
   return (
     <View style={[styles.day, day !== wanted && styles.leaving]}>
       <HbiCard snapshot={snapshot} onOpenDay={onOpenDay} />
@@ -51,7 +51,7 @@ export function DayView({ day: wanted, onOpenDay, note, children }: DayViewProps
         <Card style={styles.rows}>
           <BowelRow
             day={day}
-            count={snapshot.movements}
+            count={records.bowelMovements.length}
             lastAt={records.bowelMovements.at(-1)?.occurredAt}
             points={pointsOfRow(snapshot, 'bowel')}
           />

@@ -1,4 +1,5 @@
 import type { TFunction } from 'i18next';
+import { ENTRY_KINDS } from '@/constants/kinds';
 import {
   BRISTOL_TYPES,
   COMPLICATIONS,
@@ -6,9 +7,10 @@ import {
   MASS_LEVELS,
   PAIN_REGIONS,
   PAIN_SCORES,
+  SIGNS,
   WELL_BEING_LEVELS,
 } from '@/constants/scales';
-import { ENTRY_KINDS, type Entry, type EntryKind, type EntryOf } from '@/types/entry';
+import type { Entry, EntryKind, EntryOf } from '@/types/entry';
 import type { HbiSnapshot } from '@/types/records';
 import { nameBandRange } from '@/wording/describeSummary';
 import { painLevelOf } from '@/utils/hbi';
@@ -22,8 +24,10 @@ interface Column {
   codes?(t: TFunction): [code: Cell, meaning: string][];
 }
 
-const TYPE_CODES: Record<EntryKind, string> = {
+/** A sign's row has the sign itself as its type. */
+const TYPE_CODES: Record<Exclude<EntryKind, 'signs'>, string> = {
   bowel: 'bowel_movement',
+  'no-movement': 'no_bowel_movement',
   pain: 'pain',
   'well-being': 'well_being',
   complications: 'complications',
@@ -31,6 +35,26 @@ const TYPE_CODES: Record<EntryKind, string> = {
   weight: 'weight',
   note: 'note',
 };
+
+function typeCodes(kind: EntryKind, t: TFunction): [code: Cell, meaning: string][] {
+  if (kind === 'no-movement') return [[TYPE_CODES[kind], t('reports.key.noMovement')]];
+  if (kind !== 'signs') return [[TYPE_CODES[kind], t(`entry.kind.${kind}`)]];
+  return SIGNS.map((sign) => [
+    sign,
+    [
+      t(`scales.sign.${sign}.name`),
+      t(`scales.sign.${sign}.detail`),
+      t('reports.key.unscored'),
+    ].join('. '),
+  ]);
+}
+
+/** An entry is one row, but for a day's signs, which are a row each. */
+export function rowsOf(entry: Entry): Entry[] {
+  return entry.kind === 'signs'
+    ? entry.value.map((sign) => ({ ...entry, value: [sign] }))
+    : [entry];
+}
 
 function only<Kind extends EntryKind>(kind: Kind, cell: (entry: EntryOf<Kind>) => Cell) {
   return (entry: Entry): Cell => (entry.kind === kind ? cell(entry as EntryOf<Kind>) : null);
@@ -55,8 +79,8 @@ const FLAG_CODES = each([true, false], (flag, t) => t(flag ? 'reports.key.yes' :
 /** The data file and its key are both made from this, in this order. */
 export const CSV_COLUMNS = {
   type: {
-    cell: ({ kind }) => TYPE_CODES[kind],
-    codes: (t) => ENTRY_KINDS.map((kind) => [TYPE_CODES[kind], t(`entry.kind.${kind}`)]),
+    cell: (entry) => (entry.kind === 'signs' ? entry.value[0] : TYPE_CODES[entry.kind]),
+    codes: (t) => ENTRY_KINDS.flatMap((kind) => typeCodes(kind, t)),
   },
   date: { cell: (_, day) => day.date },
   time: {

@@ -1,9 +1,9 @@
 import type { TFunction } from 'i18next';
 import { parse, unparse } from 'papaparse';
 import type { DiaryDay } from '@/types/records';
-import { entriesOf } from '@/utils/entries';
+import { entriesShown } from '@/utils/entries';
 import { infoSections } from '@/wording/infoPages';
-import { CSV_COLUMN_NAMES, CSV_COLUMNS, type Cell } from './columns';
+import { CSV_COLUMN_NAMES, CSV_COLUMNS, rowsOf, type Cell } from './columns';
 
 /** Without it, Excel does not read the file as UTF-8. */
 const BYTE_ORDER_MARK = '\uFEFF';
@@ -22,12 +22,14 @@ function linesOf(rows: Cell[][]): string {
 
 export const CSV_HEADER = headerOf(CSV_COLUMN_NAMES);
 
-/** One row for each entry, in the order of the diary. A file is the header and any run of these. */
+/** The rows of some days, in the order of the diary. A file is the header and any run of these. */
 export function csvRows(days: DiaryDay[]): string {
   const columns = Object.values(CSV_COLUMNS);
   return linesOf(
     days.flatMap((day) =>
-      entriesOf(day.records).map((entry) => columns.map(({ cell }) => cell(entry, day.snapshot))),
+      entriesShown(day.records)
+        .flatMap(rowsOf)
+        .map((entry) => columns.map(({ cell }) => cell(entry, day.snapshot))),
     ),
   );
 }

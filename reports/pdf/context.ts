@@ -1,5 +1,7 @@
-import type { Topic, WarningSign } from '@/constants/scales';
+import { KINDS } from '@/constants/kinds';
+import type { Section, WarningSign } from '@/constants/scales';
 import type { DiaryDay } from '@/types/records';
+import { entriesOf } from '@/utils/entries';
 import { pointsSoFar } from '@/utils/hbi';
 import type { Telling } from '@/wording/describeSummary';
 import type { ReportRequest } from './request';
@@ -13,37 +15,35 @@ export interface Report extends Telling, Pick<ReportRequest, 'sections' | 'comme
   timeZone: string;
 }
 
-export const SYMPTOM_SECTIONS: Topic[] = ['hbi', 'bowel', 'pain', 'wellBeing', 'complications'];
+export const SYMPTOM_SECTIONS: Section[] = ['hbi', 'bowel', 'pain', 'wellBeing', 'complications'];
 
 /** A sign is shown if any of its sections is chosen. The mass has no section of its own. */
-const SIGN_SECTIONS: Record<WarningSign, Topic[]> = {
+const SIGN_SECTIONS: Record<WarningSign, Section[]> = {
   blood: ['bowel'],
   severePain: ['pain'],
   tenderMass: SYMPTOM_SECTIONS,
+  blockage: ['complications'],
+  fever: ['complications'],
+  vomiting: ['complications'],
   uveitis: ['complications'],
   newFistula: ['complications'],
   abscess: ['complications'],
 };
 
-export function isSignShown(sign: WarningSign, sections: readonly Topic[]): boolean {
+export function isSignShown(sign: WarningSign, sections: readonly Section[]): boolean {
   return SIGN_SECTIONS[sign].some((section) => sections.includes(section));
 }
 
-const HAS_ENTRY: Record<Topic, (day: DiaryDay) => boolean> = {
-  hbi: ({ snapshot }) => pointsSoFar(snapshot) !== null,
-  bowel: ({ snapshot }) => snapshot.movements > 0,
-  pain: ({ snapshot }) => snapshot.peakPain !== null,
-  wellBeing: ({ snapshot }) => snapshot.wellBeing !== null,
-  complications: ({ snapshot }) => snapshot.complicationsCount !== null,
-  weight: ({ records }) => records.weightEntries.length > 0,
-  notes: ({ records }) => records.notes.length > 0,
-};
+function hasEntry({ records, snapshot }: DiaryDay, section: Section): boolean {
+  if (section === 'hbi') return pointsSoFar(snapshot) !== null;
+  return entriesOf(records).some(({ kind }) => KINDS[kind].topic === section);
+}
 
 /** A day with only a hidden note, say, must look the same as a day with nothing. */
-export function daysShown(days: DiaryDay[], sections: readonly Topic[]): DiaryDay[] {
+export function daysShown(days: DiaryDay[], sections: readonly Section[]): DiaryDay[] {
   return days.filter(
     (day) =>
-      sections.some((section) => HAS_ENTRY[section](day)) ||
+      sections.some((section) => hasEntry(day, section)) ||
       day.snapshot.warningSigns.some((sign) => isSignShown(sign, sections)),
   );
 }

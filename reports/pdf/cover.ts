@@ -1,7 +1,7 @@
 import { bandChart } from '@/charts/barCharts';
 import { hbiChart } from '@/charts/hbiChart';
 import { COVER_HEIGHT, PAGE_WIDTH } from '@/constants/paper';
-import { TOPICS } from '@/constants/scales';
+import { SECTIONS } from '@/constants/scales';
 import { countDays } from '@/utils/days';
 import { formatDay, formatRange } from '@/wording/dateFormats';
 import { dateIn } from '@/wording/describeSummary';
@@ -99,7 +99,7 @@ function hbiCharts(report: Report, plotHeight: number): Block[] {
 function closingLine({ t, sections, summary, locale, timeZone }: Report): Block {
   const day = formatDay(summary.today, 'medium', locale);
   const names = sections.map((section) => t(`reports.section.${section}`)).join(', ');
-  const chosen = sections.length < TOPICS.length ? [t('reports.page.included', { names })] : [];
+  const chosen = sections.length < SECTIONS.length ? [t('reports.page.included', { names })] : [];
   const sentences = [
     t('reports.page.generated', { day, timeZone }),
     t('hbi.disclaimer'),

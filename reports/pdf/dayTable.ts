@@ -26,11 +26,11 @@ const COLUMNS = {
   pain: { needs: ['hbi', 'pain'], value: ({ snapshot }) => recordedPoints(snapshot, 'pain') },
   liquid: { needs: ['bowel'], value: ({ snapshot }) => recordedPoints(snapshot, 'liquidStools') },
   mass: { needs: ['hbi'], value: ({ snapshot }) => snapshot.mass },
-  stools: { needs: ['bowel'], value: ({ snapshot }) => snapshot.movements || null },
+  stools: { needs: ['bowel'], value: ({ snapshot }) => snapshot.movements },
   night: {
     needs: ['bowel'],
     value: ({ snapshot, records }) =>
-      snapshot.movements > 0 ? countAtNight(records.bowelMovements) : null,
+      snapshot.movements !== null ? countAtNight(records.bowelMovements) : null,
   },
   peak: { needs: ['pain'], value: ({ snapshot }) => snapshot.peakPain },
   complications: {

@@ -1,4 +1,4 @@
-import type { Topic } from '@/constants/scales';
+import type { Section } from '@/constants/scales';
 import type { DayRange } from '@/types/records';
 import { countDays } from '@/utils/days';
 import { Refusal } from '@/utils/refusal';
@@ -13,7 +13,7 @@ export type TypedField = keyof typeof TEXT_LIMITS;
 /** What the user asks of a PDF report. The label and the comment may be empty. */
 export interface ReportRequest extends Record<TypedField, string> {
   range: DayRange;
-  sections: readonly Topic[];
+  sections: readonly Section[];
 }
 
 export function checkRequest(request: ReportRequest): void {

@@ -8,7 +8,8 @@ import { readReminders } from '../reminders';
 import { deletions, importedSamples, RECORD_TABLES } from '../schema';
 
 function asJson({ name, dataType }: SQLiteColumn): string {
-  if (dataType === 'boolean') return `json(iif(${name}, 'true', 'false'))`;
+  if (dataType === 'boolean')
+    return `json(CASE ${name} WHEN 1 THEN 'true' WHEN 0 THEN 'false' END)`;
   return dataType === 'json' ? `json(${name})` : name;
 }
 

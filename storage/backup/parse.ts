@@ -2,7 +2,7 @@ import { BACKUP_FORMAT, BACKUP_VERSION } from '@/constants/backup';
 import type { Backup } from '@/types/backup';
 import { Refusal } from '@/utils/refusal';
 import { backupSchema } from '../validation';
-import { fromFormat1 } from './upgrade';
+import { upgradeBackup } from './upgrade';
 
 function parseJson(text: string): { format?: unknown; version?: unknown } | null {
   try {
@@ -26,9 +26,12 @@ export function parseBackup(text: string): Backup {
   if (trimmed === '') throw new Refusal('backup.empty');
   const file = parseJson(trimmed);
   if (file?.format !== BACKUP_FORMAT) throw new Refusal('backup.foreign');
-  if (Number(file.version) > BACKUP_VERSION) throw new Refusal('backup.newer');
-  if (file.version !== 1 && file.version !== BACKUP_VERSION) throw refusalAt(['version']);
-  const result = backupSchema.safeParse(file.version === 1 ? fromFormat1(file) : file);
+  const { version } = file;
+  if (Number(version) > BACKUP_VERSION) throw new Refusal('backup.newer');
+  if (typeof version !== 'number' || !Number.isInteger(version) || version < 1) {
+    throw refusalAt(['version']);
+  }
+  const result = backupSchema.safeParse(upgradeBackup(file, version));
   if (!result.success) throw refusalAt(result.error.issues[0].path);
   return result.data;
 }

@@ -1,3 +1,4 @@
+import { RECORD_LISTS } from '@/constants/kinds';
 import type { Backup, BackupLists, RestoreCounts } from '@/types/backup';
 import type { Entry } from '@/types/entry';
 import type { Settings } from '@/types/settings';
@@ -5,7 +6,7 @@ import { dayOf } from '@/utils/days';
 import { entriesOf, isDaily, keyOf, recordsOf } from '@/utils/entries';
 import { scoreDays } from '@/utils/hbi';
 import { mergeDiaries, type Item, type Merge, type Version } from '@/utils/mergeDiaries';
-import { countRecords, RECORD_LISTS } from '@/utils/records';
+import { countRecords } from '@/utils/records';
 import { readLists } from './make';
 import { write, type Db } from '../database';
 import { putRecords } from '../records';
@@ -56,7 +57,7 @@ async function writeEntries(
     await removeRows(db, 'id' in table ? table.id : table.date, keys);
   }
 
-  // A day's three answers share a row, so it is written whole if any of them changes.
+  // A day's answers share a row, so it is written whole if any of them changes.
   const entries = items.filter(isEntry);
   const answered = new Set([...outgoing, ...incoming].filter(isDaily).map(({ date }) => date));
   const records = recordsOf([

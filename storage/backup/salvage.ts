@@ -1,5 +1,6 @@
 import { getTableColumns, getTableName } from 'drizzle-orm';
 import type { SQLiteColumn, SQLiteTable } from 'drizzle-orm/sqlite-core';
+import { BACKUP_VERSION } from '@/constants/backup';
 import type { BackupList, BackupLists, Loss } from '@/types/backup';
 import { dayOf, isDay } from '@/utils/days';
 import { Refusal } from '@/utils/refusal';
@@ -7,7 +8,7 @@ import { ITEM_SCHEMAS } from '../validation';
 import type { Connection } from '../connection';
 import { readDamaged } from '../database';
 import { deletions, importedSamples, RECORD_TABLES, reminders } from '../schema';
-import { fromFormat1 } from './upgrade';
+import { upgradeBackup } from './upgrade';
 
 type Key = string | number;
 type Row = unknown[];
@@ -83,7 +84,7 @@ function itemOf(list: BackupList, names: string[], row: Row, version: number): u
     return undefined;
   }
   const file = { [list]: [list === 'importedSampleIds' ? fields.externalId : fields] };
-  const [item] = (version === 1 ? fromFormat1(file) : file)[list] as unknown[];
+  const [item] = upgradeBackup(file, version)[list] as unknown[];
   return ITEM_SCHEMAS[list].safeParse(item).data;
 }
 
@@ -134,7 +135,8 @@ interface Salvage {
 /** Reads what it can of a diary that is damaged or will not migrate, and changes nothing. */
 export function salvageDiary(): Promise<Salvage> {
   return readDamaged(async (connection) => {
-    const version = Number((await attempt(connection, 'PRAGMA user_version'))?.[0][0]);
+    const version =
+      Number((await attempt(connection, 'PRAGMA user_version'))?.[0][0]) || BACKUP_VERSION;
     const lists: Record<string, unknown[]> = {};
     const losses: Loss[] = [];
     for (const list of Object.keys(TABLES) as BackupList[]) {

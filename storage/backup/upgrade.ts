@@ -1,3 +1,5 @@
+import type { BackupList } from '@/types/backup';
+
 type Fields = Record<string, unknown>;
 
 /** Format 1 did not stamp its reminders, so any that is already here is the later. */
@@ -16,15 +18,27 @@ function withOwnStamps({ updatedAt, complications, ...rest }: Fields): Fields {
   };
 }
 
-/** Gives a format 1 file the shape of format 2. What is malformed stays so, for the schema to name. */
-export function fromFormat1(file: Fields): Fields {
-  const each = (name: string, upgrade: (record: Fields) => Fields): Fields => {
-    const list = file[name];
-    return Array.isArray(list) ? { [name]: list.map((record) => upgrade({ ...record })) } : {};
-  };
-  return {
-    ...file,
-    ...each('dailyAssessments', withOwnStamps),
-    ...each('reminders', (reminder) => ({ ...reminder, updatedAt: NEVER })),
-  };
+/** What each of a list's items becomes. */
+type Step = Partial<Record<BackupList, (item: Fields) => Fields>>;
+
+/** The first step takes format 1 to format 2, and so on. Once released, a step never changes. */
+export const UPGRADES: Step[] = [
+  {
+    dailyAssessments: withOwnStamps,
+    reminders: (reminder) => ({ ...reminder, updatedAt: NEVER }),
+  },
+  {
+    dailyAssessments: (day) => ({ ...day, signs: null, noMovement: null }),
+    notes: (note) => ({ ...note, pinned: false }),
+  },
+];
+
+/** Gives an earlier format's file today's shape. What is malformed stays so, for validation to name. */
+export function upgradeBackup(file: Fields, version: number): Fields {
+  const upgraded = { ...file };
+  for (const [list, upgrade] of UPGRADES.slice(version - 1).flatMap(Object.entries)) {
+    const items = upgraded[list];
+    if (Array.isArray(items)) upgraded[list] = items.map((item) => upgrade({ ...item }));
+  }
+  return upgraded;
 }
