@@ -18,7 +18,7 @@ const project = (platform, folders) => ({
   displayName: platform,
   testMatch: folders.map((folder) => `<rootDir>/__tests__/${folder}/**/*.test.ts?(x)`),
   testEnvironment: '<rootDir>/__tests__/support/environment.js',
-  resolver: '<rootDir>/__tests__/support/resolver.js',
+  resolver: 'react-native-worklets/jest/resolver',
   moduleNameMapper: {
     '^@/(.*)$': '<rootDir>/$1',
     // Metro takes the source, whose gesture callbacks become worklets. The compiled copy's do not.
