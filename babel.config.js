@@ -1,4 +1,3 @@
 module.exports = {
   presets: ['babel-preset-expo'],
-  env: { test: { plugins: ['./__tests__/support/importAsRequire.js'] } },
 };

@@ -1,6 +1,6 @@
 import { Directory, Paths } from 'expo-file-system';
 import { Platform } from 'react-native';
-import { cacheFolder, removeIfThere } from './cacheFolders';
+import { cacheFolder, removeIfThere, type CacheUse } from './cacheFolders';
 
 /** Where iOS's document picker puts its own copy of a chosen file. */
 function inboxes(): Pick<Directory, 'exists' | 'delete'>[] {
@@ -10,7 +10,6 @@ function inboxes(): Pick<Directory, 'exists' | 'delete'>[] {
 }
 
 /** Removes the copies of the diary's data that printing, sharing and picking a file leave. */
-export function removeCopies(): void {
-  const folders = (['print', 'shared', 'picked'] as const).map(cacheFolder);
-  [...folders, ...inboxes()].forEach(removeIfThere);
+export function removeCopies(uses: CacheUse[] = ['print', 'shared', 'picked']): void {
+  [...uses.map(cacheFolder), ...inboxes()].forEach(removeIfThere);
 }

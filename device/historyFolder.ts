@@ -1,5 +1,6 @@
 import { Directory, File, Paths } from 'expo-file-system';
 import { removeIfThere } from './cacheFolders';
+import { checkFreeSpace } from './freeSpace';
 import { shareFile } from './share';
 
 const folder = (): Directory => new Directory(Paths.document, 'history');
@@ -24,8 +25,12 @@ export async function streamHistoryFile(
   fill: (append: Append) => Promise<void>,
 ): Promise<number> {
   const draft = historyFile(`${name}.part`);
+  checkFreeSpace();
   draft.create({ intermediates: true, overwrite: true });
-  await fill(async (text) => draft.write(text, { append: true }));
+  await fill(async (text) => {
+    checkFreeSpace(text);
+    draft.write(text, { append: true });
+  });
   return moveToHistory(draft, name);
 }
 

@@ -2,8 +2,9 @@ import { File } from 'expo-file-system';
 import { printAsync, printToFileAsync } from 'expo-print';
 import { Platform } from 'react-native';
 import { PAGE_MARGIN, type Paper } from '@/constants/paper';
-import { Refusal, refuseAs } from '@/utils/refusal';
+import { Refusal } from '@/utils/refusal';
 import { cacheFolder, removeIfThere } from './cacheFolders';
+import { checkFreeSpace } from './freeSpace';
 import { historyFile, moveToHistory } from './historyFolder';
 
 export const REPORT_FORMAT = {
@@ -22,7 +23,10 @@ export async function writeReport(name: string, html: string, paper: Paper): Pro
       height: paper.height,
       margins: { top: PAGE_MARGIN, right: PAGE_MARGIN, bottom: PAGE_MARGIN, left: PAGE_MARGIN },
       textZoom: 100,
-    }).catch(refuseAs('reports.printFailed'));
+    }).catch(() => {
+      checkFreeSpace();
+      throw new Refusal('reports.printFailed');
+    });
     return await moveToHistory(new File(uri), name);
   } finally {
     removeIfThere(cacheFolder('print'));

@@ -2,6 +2,7 @@ import { File } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
 import { Refusal } from '@/utils/refusal';
 import { cacheFolder, removeIfThere } from './cacheFolders';
+import { checkFreeSpace } from './freeSpace';
 
 /** Opens the share sheet. A cancel looks like success, so never tell the user that it was sent. */
 export async function shareFile(file: File, mimeType: string): Promise<void> {
@@ -16,13 +17,9 @@ export async function shareFile(file: File, mimeType: string): Promise<void> {
 export async function shareText(name: string, text: string, mimeType: string): Promise<void> {
   const folder = cacheFolder('shared');
   removeIfThere(folder);
+  checkFreeSpace(text);
   const file = new File(folder, name);
-  try {
-    file.create({ intermediates: true });
-    file.write(text);
-  } catch (error) {
-    removeIfThere(folder);
-    throw error;
-  }
+  file.create({ intermediates: true });
+  file.write(text);
   await shareFile(file, mimeType);
 }

@@ -10,6 +10,7 @@ export const reminders = area({
   editThis: 'Edit reminder: {{time}}, {{days}}',
   switchThis: 'Reminder at {{time}}, {{days}}',
   delete: 'Delete reminder',
+  waiting: 'Updating your reminders',
   time: 'Time',
   days: 'Days',
   everyDay: 'Every day',

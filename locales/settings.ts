@@ -26,6 +26,7 @@ export const settings = area({
     field: 'Type {{word}} to confirm',
     mismatch: 'Type {{word}} above to confirm. Nothing has been deleted.',
     failed: 'Not everything could be deleted. Try again.',
+    underWay: 'Deleting everything',
     confirm: 'Delete everything',
   },
 });

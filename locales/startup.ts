@@ -16,6 +16,8 @@ export const startup = area({
   damaged: 'Some or all of its file cannot be read. Freeing space will not mend it.',
   untouched: 'The file has been left as it is.',
   carryOn: 'Back to the diary',
+  mayBeWrong: 'Your diary is damaged, so scores may be wrong.',
+  whatToDo: 'What to do',
   newerDiary: 'This diary was saved by a newer version of the app. Update the app to open it.',
   diskFull: 'Not enough storage. Free some space, then try again.',
   rescue: {
@@ -24,10 +26,10 @@ export const startup = area({
     backUp: 'Back up what can be read',
     nothing: 'No entry could be read from the file, so no backup was made.',
     saved: 'This backup holds {{what}}.',
-    whole: 'Nothing was found to be missing.',
     lost: 'Missing: {{number, number}} of your {{part}}, {{range}}.',
-    lostSome: 'Could not be read in full: {{parts}}.',
-    fillGaps: 'Restoring an earlier backup as well will fill the gaps that it covers.',
+    lostSome: 'Damage was found in: {{parts}}.',
+    mayLack:
+      'Some entries may be missing. Restore your last good backup as well, to fill the gaps that it covers.',
   },
   setAside: {
     button: 'Set it aside and start afresh',

@@ -4,9 +4,6 @@ import {
   type SQLiteBindValue,
   type SQLiteStatement,
 } from 'expo-sqlite';
-import { Refusal } from '@/utils/refusal';
-import { whileOpening } from './diaryFiles';
-import { MIGRATIONS } from './migrations';
 
 const DATABASE_NAME = 'diary.db';
 
@@ -19,11 +16,6 @@ const PRAGMAS = `
   PRAGMA synchronous = FULL;
   PRAGMA secure_delete = ON;
   PRAGMA temp_store = MEMORY;`;
-
-// Raises an error unless the diary is up to date, so that most starts need no query for its version.
-const CHECK_VERSION = `
-  SELECT json(user_version || '?') FROM pragma_user_version
-  WHERE user_version <> ${MIGRATIONS.length};`;
 
 // With a writable schema, SQLite also reads a file that is shorter than its header says.
 const SALVAGE_PRAGMAS = `
@@ -43,17 +35,6 @@ export interface Connection {
 
 /** Clean-up after a failure often fails too, and must not hide the first error. */
 const ignore = (): void => {};
-
-async function migrate(connection: Connection): Promise<void> {
-  await connection.exec(PRAGMAS);
-  const [[version]] = (await connection.query('PRAGMA user_version')) as number[][];
-  if (version > MIGRATIONS.length) throw new Refusal('startup.newerDiary');
-  if (version === MIGRATIONS.length) return;
-  await connection.transaction(async () => {
-    for (const step of MIGRATIONS.slice(version)) await step(connection);
-    await connection.exec(`PRAGMA user_version = ${MIGRATIONS.length}`);
-  });
-}
 
 async function open(prepare: (connection: Connection) => Promise<void>): Promise<Connection> {
   const database = await openDatabaseAsync(DATABASE_NAME);
@@ -102,11 +83,12 @@ async function open(prepare: (connection: Connection) => Promise<void>): Promise
   }
 }
 
-/** Opens the diary's database and brings it up to date. A failure leaves the file as it was. */
-export function connect(): Promise<Connection> {
-  return whileOpening(() =>
-    open((connection) => connection.exec(PRAGMAS + CHECK_VERSION).catch(() => migrate(connection))),
-  );
+/** Opens the diary's database, and closes it again if `prepare` fails. */
+export function connect(prepare: (connection: Connection) => Promise<void>): Promise<Connection> {
+  return open(async (connection) => {
+    await connection.exec(PRAGMAS);
+    await prepare(connection);
+  });
 }
 
 /** Opens the file as it is, for reading alone. */

@@ -2,7 +2,8 @@ import { drizzle, type SqliteRemoteDatabase } from 'drizzle-orm/sqlite-proxy';
 import { createJobQueue } from '@/utils/jobQueue';
 import { causeOf, rootError } from '@/utils/refusal';
 import { connect, connectToDamaged, deleteDatabaseFile, type Connection } from './connection';
-import { forgetDiary, plainError, setFilesAside } from './diaryFiles';
+import { forgetDiary, plainError, setFilesAside, whileOpening } from './diaryFiles';
+import { migrate } from './migrations';
 
 /** Only a job given to `read` or `write` holds one, so two jobs never interleave. */
 export type Db = SqliteRemoteDatabase & { connection: Connection };
@@ -12,7 +13,7 @@ let onDamage = (): void => {};
 const inTurn = createJobQueue();
 
 async function openDb(): Promise<Db> {
-  const connection = await connect();
+  const connection = await whileOpening(() => connect(migrate));
   const orm = drizzle(async (sql, params, method) => {
     const rows = await connection.query(sql, params);
     return { rows: method === 'get' ? rows[0] : rows };
@@ -49,6 +50,17 @@ export function read<Result>(job: (db: Db) => Promise<Result>): Promise<Result> 
 /** Like `read`, in a transaction: resolves after the commit, or rejects with nothing changed. */
 export function write<Result>(job: (db: Db) => Promise<Result>): Promise<Result> {
   return read((db) => db.connection.transaction(() => job(db)));
+}
+
+/** The error for damage that the app finds itself, in the words that SQLite has for it. */
+export function damageError(detail: unknown): Error {
+  return new Error(`database disk image is malformed: ${detail}`);
+}
+
+/** Rejects if the file is damaged. A bad index gives no error when read, only a day with less in it. */
+export async function checkIntegrity({ connection }: Db): Promise<void> {
+  const [[verdict]] = await connection.query('PRAGMA integrity_check(1)');
+  if (verdict !== 'ok') throw damageError(verdict);
 }
 
 async function close(): Promise<void> {

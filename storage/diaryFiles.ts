@@ -1,4 +1,4 @@
-import { Directory, Paths } from 'expo-file-system';
+import { Directory, File, Paths } from 'expo-file-system';
 
 // What expo-sqlite has no call for. The browser's twin has more to do.
 
@@ -20,6 +20,17 @@ export function setFilesAside(): void {
   new Directory(Paths.document, DATABASE_FOLDER).rename(`${SET_ASIDE}${Date.now()}`);
 }
 
+/** Beside the database, so that nothing is written into a damaged file, and both go aside as one. */
+const damageMark = (): File => new File(Paths.document, DATABASE_FOLDER, 'damaged');
+
+export function markDamaged(): void {
+  damageMark().create({ intermediates: true, overwrite: true });
+}
+
+export function isMarkedDamaged(): boolean {
+  return damageMark().exists;
+}
+
 /** Notes that a diary has been started, where the system might later clear it. */
 export function rememberDiary(): void {}
 
@@ -29,5 +40,6 @@ export function hadDiary(): boolean {
 
 /** Removes all that is kept about the diary outside its database. */
 export async function forgetDiary(): Promise<void> {
+  if (isMarkedDamaged()) damageMark().delete();
   for (const item of Paths.document.list()) if (item.name.startsWith(SET_ASIDE)) item.delete();
 }

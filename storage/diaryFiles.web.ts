@@ -4,7 +4,12 @@
 const POOL_FOLDER = 'expo-sqlite';
 const POOL_SIZE = 6;
 const SET_ASIDE = 'set-aside';
-const MARKS = { pool: 'diary.pool', started: 'diary.started', setAside: 'diary.setAside' };
+const MARKS = {
+  pool: 'diary.pool',
+  started: 'diary.started',
+  setAside: 'diary.setAside',
+  damaged: 'diary.damaged',
+};
 
 type Movable = FileSystemFileHandle & {
   move(folder: FileSystemDirectoryHandle, name: string): Promise<void>;
@@ -55,6 +60,15 @@ export function plainError(error: unknown): unknown {
 export function setFilesAside(): void {
   localStorage.setItem(MARKS.setAside, 'yes');
   localStorage.removeItem(MARKS.started);
+  localStorage.removeItem(MARKS.damaged);
+}
+
+export function markDamaged(): void {
+  localStorage.setItem(MARKS.damaged, 'yes');
+}
+
+export function isMarkedDamaged(): boolean {
+  return localStorage.getItem(MARKS.damaged) !== null;
 }
 
 export function rememberDiary(): void {
@@ -68,6 +82,7 @@ export function hadDiary(): boolean {
 
 export async function forgetDiary(): Promise<void> {
   localStorage.removeItem(MARKS.started);
+  localStorage.removeItem(MARKS.damaged);
   await folder(SET_ASIDE);
   await (await navigator.storage.getDirectory()).removeEntry(SET_ASIDE, { recursive: true });
 }

@@ -7,6 +7,7 @@ import type { Db } from './database';
 import { putRows } from './rows';
 import { importedSamples, weightEntries } from './schema';
 import { rescoreRange } from './snapshots';
+import { validItem } from './validation';
 
 /** Adds other apps' samples that were never imported before, and scores their days. */
 export async function importSamples(db: Db, samples: HealthSample[]): Promise<ImportResult> {
@@ -17,16 +18,18 @@ export async function importSamples(db: Db, samples: HealthSample[]): Promise<Im
     .filter(({ kg }) => isWeightInRange(kg))
     .sort((a, b) => Date.parse(b.measuredAt) - Date.parse(a.measuredAt));
 
-  const entries = fresh.map(({ externalId, measuredAt, kg }): WeightEntry => ({
-    id: newId(),
-    date: dayOf(measuredAt),
-    kg,
-    source: 'health',
-    externalId,
-    recordedAt: measuredAt,
-    // An import is no edit: in a restore it must lose to a correction made on another phone.
-    updatedAt: measuredAt,
-  }));
+  const entries = fresh.map(({ externalId, measuredAt, kg }): WeightEntry =>
+    validItem('weightEntries', {
+      id: newId(),
+      date: dayOf(measuredAt),
+      kg,
+      source: 'health',
+      externalId,
+      recordedAt: measuredAt,
+      // An import is no edit: in a restore it must lose to a correction made on another phone.
+      updatedAt: measuredAt,
+    }),
+  );
   if (entries.length > 0) {
     await putRows(db, weightEntries, entries);
     await putRows(db, importedSamples, fresh);

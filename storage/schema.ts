@@ -161,7 +161,6 @@ export const settings = sqliteTable('settings', {
   healthWrite: flag('health_write'),
   onboarded: flag('onboarded'),
   lastBackupAt: text('last_backup_at'),
-  damageSeen: flag('damage_seen'),
   reportLabel: text('report_label').notNull(),
   reportSections: list<Section>('report_sections'),
 });

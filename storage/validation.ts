@@ -1,5 +1,5 @@
 import * as z from 'zod/mini';
-import { DAILY_KINDS, KINDS, type DailyKind } from '@/constants/kinds';
+import { DAILY_KINDS, KINDS, RECORD_LISTS, type DailyKind } from '@/constants/kinds';
 import {
   BRISTOL_TYPES,
   COMPLICATIONS,
@@ -13,6 +13,7 @@ import type { Backup, BackupList } from '@/types/backup';
 import type { TimedRecord } from '@/types/records';
 import { APPEARANCES, LOCALES, WEIGHT_UNITS } from '@/types/settings';
 import { dayOf, utcOffsetAt } from '@/utils/days';
+import { Refusal } from '@/utils/refusal';
 import { NOTE_LIMIT, noteLength, tidyNote } from '@/utils/validation';
 import { isWeightInRange } from '@/utils/weight';
 
@@ -153,26 +154,36 @@ export const ITEM_SCHEMAS = {
     enabled: z.boolean(),
     updatedAt: instant,
   }),
-} satisfies Record<BackupList, z.ZodMiniType>;
+} satisfies { [List in BackupList]: z.ZodMiniType<Backup[List][number]> };
+
+/** Each list of a backup, as a whole file holds it. Only the diary's own must be there. */
+const LISTS = Object.fromEntries(
+  Object.entries<z.ZodMiniType>(ITEM_SCHEMAS).map(([name, item]) => {
+    const required = RECORD_LISTS.some((list) => list === name);
+    return [name, required ? z.array(item) : z._default(z.array(item), [])];
+  }),
+) as unknown as { [List in BackupList]: z.ZodMiniType<Backup[List]> };
+
+/** An item as a restore would read it. Every save passes here, so whatever is saved also restores. */
+export function validItem<List extends BackupList>(
+  list: List,
+  item: unknown,
+): Backup[List][number] {
+  const result = ITEM_SCHEMAS[list].safeParse(item);
+  if (result.success) return result.data;
+  throw new Refusal('backup.unstorable', { field: String(result.error.issues[0].path[0]) });
+}
+
+export const preferencesSchema = z.partial(
+  z.object({
+    locale: z.literal(LOCALES),
+    weightUnit: z.literal(WEIGHT_UNITS),
+    appearance: z.literal(APPEARANCES),
+  }),
+);
 
 export const backupSchema: z.ZodMiniType<Backup> = z.object({
   exportedAt: z.optional(instant),
-  bowelMovements: z.array(ITEM_SCHEMAS.bowelMovements),
-  painReadings: z.array(ITEM_SCHEMAS.painReadings),
-  dailyAssessments: z.array(ITEM_SCHEMAS.dailyAssessments),
-  weightEntries: z.array(ITEM_SCHEMAS.weightEntries),
-  notes: z.array(ITEM_SCHEMAS.notes),
-  deletions: z._default(z.array(ITEM_SCHEMAS.deletions), []),
-  importedSampleIds: z._default(z.array(ITEM_SCHEMAS.importedSampleIds), []),
-  reminders: z._default(z.array(ITEM_SCHEMAS.reminders), []),
-  settings: z._default(
-    z.partial(
-      z.object({
-        locale: z.literal(LOCALES),
-        weightUnit: z.literal(WEIGHT_UNITS),
-        appearance: z.literal(APPEARANCES),
-      }),
-    ),
-    {},
-  ),
+  ...LISTS,
+  settings: z._default(preferencesSchema, {}),
 });

@@ -9,7 +9,7 @@ interface DiaryStatus {
   progress: number;
   /** Why the diary would not open, or is covered by the screen about its damage. */
   failure: DiaryFailure | null;
-  /** The screen about damage interrupts only once. */
+  /** The screen about damage interrupts only once. From then on, a line stays in view. */
   damageSeen: boolean;
   /** A diary was started here, and its storage has since come back empty. */
   vanished: boolean;

@@ -120,15 +120,17 @@ export function syncReminders(): Thunk {
   });
 }
 
-/** Asks for permission if any reminder is on, and switches off only if refused. Never rejects. */
-export function scheduleRestoredReminders(): Thunk {
-  return orToast(async (dispatch) => {
+/** Asks for permission if any reminder is on. Returns the ids of those that will not arrive. */
+export function scheduleRestoredReminders(): Thunk<Promise<string[]>> {
+  return async (dispatch) => {
     if ((await read(readReminders)).some(({ enabled }) => enabled)) {
       const access = await askAccess().catch(refuse('notScheduled'));
       if (access === 'denied') await write(switchOffReminders);
     }
     await dispatch(rescheduleReminders());
-  });
+    const reminders = await read(readReminders);
+    return reminders.flatMap(({ id, notificationIds }) => (notificationIds.length > 0 ? [] : id));
+  };
 }
 
 /** Asks for permission if need be. Without it, the reminder is saved as disabled. */

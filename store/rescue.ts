@@ -1,22 +1,18 @@
 import { restartApp } from '@/device/restart';
-import { backUpLists } from '@/storage/backup/make';
-import { setDatabaseAside } from '@/storage/database';
+import { backupFileOf } from '@/storage/backup/make';
 import { salvageDiary } from '@/storage/backup/salvage';
-import type { Loss } from '@/types/backup';
-import type { Instant } from '@/types/records';
+import { setDatabaseAside } from '@/storage/database';
+import type { BackupFile, Loss } from '@/types/backup';
 import { entriesOf } from '@/utils/entries';
-import type { Thunk } from '.';
-import { offerBackup } from './backup';
 
 /** Backs up what can be read of a diary that is damaged, or will not open. */
-export function shareWhatCanBeRead(
-  onRead: (entries: number, losses: Loss[]) => void,
-): Thunk<Promise<Instant>> {
-  return async (_, getState) => {
-    const { lists, losses } = await salvageDiary();
-    onRead(entriesOf(lists).length, losses);
-    return offerBackup(backUpLists(lists, getState().settings));
-  };
+export async function rescueDiary(): Promise<{
+  file: BackupFile;
+  entries: number;
+  losses: Loss[];
+}> {
+  const { lists, settings, losses } = await salvageDiary();
+  return { file: backupFileOf(lists, settings), entries: entriesOf(lists).length, losses };
 }
 
 export async function setAsideAndRestart(): Promise<void> {

@@ -5,7 +5,7 @@ import { i18n } from '@/locales';
 import { write } from '@/storage/database';
 import { rememberDiary } from '@/storage/diaryFiles';
 import { patchSettings } from '@/storage/settings';
-import type { Settings } from '@/types/settings';
+import { PREFERENCES, type Preference, type Settings } from '@/types/settings';
 import type { Thunk } from '.';
 
 export function firstLaunchSettings(): Settings {
@@ -18,7 +18,6 @@ export function firstLaunchSettings(): Settings {
     healthWrite: false,
     onboarded: false,
     lastBackupAt: null,
-    damageSeen: false,
     reportLabel: '',
     reportSections: [...SECTIONS],
   };
@@ -43,5 +42,14 @@ export function applySettings(settings: Settings): Thunk<void> {
 export function saveSettings(patch: Partial<Settings>): Thunk {
   return async (dispatch, getState) => {
     dispatch(applySettings(await write((db) => patchSettings(db, getState().settings, patch))));
+  };
+}
+
+/** A choice made in Settings, which a restore then leaves alone. */
+export function choosePreferences(patch: Partial<Pick<Settings, Preference>>): Thunk {
+  return (dispatch, getState) => {
+    const own = getState().settings.ownPreferences;
+    const ownPreferences = PREFERENCES.filter((name) => name in patch || own.includes(name));
+    return dispatch(saveSettings({ ...patch, ownPreferences }));
   };
 }

@@ -26,4 +26,6 @@ export type EntryOf<Kind extends EntryKind> = Extract<Entry, { kind: Kind }>;
 export interface Change {
   before: Entry | null;
   after: Entry | null;
+  /** When the empty place that an add filled had been deleted. Undo puts that back too. */
+  deletedAt?: Instant;
 }

@@ -25,8 +25,6 @@ export interface Settings {
   healthWrite: boolean;
   onboarded: boolean;
   lastBackupAt: Instant | null;
-  /** The user was told that the diary is damaged, and carried on. */
-  damageSeen: boolean;
   /** What the last report was made with, which the next one starts from. */
   reportLabel: string;
   reportSections: Section[];

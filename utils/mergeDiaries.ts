@@ -1,13 +1,9 @@
 import isEqual from 'fast-deep-equal';
-import type { Backup, RestoreCounts, Tally } from '@/types/backup';
-import type { Entry } from '@/types/entry';
-import type { Day, Instant } from '@/types/records';
+import type { Item, ItemGroup, ReminderItem, RestoreEffects } from '@/types/backup';
+import type { Instant } from '@/types/records';
 import { dayOfEntry } from './entries';
 import { sameSchedule } from './reminders';
 import { stampAfter } from './stamps';
-
-type ReminderItem = { kind: 'reminder' } & Backup['reminders'][number];
-export type Item = Entry | ReminderItem;
 
 /** The user's last action on one key. A delete has no item. */
 export interface Version {
@@ -21,14 +17,14 @@ export interface Merge {
   items: Item[];
   /** What to write, with the item that each version replaces. */
   writes: (Version & { replaced: Item | null })[];
-  counts: RestoreCounts;
+  effects: Omit<RestoreEffects, 'settings'>;
 }
 
 type Versions = Map<string, Version>;
 
 /** Each phone works these out for itself, without a new stamp. */
-const LOCAL_FIELDS = ['loggedOn', 'enabled'];
-const UNSEEN_FIELDS = ['id', 'loggedOn', 'createdAt', 'updatedAt'];
+const LOCAL_FIELDS = ['loggedOn', 'utcOffset', 'enabled'];
+const UNSEEN_FIELDS = ['id', 'loggedOn', 'utcOffset', 'createdAt', 'updatedAt'];
 
 function fieldsOf(item: Item, except: string[]): [string, unknown][] {
   return Object.entries(item)
@@ -40,7 +36,10 @@ function looksTheSame(a: Item, b: Item): boolean {
   return isEqual(a, b) || isEqual(fieldsOf(a, UNSEEN_FIELDS), fieldsOf(b, UNSEEN_FIELDS));
 }
 
-/** The later stamp wins. A tie goes by content, so that every phone settles it alike. */
+/**
+ * The later stamp wins. So that every phone settles a tie alike, an edit beats a delete,
+ * and two edits go by content.
+ */
 function beats(rival: Version, held: Version | undefined): boolean {
   if (!held) return true;
   if (rival.stamp !== held.stamp) return rival.stamp > held.stamp;
@@ -82,71 +81,72 @@ function dropTwins(merged: Versions): void {
   }
 }
 
-/** How a write shows to the user, if at all. */
-function effectOf(
-  { item, replaced }: Merge['writes'][number],
-  before: Versions,
-  after: Versions,
-): keyof Tally | null {
-  if (!item) return replaced && !twinOf(replaced, after) ? 'removed' : null;
-  const earlier = replaced ?? twinOf(item, before);
-  if (!earlier) return 'added';
-  return looksTheSame(earlier, item) ? null : 'changed';
+export function groupOf(item: Item): ItemGroup {
+  return item.kind === 'reminder' ? 'reminders' : dayOfEntry(item);
 }
 
-const noTally = (): Tally => ({ added: 0, changed: 0, removed: 0 });
+/** Notes how a write shows to the user, if at all. */
+function noteEffect(
+  effects: Merge['effects'],
+  { item, replaced }: Merge['writes'][number],
+  held: Versions,
+  merged: Versions,
+): void {
+  if (!item) {
+    if (replaced && !twinOf(replaced, merged)) effects.removed.push(replaced);
+    return;
+  }
+  const before = replaced ?? twinOf(item, held);
+  if (!before) effects.added.push(item);
+  else if (!looksTheSame(before, item)) effects.changed.push({ before, after: item });
+}
 
-/** Merges a file into the diary, key by key. `bringBack` also undoes the deletes made here. */
+/** Merges a file into the diary, key by key. In the groups of `bringBack`, it also undoes deletes. */
 export function mergeDiaries(
   stored: Version[],
   incoming: Version[],
-  { bringBack, today }: { bringBack: boolean; today: Day },
+  bringBack: ItemGroup[],
 ): Merge {
-  const counts: RestoreCounts = {
-    entries: noTally(),
-    reminders: noTally(),
-    deletedHere: 0,
+  const effects: Merge['effects'] = {
+    added: [],
+    changed: [],
+    removed: [],
+    deletedHere: [],
     newerHere: 0,
-    futureDays: [],
+    emptyFile: incoming.every(({ item }) => !item),
   };
   const [held, offered] = [latestOf(stored), latestOf(incoming)];
   const merged = latestOf(offered.values(), held);
 
-  for (const { key, item } of offered.values()) {
+  for (const { key, stamp: offeredAt, item } of offered.values()) {
     const winner = merged.get(key)!;
-    if (!item || winner.item === item) continue;
+    if (!item || winner.stamp === offeredAt) continue;
     if (winner.item) {
-      if (!looksTheSame(winner.item, item)) counts.newerHere += 1;
+      if (!looksTheSame(winner.item, item)) effects.newerHere += 1;
     } else if (!twinOf(item, merged)) {
       const stamp = stampAfter(winner.stamp);
-      if (bringBack) merged.set(key, { key, stamp, item: { ...item, updatedAt: stamp } });
-      else counts.deletedHere += 1;
+      if (!bringBack.includes(groupOf(item))) effects.deletedHere.push(item);
+      else merged.set(key, { key, stamp, item: { ...item, updatedAt: stamp } });
     }
   }
   dropTwins(merged);
 
-  const merge: Merge = { items: [], writes: [], counts };
+  const merge: Merge = { items: [], writes: [], effects };
   for (const version of merged.values()) {
-    const { key, stamp, item } = version;
-    if (item) merge.items.push(item);
-    const previous = held.get(key);
-    if (version !== previous)
-      merge.writes.push({ key, stamp, item, replaced: previous?.item ?? null });
+    if (version.item) merge.items.push(version.item);
+    const previous = held.get(version.key);
+    if (version !== previous) merge.writes.push({ ...version, replaced: previous?.item ?? null });
   }
-  for (const write of merge.writes) {
-    const effect = effectOf(write, held, merged);
-    const subject = write.item ?? write.replaced;
-    if (!effect || !subject) continue;
-    counts[subject.kind === 'reminder' ? 'reminders' : 'entries'][effect] += 1;
-    if (effect !== 'removed' && subject.kind !== 'reminder' && isAfter(subject, today)) {
-      counts.futureDays.push(dayOfEntry(subject));
-    }
-  }
-  counts.futureDays.sort();
+  for (const write of merge.writes) noteEffect(effects, write, held, merged);
   return merge;
 }
 
-function isAfter(entry: Entry, today: Day): boolean {
-  // Comparing text first spares nearly every entry the local-time maths.
-  return ('date' in entry ? entry.date : entry.occurredAt) > today && dayOfEntry(entry) > today;
+/** A preview's effects, once the deleted items of some groups are to be brought back. */
+export function withBroughtBack(effects: RestoreEffects, groups: ItemGroup[]): RestoreEffects {
+  const isBack = (item: Item): boolean => groups.includes(groupOf(item));
+  return {
+    ...effects,
+    added: [...effects.added, ...effects.deletedHere.filter(isBack)],
+    deletedHere: effects.deletedHere.filter((item) => !isBack(item)),
+  };
 }

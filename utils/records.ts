@@ -10,7 +10,7 @@ export function noRecords(): DiaryRecords {
 }
 
 export function countRecords(records: DiaryRecords): number {
-  return Object.values(records).reduce((sum: number, list: unknown[]) => sum + list.length, 0);
+  return RECORD_LISTS.reduce((sum, list) => sum + records[list].length, 0);
 }
 
 export function isEmpty(records: DiaryRecords): boolean {

@@ -15,7 +15,10 @@ export class Refusal extends Error {
 /** SQLite, the file systems and the browser give their causes only as text. */
 const CAUSES = [
   ['noStorage', /disk is full|no space|ENOSPC|out of space|enough space|quota/i],
-  ['damaged', /disk image is malformed|malformed database|not a database|unsupported file format/],
+  [
+    'damaged',
+    /is malformed|malformed (database|JSON)|not a database|no such (table|column)|unsupported file format/,
+  ],
   // A browser lets one tab at a time hold the database's files.
   ['otherTab', /Access Handle|NoModificationAllowed/i],
   ['unreachable', /disk I\/O|unable to open database|readonly database|database is locked/],

@@ -1,14 +1,16 @@
 import { getDocumentAsync } from 'expo-document-picker';
 import { act, screen } from 'expo-router/testing-library';
+import { BackHandler, Platform } from 'react-native';
 import { sampleDiary } from '@/scripts/sampleDiary';
 import { closeDatabase, read, write } from '@/storage/database';
 import { putDraft } from '@/storage/drafts';
 import { changeReminder, readReminders } from '@/storage/reminders';
 import { launch, launchAndOnboard, relaunch, tap, type, wait } from '../support/app';
-import { fileOf } from '../support/backups';
+import { backUp, fileOf } from '../support/backups';
+import { commitChange } from '../support/changes';
 import { setClock } from '../support/device';
-import { note } from '../support/entries';
-import { files } from '../support/files';
+import { add, bowel, note, wellBeing } from '../support/entries';
+import { files, fileSystem, PICKED_FOLDER } from '../support/files';
 import { notifier } from '../support/notifications';
 import { disk } from '../support/sqlite';
 import { storedDiary, storedTotals } from '../support/stored';
@@ -99,45 +101,82 @@ test('Delete all says so if the phone will not cancel a reminder', async () => {
   shown('problem').toHaveTextContent(/an old reminder may still arrive/);
 });
 
-test('a restore over entries shows a preview first, and keeps the settings', async () => {
+test('a restore over entries shows a preview first, and keeps the settings chosen here', async () => {
   await launchAndOnboard();
-  await tap('quick-bristol-4', 'tab-settings');
+  await tap('quick-bristol-4', 'tab-settings', 'unit-st', 'locale-en-GB');
   const file = fileOf({ notes: [note(STAMP, REMARK)], reminders: [REMINDER], settings: AMERICAN });
   await choose(file);
-  shown('restore-preview').toHaveTextContent('Adds 1 entry and 1 reminder.');
+  shown('restore-preview').toHaveTextContent(
+    'Adds 1 entry and 1 reminder. Takes its settings: Dark.',
+  );
   expect(files.uris()).toEqual([]);
   await tap('cancel');
   expect(disk.rows('SELECT id FROM notes UNION SELECT id FROM reminders')).toEqual([]);
 
   await choose(file);
   await tap('confirm');
-  shown('toast').toHaveTextContent('Added 1 entry and 1 reminder.');
-  for (const kept of ['locale-en-GB', 'unit-kg', 'appearance-system']) shown(kept).toBeChecked();
+  shown('toast').toHaveTextContent('Added 1 entry and 1 reminder. Took its settings: Dark.');
+  for (const kept of ['locale-en-GB', 'unit-st', 'appearance-dark']) shown(kept).toBeChecked();
   await choose(fileOf({ reminders: [REMINDER, { ...REMINDER, id: 'twin' }] }));
   await tap('confirm', 'tab-today');
   expect(screen.getAllByTestId('entry-row')).toHaveLength(2);
   expect([(await read(readReminders)).length, notifier.scheduled.length]).toEqual([1, 1]);
 });
 
-test('what was deleted here comes back only when that is switched on', async () => {
-  const file = fileOf({ notes: [note(STAMP, REMARK)] });
-  await launch();
+test('days deleted here come back only if ticked, and the totals follow the ticks', async () => {
+  const onPurpose = bowel('2026-02-10T08:00Z', 4);
+  const byMistake = ['23T08', '23T09', '24T08'].map((time) => bowel(`2026-02-${time}:00Z`, 7));
+  await launchAndOnboard();
+  await add(onPurpose, ...byMistake);
+  const file = await backUp();
+  for (const before of [onPurpose, ...byMistake]) await commitChange({ before, after: null });
+  await tap('tab-settings');
   await choose(file);
-  await tap('entry-row', 'delete', 'tab-settings');
-  await choose(file);
-  shown('bring-back').not.toBeChecked();
+  shown('bring-back-2026-02-10').toHaveTextContent(/Tue 10 Feb 2026.*08:00 Type 4/);
+  shown('bring-back-2026-02-23').not.toBeChecked();
+  shown('restore-preview').toHaveTextContent('Adds and changes no entries.');
+  await tap('bring-back-2026-02-23', 'bring-back-2026-02-24');
+  shown('restore-preview').toHaveTextContent('Adds 3 entries.');
   await tap('confirm');
-  expect(await storedTotals()).toEqual({});
-  await choose(file);
-  await tap('bring-back', 'confirm', 'tab-today');
-  shown('entry-row').toHaveTextContent(new RegExp(REMARK));
+  shown('toast').toHaveTextContent(/^Added 3 entries. 1 item that you deleted or moved was not/);
+  expect(Object.keys(await storedTotals())).toEqual(['2026-02-23', '2026-02-24']);
+});
+
+test('the preview names, by day, what will be changed, moved and removed', async () => {
+  const [moved, removed] = [bowel('2026-03-01T08:00Z', 6), note('2026-03-02T09:00Z', REMARK)];
+  await launchAndOnboard();
+  await add(wellBeing('2026-03-02', 1), moved, removed);
+  const later = '2026-03-03T15:00:00.000Z';
+  await tap('tab-settings');
+  await choose(
+    fileOf({
+      dailyAssessments: [{ date: '2026-03-02', wellBeing: 4, wellBeingAt: later }],
+      bowelMovements: [{ ...bowel('2026-02-28T08:00Z', 6), id: moved.id, updatedAt: later }],
+      deletions: [{ key: `note-${removed.id}`, deletedAt: later }],
+    }),
+  );
+  shown('losses').toHaveTextContent(
+    new RegExp(
+      `Mon 2 Mar 2026Changes Slightly below par.* to Terrible.*Removes 09:00 Note .${REMARK}.*Sun 1 Mar 2026Moves 08:00 Type 6.* to Sat 28 Feb 2026`,
+    ),
+  );
+  shown('restore-preview').toHaveTextContent('Changes 2 entries. Removes 1 entry.');
+});
+
+test('a unit that was changed here stays, though the only entry is deleted', async () => {
+  await launchAndOnboard();
+  await tap('quick-bristol-4', 'entry-row', 'delete', 'tab-settings', 'unit-st');
+  await relaunch();
+  await tap('tab-settings');
+  await choose(fileOf({ notes: [note(STAMP, REMARK)], settings: AMERICAN }));
+  for (const now of ['unit-st', 'locale-en-US']) shown(now).toBeChecked();
 });
 
 test('the file’s settings apply after Start, while the diary has no entries', async () => {
   await launchAndOnboard();
   await tap('tab-settings');
   await choose(fileOf({ notes: [note(STAMP, REMARK)], settings: AMERICAN }));
-  shown('toast').toHaveTextContent('Added 1 entry. The backup’s settings now apply.');
+  shown('toast').toHaveTextContent('Added 1 entry. Took its settings: US English, lb, Dark.');
   for (const taken of ['locale-en-US', 'unit-lb', 'appearance-dark']) shown(taken).toBeChecked();
 });
 
@@ -150,6 +189,9 @@ test.each([
   await choose(fileOf({ reminders: [REMINDER], settings: AMERICAN }));
   expect([notifier.prompts, notifier.scheduled.length]).toEqual([1, Number(enabled)]);
   expect(await read(readReminders)).toMatchObject([{ enabled }]);
+  shown('toast').toHaveTextContent(
+    `Added 1 reminder.${enabled ? '' : ' 1 restored reminder is off. See Reminders in Settings.'}`,
+  );
 });
 
 test.each([
@@ -184,7 +226,8 @@ test('a cancelled, failed or refused restore stays at first launch, and keeps no
 test('a backup counts as made only once it has arrived', async () => {
   await launchAndOnboard();
   await tap('tab-settings', 'backup', 'cancel');
-  expect([files.shared.length, files.uris()]).toEqual([1, []]);
+  // The receiving app may still be reading it.
+  expect([files.shared.length, files.uris()]).toEqual([1, [files.shared[0].uri]]);
 
   files.writesLeft = 0;
   await tap('backup');
@@ -196,6 +239,52 @@ test('a backup counts as made only once it has arrived', async () => {
   await tap('backup', 'confirm');
   shown('problem').toHaveTextContent(/Your backup file is fine/);
   shown('last-backup').toHaveTextContent('No backup made yet');
+});
+
+test('on Android alone, a backup can be saved to a folder, which counts as made', async () => {
+  await launchAndOnboard();
+  await tap('quick-bristol-7', 'tab-settings');
+  if (Platform.OS !== 'android') return expect(screen.queryByTestId('backup-to-folder')).toBeNull();
+  const cancel = {
+    code: 'ERR_PICKER_CANCELLED',
+    message: 'The file picker was cancelled by the user',
+  };
+  fileSystem.Directory.pickDirectoryAsync.mockRejectedValueOnce(cancel);
+  await tap('backup-to-folder');
+  expect(screen.queryByTestId('problem')).toBeNull();
+  files.writesLeft = 0;
+  await tap('backup-to-folder');
+  shown('problem').toHaveTextContent(/Not enough storage/);
+  shown('last-backup').toHaveTextContent('No backup made yet');
+  expect(files.uris()).toEqual([]);
+
+  files.writesLeft = Infinity;
+  await tap('backup-to-folder');
+  const saved = files.contents.get(`${PICKED_FOLDER}/diary-backup-2026-03-03.json`);
+  expect(JSON.parse(saved).bowelMovements).toHaveLength(1);
+  shown('last-backup').toHaveTextContent(/Last made 3 Mar 2026/);
+});
+
+test.each([
+  ['Delete all', 'cancel', deleteAll],
+  [
+    'a reminder’s Save',
+    'schedule',
+    () => tap('tab-settings', 'open-reminders', 'add-reminder', 'save'),
+  ],
+])('while %s waits on the phone, no other screen can be reached', async (_, call, begin) => {
+  const listen = jest.spyOn(BackHandler, 'addEventListener');
+  await launch();
+  await choose(fileOf({ reminders: [REMINDER] }));
+  notifier.faults[call] = 'hangs';
+  await begin();
+  await tap('scrim');
+  shown('waiting').toBeOnTheScreen();
+  expect(screen.queryByTestId('back')).toBeNull();
+  // Android's Back is taken, and does nothing.
+  expect(listen.mock.lastCall[1]()).toBe(true);
+  await wait(25_000);
+  expect(screen.queryByTestId('waiting')).toBeNull();
 });
 
 test('a copy that a kill left behind is gone at the next start', async () => {

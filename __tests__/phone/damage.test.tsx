@@ -40,10 +40,29 @@ test('a backup of a damaged diary gives the cause, then what can be read and wha
   shown('rescue-report').toHaveTextContent(
     new RegExp(`Missing: ${lost} of your bowel movements, \\d`),
   );
-  expect(files.uris()).toEqual([]);
+  expect(files.uris()).not.toContain(files.shared[0].uri);
 
   await tap('retry', 'tab-today', 'quick-bristol-7');
   shown('entry-row').toHaveTextContent(/Type 7/);
+  shown('damage-line').toHaveTextContent(/scores may be wrong/);
+  await relaunch();
+  await tap('damage-line', 'set-aside', 'confirm');
+  await relaunch();
+  await tap('start');
+  expect(screen.queryByTestId('damage-line')).toBeNull();
+});
+
+test.each([
+  ['can be read', () => {}, { locale: 'en-GB', weightUnit: 'st', appearance: 'dark' }],
+  ['are lost', () => disk.open.exec('DROP TABLE settings'), {}],
+])('when the settings %s, a rescue writes only what it read', async (_, harm, settings) => {
+  await launchAndOnboard();
+  await tap('quick-bristol-7', 'tab-settings', 'unit-st', 'appearance-dark');
+  harm();
+  disk.open.exec('DROP TABLE notes');
+  await relaunch();
+  await tap('rescue', 'confirm');
+  expect(JSON.parse(files.shared[0].text).settings).toEqual(settings);
 });
 
 test('damage that a save meets is shown once, and the form keeps its text', async () => {
@@ -106,7 +125,7 @@ test.each([
     shown('failure').toHaveTextContent(/would not openNot enough storage\. Free some space/);
     expect(screen.queryByTestId('set-aside')).toBeNull();
     await tap('rescue', 'confirm');
-    shown('rescue-report').toHaveTextContent(/Nothing was found to be missing/);
+    shown('rescue-report').toHaveTextContent(/Some entries may be missing/);
 
     disk.onStatement = null;
     await relaunch();

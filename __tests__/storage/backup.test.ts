@@ -1,13 +1,28 @@
 import * as fc from 'fast-check';
+import { BACKUP_LIMIT_BYTES } from '@/constants/backup';
+import { ENTRY_KINDS } from '@/constants/kinds';
 import { i18n } from '@/locales';
 import { sampleDiary } from '@/scripts/sampleDiary';
 import { destroyDatabase } from '@/storage/database';
+import { backupFileOf } from '@/storage/backup/make';
 import { parseBackup } from '@/storage/backup/parse';
+import { noRecords } from '@/utils/records';
 import { explainFailure } from '@/utils/refusal';
 import { tidyNote } from '@/utils/validation';
-import { backUp, fileOf, restore } from '../support/backups';
+import { backUp, fileOf, NO_EFFECT, restore } from '../support/backups';
 import { setClock } from '../support/device';
-import { add, bowel, complications, mass, note, pain, weight, wellBeing } from '../support/entries';
+import {
+  add,
+  bowel,
+  complications,
+  mass,
+  noMovement,
+  note,
+  pain,
+  signs,
+  weight,
+  wellBeing,
+} from '../support/entries';
 import { storedDiary, storedRecords, storedTotals } from '../support/stored';
 
 const DAY = '2026-03-03';
@@ -38,11 +53,62 @@ test('backup, wipe and restore give the same diary and scores', async () => {
       expect(await storedTotals()).toEqual({});
       await restore(file);
       expect(await storedDiary()).toEqual(before);
-      expect((await restore(file)).entries).toEqual({ added: 0, changed: 0, removed: 0 });
+      expect(await restore(file)).toMatchObject(NO_EFFECT);
       expect(await storedDiary()).toEqual(before);
     }),
     { seed: 1997, numRuns: 20 },
   );
+});
+
+test('whatever can be saved also restores, and the rest is refused by name', async () => {
+  const valid = {
+    bowel: bowel(at('08:00'), 7),
+    pain: pain(at('08:00'), 3, ['RLQ']),
+    'no-movement': noMovement(DAY),
+    'well-being': wellBeing(DAY, 1),
+    mass: mass(DAY, 0),
+    complications: complications(DAY, []),
+    signs: signs(DAY, ['vomiting']),
+    weight: weight(DAY, 70),
+    note: note(at('08:00'), 'Soup', true),
+  };
+  expect(Object.keys(valid)).toEqual(ENTRY_KINDS);
+  const ODD = {
+    string: ['', ' a ', '0000-06-01', '1961-02-30', '1961-02-03', '0000-06-01T00:00:00.000Z'],
+    number: [-1, 0, 2.5, 11, 1440],
+    boolean: [false, 'yes'],
+    object: [[], ['gout'], ['LLQ', 'RUQ', 'LLQ'], ['blockage', 'fever'], ['abscess', 'abscess']],
+  };
+  const outcomes = { saved: 0, refused: 0 };
+  for (const { kind, ...fields } of Object.values<any>(valid)) {
+    for (const [field, value] of Object.entries(fields)) {
+      for (const odd of value === null ? [] : ODD[typeof value]) {
+        // No picker gives a time that is not one.
+        if (field === 'occurredAt' && Number.isNaN(Date.parse(odd))) continue;
+        await destroyDatabase();
+        const refusal = await add({ kind, ...fields, [field]: odd }).catch((error) => error);
+        outcomes[refusal ? 'refused' : 'saved'] += 1;
+        if (refusal) expect(explainFailure(refusal, i18n.t)).toMatch(/valid [a-z]|future|empty/);
+        const [before, file] = [await storedDiary(), await backUp()];
+        await destroyDatabase();
+        await restore(file);
+        expect(await storedDiary()).toEqual(before);
+      }
+    }
+  }
+  expect(Math.min(outcomes.saved, outcomes.refused)).toBeGreaterThan(30);
+});
+
+test('an unanswered flag is backed up as null, not as false', async () => {
+  await add(wellBeing(DAY, 1));
+  expect(JSON.parse(await backUp()).dailyAssessments).toMatchObject([{ noMovement: null }]);
+});
+
+test('a diary too large to restore gets the reason, and no file', () => {
+  // Under the limit in characters, and over it in bytes.
+  const long = note(at('08:00'), 'é'.repeat(2000));
+  const notes = Array(Math.ceil(BACKUP_LIMIT_BYTES / 4000)).fill(long);
+  expect(() => backupFileOf({ ...noRecords(), notes } as never, {})).toThrow('diaryTooLarge');
 });
 
 test('a file as an editor saves it reads the same as a clean one', async () => {
@@ -61,7 +127,7 @@ test('a format 1 file restores without its optional fields', async () => {
     weightEntries: [{ id: 'w', date: DAY, kg: 61.5, source: 'manual' }],
     notes: [{ id: 'n', occurredAt: at('09:00'), text: 'Soup' }],
   };
-  expect((await restore(fileOf(file, 1))).entries.added).toBe(3);
+  expect((await restore(fileOf(file, 1))).added).toHaveLength(3);
   expect(await storedRecords()).toMatchObject({
     dailyAssessments: [{ wellBeing: 2, abdominalMass: null, complications: null }],
     weightEntries: [{ kg: 61.5, externalId: null }],
@@ -123,6 +189,7 @@ test.each([
 test('every field of a backup has an everyday name for its refusal', async () => {
   await add(good, pain(at('08:00'), 3), note(at('09:00'), 'a'), weight(DAY, 70));
   await add(wellBeing(DAY, 1), mass(DAY, 0), complications(DAY, []));
+  await add(signs(DAY, ['fever']), noMovement(DAY));
   const file = {
     ...JSON.parse(await backUp()),
     deletions: [{ key: 'note-a', deletedAt: at('09:00') }],

@@ -1,8 +1,8 @@
 import { commitChange, revertChange } from '../support/changes';
 import { commitChanges, revertChanges } from '@/storage/changes';
-import { closeDatabase, read } from '@/storage/database';
-import { readDay, readLastRegions } from '@/storage/records';
-import { entriesOf, keyOf } from '@/utils/entries';
+import { closeDatabase, read, write } from '@/storage/database';
+import { putRecords, readDay, readLastRegions } from '@/storage/records';
+import { entriesOf, keyOf, recordsOf } from '@/utils/entries';
 import { ENTRY_KINDS } from '@/constants/kinds';
 import { setClock } from '../support/device';
 import {
@@ -142,8 +142,11 @@ test.each([
   wellBeing(DAY, 5),
   mass(DAY, 4),
   weight(DAY, 19),
-])('the database itself refuses an impossible $kind', async (entry) => {
-  await expect(add(entry)).rejects.toThrow('CHECK constraint failed');
+])('a save and the database itself both refuse an impossible $kind', async (entry) => {
+  await expect(add(entry)).rejects.toThrow('backup.unstorable');
+  await expect(write((db) => putRecords(db, recordsOf([entry])))).rejects.toThrow(
+    'CHECK constraint failed',
+  );
 });
 
 test('writes that overlap all land', async () => {

@@ -11,7 +11,7 @@ test('shared text goes to the sheet as a file, and only the last copy is kept', 
 
 test('text that does not fit is not shared, and leaves no part behind', async () => {
   files.writesLeft = 0;
-  await expect(shareText('a.json', '{"a":1}', 'application/json')).rejects.toThrow('No space');
+  await expect(shareText('a.json', '{"a":1}', 'application/json')).rejects.toThrow('noStorage');
   expect([files.shared, files.uris()]).toEqual([[], []]);
 });
 

@@ -33,7 +33,7 @@ const WRITES = {
   'a moved entry': () =>
     commitChange({
       before: movement,
-      after: { ...movement, occurredAt: '2026-03-01T10:00:00.000Z' },
+      after: { ...bowel('2026-03-01T10:00Z', 7), id: movement.id },
     }),
   'moved well-being': () =>
     commitChange({ before: wellBeing(DAY, 1), after: wellBeing('2026-03-01', 1) }),

@@ -1,13 +1,18 @@
 // The fixtures were made by the app itself, one pair for each released format. Never regenerate them.
 import { readFileSync } from 'node:fs';
+import { BACKUP_VERSION } from '@/constants/backup';
+import { UPGRADES } from '@/storage/backup/upgrade';
 import { read } from '@/storage/database';
 import { readFiles } from '@/storage/generatedFiles';
+import { MIGRATIONS } from '@/storage/migrations';
 import { readSettingsAndZone } from '@/storage/settings';
 import { regroupDays } from '@/storage/snapshots';
+import { loggedAtNight } from '@/utils/days';
 import { backUp, restore } from '../support/backups';
+import { setZone } from '../support/device';
 import { add, bowel } from '../support/entries';
 import { disk } from '../support/sqlite';
-import { storedTotals } from '../support/stored';
+import { storedRecords, storedTotals } from '../support/stored';
 
 const fixture = (name) => readFileSync(`${__dirname}/../fixtures/${name}`);
 const storedSettings = async () => (await read(readSettingsAndZone)).stored;
@@ -23,6 +28,7 @@ const upgraded = ({ updatedAt, complications, ...answers }) => ({
 const RELEASES = [
   { version: 1, answersOf: upgraded },
   { version: 2, answersOf: (answers) => answers },
+  { version: 3, answersOf: (answers) => answers },
 ];
 
 describe.each(RELEASES)('format $version', ({ version, answersOf }) => {
@@ -51,4 +57,40 @@ describe.each(RELEASES)('format $version', ({ version, answersOf }) => {
     await restore(file);
     await expectWholeDiary();
   });
+});
+
+describe('a changed shape needs a new version, with its steps and fixtures', () => {
+  test('the database, the backup and the fixtures are at one version', () => {
+    const versions = [MIGRATIONS.length, UPGRADES.length + 1, RELEASES.length];
+    expect(versions).toEqual(versions.map(() => BACKUP_VERSION));
+  });
+
+  test('a new database has the tables of this version’s fixture', async () => {
+    const TABLES = 'SELECT sql FROM sqlite_schema ORDER BY name';
+    const released = new globalThis.SQL.Database(
+      new Uint8Array(fixture(`diary-v${BACKUP_VERSION}.db`)),
+    );
+    await storedTotals();
+    expect(disk.rows(TABLES)).toEqual(released.exec(TABLES)[0].values);
+  });
+
+  test('a new backup has the lists and fields of this version’s fixture', async () => {
+    const file = `${fixture(`backup-v${BACKUP_VERSION}.json`)}`;
+    await restore(file);
+    const { exportedAt, settings } = JSON.parse(file);
+    expect({ ...JSON.parse(await backUp()), exportedAt, settings }).toEqual(JSON.parse(file));
+  });
+});
+
+test.each([
+  ['database', async () => void (disk.bytes = new Uint8Array(fixture('diary-v2.db')))],
+  ['backup', () => restore(`${fixture('backup-v2.json')}`)],
+])('a format 2 %s takes the phone’s clock once, and keeps it on later travels', async (_, load) => {
+  // 09:00 in London, then three at 14:00.
+  setZone('America/Los_Angeles');
+  await load();
+  const nights = async () => (await storedRecords()).bowelMovements.map(loggedAtNight);
+  expect(await nights()).toEqual([true, false, false, false]);
+  setZone('Pacific/Auckland');
+  expect(await nights()).toEqual([true, false, false, false]);
 });

@@ -7,7 +7,17 @@ import { entriesOf, keyOf } from '@/utils/entries';
 import { scoreDays } from '@/utils/hbi';
 import { backUp, phones, restore } from '../support/backups';
 import { setClock, setZone } from '../support/device';
-import { bowel, complications, mass, note, pain, weight, wellBeing } from '../support/entries';
+import {
+  bowel,
+  complications,
+  mass,
+  noMovement,
+  note,
+  pain,
+  signs,
+  weight,
+  wellBeing,
+} from '../support/entries';
 import { storedDiary, storedRecords } from '../support/stored';
 
 const DAYS = ['2025-01-01', '2025-01-02'];
@@ -19,18 +29,37 @@ const timeOf = (n) => `${DAYS[n % 2]}T${n % 3 ? '23' : '02'}:00:00.000Z`;
 const MAKERS = {
   bowel: (n) => bowel(timeOf(n), 1 + (n % 7)),
   pain: (n) => pain(timeOf(n), n % 11),
-  note: (n) => note(timeOf(n), `Note ${n}`),
+  note: (n) => note(timeOf(n), `Note ${n}`, n % 2 === 0),
   weight: (n) => weight(DAYS[n % 2], 50 + (n % 50)),
   'well-being': (n) => wellBeing(DAYS[n % 2], n % 5),
   mass: (n) => mass(DAYS[n % 2], (n >> 1) % 4),
   complications: (n) => complications(DAYS[n % 2], n % 3 ? ['abscess'] : []),
+  signs: (n) => signs(DAYS[n % 2], n % 3 ? ['fever'] : ['vomiting']),
+  'no-movement': (n) => noMovement(DAYS[n % 2]),
 };
 
 /** `entry` with the values of a new one, and with its date too if it `moves`. */
 function reworked(entry, n, moves) {
-  const { id, date, occurredAt, loggedOn, createdAt, ...values } = MAKERS[entry.kind](n);
+  const { id, date, occurredAt, loggedOn, utcOffset, createdAt, ...values } = MAKERS[entry.kind](n);
   if (!moves) return { ...entry, ...values };
   return date ? { ...entry, date } : { ...entry, occurredAt, loggedOn: dayOf(occurredAt) };
+}
+
+const CHANGES = ['add', 'edit', 'move', 'delete'];
+
+function changeFor(action, held, n) {
+  const makers = Object.values(MAKERS);
+  const before = held[n % held.length];
+  if (action === 'add') {
+    const entry = makers[(n >> 4) % makers.length](n);
+    // So that two runs of the same steps give it the same id.
+    return { before: null, after: entry.id ? { ...entry, id: `id-${Date.now()}` } : entry };
+  }
+  if (!before || !CHANGES.includes(action)) return null;
+  return {
+    before,
+    after: action === 'delete' ? null : reworked(before, n >> 2, action === 'move'),
+  };
 }
 
 const content = (entry) => entry && { ...entry, updatedAt: null };
@@ -42,8 +71,8 @@ async function play(steps) {
   // Apart from the app: each action on a key, and which actions its phone knew of at the time.
   const actions = [];
   const state = {
-    A: { skew: 0, zone: ZONES[0], knows: new Set(), last: null },
-    B: { skew: 0, zone: ZONES[0], knows: new Set(), last: null },
+    A: { skew: 0, zone: ZONES[0], knows: new Set() },
+    B: { skew: 0, zone: ZONES[0], knows: new Set() },
   };
   const files = [];
   const noteDown = (phone, { changes }) => {
@@ -56,29 +85,20 @@ async function play(steps) {
       actions.push(action);
       phone.knows.add(action);
     }
-    return changes;
   };
 
-  for (const [turn, { name, action, n }] of steps.entries()) {
+  for (const [turn, { name, action, n, undone }] of steps.entries()) {
     const phone = state[name];
     await pickUp(name);
     setZone(phone.zone);
     jest.setSystemTime(START + turn * 1000 + phone.skew);
     const held = entriesOf(await storedRecords());
-    const before = held[n % held.length];
-    const commit = async (change) => (phone.last = noteDown(phone, await commitChanges([change])));
-
-    if (action === 'add')
-      await commit({ before: null, after: Object.values(MAKERS)[(n >> 4) % 7](n) });
-    if (action === 'edit' && before)
-      await commit({ before, after: reworked(before, n >> 2, false) });
-    if (action === 'move' && before)
-      await commit({ before, after: reworked(before, n >> 2, true) });
-    if (action === 'delete' && before) await commit({ before, after: null });
-    if (action === 'undo' && phone.last) {
-      // It is refused once a restore has brought something newer.
-      noteDown(phone, await revertChanges(phone.last).catch(() => ({ changes: [] })));
-      phone.last = null;
+    const change = changeFor(action, held, n);
+    if (change) {
+      const committed = await commitChanges([change]);
+      // An action that is undone is no action: the expected ends know nothing of it.
+      if (undone) await revertChanges(committed.changes);
+      else noteDown(phone, committed);
     }
     if (action === 'clock') phone.skew = SKEWS[n % SKEWS.length];
     if (action === 'zone') {
@@ -116,6 +136,7 @@ const stepsOf = (...actions) =>
       name: fc.constantFrom('A', 'B'),
       action: fc.noBias(fc.constantFrom(...actions)),
       n: fc.noBias(fc.nat(999)),
+      undone: fc.noBias(fc.constantFrom(false, false, true)),
     }),
     { minLength: 25, maxLength: 45 },
   );
@@ -125,7 +146,7 @@ const ACTIONS = [
   'edit',
   'move',
   'delete',
-  'undo',
+  'add',
   'zone',
   'backUp',
   'restore',
@@ -155,5 +176,18 @@ test.each([
       }
     }),
     { seed: 1932, numRuns: 25 },
+  );
+});
+
+test('an action and its Undo change no later merge', async () => {
+  setClock(new Date(START).toISOString());
+  await fc.assert(
+    fc.asyncProperty(stepsOf(...ACTIONS), async (steps) => {
+      const skipped = steps.map((step) =>
+        step.undone && CHANGES.includes(step.action) ? { ...step, action: 'nothing' } : step,
+      );
+      expect((await play(steps)).ends).toEqual((await play(skipped)).ends);
+    }),
+    { seed: 1904, numRuns: 15 },
   );
 });

@@ -1,5 +1,7 @@
 import { i18n } from '@/locales';
+import { revertChanges } from '@/storage/changes';
 import { read, write } from '@/storage/database';
+import { putDraft, readDraft } from '@/storage/drafts';
 import { importSamples } from '@/storage/healthImports';
 import {
   changeReminder,
@@ -7,10 +9,10 @@ import {
   removeReminder,
   switchOffReminders,
 } from '@/storage/reminders';
-import { entriesOf } from '@/utils/entries';
-import { describeRestore } from '@/wording/describeBackup';
+import { entriesOf, keyOf } from '@/utils/entries';
+import { describeRestore } from '@/wording/describeRestore';
 import { backUp, fileOf, phones, restore } from '../support/backups';
-import { commitChange } from '../support/changes';
+import { commitChange, revertChange } from '../support/changes';
 import { setClock } from '../support/device';
 import { add, bowel, complications, mass, note, wellBeing } from '../support/entries';
 import { storedDiary, storedRecords, storedSnapshots, storedTotals } from '../support/stored';
@@ -21,7 +23,9 @@ const later = () => jest.advanceTimersByTime(60_000);
 const remove = (before) => commitChange({ before, after: null });
 const entries = async () => entriesOf(await storedRecords());
 const messageOf = async (file, options?) =>
-  describeRestore(await restore(file, options), 'did', { t: i18n.t, locale: 'en-GB' }).join(' ');
+  describeRestore(await restore(file, options), 'did', DAY, { t: i18n.t, locale: 'en-GB' }).join(
+    ' ',
+  );
 
 const reminder = (id, time = '08:00') => ({ id, time, weekdays: [1], enabled: true });
 const setReminder = (fields) =>
@@ -34,7 +38,7 @@ test('an untick stands', async () => {
   const file = await backUp();
   await add(complications(DAY, []));
   expect(await messageOf(file)).toBe(
-    'Nothing was added or changed. 1 later change of yours stays.',
+    'No entry was added or changed. 1 later change of yours stays.',
   );
   expect(await storedSnapshots()).toMatchObject([{ complicationsCount: 0, warningSigns: [] }]);
 });
@@ -62,7 +66,7 @@ test('a deleted movement stays deleted, unless it is asked back', async () => {
   expect(await messageOf(file)).toContain('1 item that you deleted or moved was not brought back');
   expect(await entries()).toMatchObject([{ bristolType: 6 }]);
 
-  expect(await messageOf(file, { bringBack: true })).toBe('Added 1 entry.');
+  expect(await messageOf(file, { bringBack: [DAY] })).toBe('Added 1 entry.');
   await restore(afterDelete);
   expect(await entries()).toMatchObject([{ bristolType: 7 }, { bristolType: 6 }]);
 });
@@ -130,7 +134,7 @@ test('a newer format 1 answer wins, and its blanks erase nothing', async () => {
   const file = fileOf({ dailyAssessments: [{ ...row, updatedAt: at('13:00') }] }, 1);
   expect(await messageOf(file)).toBe('Changed 1 entry.');
   expect(await storedTotals()).toEqual({ [DAY]: 7 });
-  expect(await messageOf(file)).toBe('Everything in that backup is already here.');
+  expect(await messageOf(file)).toBe('Every entry in that backup is already here.');
 });
 
 test('two versions with one stamp end the same in either order', async () => {
@@ -154,7 +158,7 @@ test('a Health sample imported on two phones is one weight, and one delete remov
   await pickUp('B');
   await write((db) => importSamples(db, [sample]));
   const fromB = await backUp();
-  expect(await messageOf(fromA)).toBe('Everything in that backup is already here.');
+  expect(await messageOf(fromA)).toBe('Every entry in that backup is already here.');
   expect(await entries()).toHaveLength(1);
 
   await pickUp('A');
@@ -184,7 +188,7 @@ test('a restore never doubles a reminder, whatever its id', async () => {
   later();
   await setReminder(reminder('b'));
   expect(await messageOf(fromA)).toBe('Added 1 reminder.');
-  expect(await messageOf(fromA)).toBe('Everything in that backup is already here.');
+  expect(await messageOf(fromA)).toBe('Every entry in that backup is already here.');
   const onB = await read(readReminders);
   expect(onB.map(({ time }) => time)).toEqual(['08:00', '20:00']);
 
@@ -193,7 +197,7 @@ test('a restore never doubles a reminder, whatever its id', async () => {
   await restore(fromA);
   expect(await read(readReminders)).toMatchObject([{ time: '20:00' }]);
   await pickUp('A');
-  expect(await messageOf(fromB)).toBe('Everything in that backup is already here.');
+  expect(await messageOf(fromB)).toBe('Every entry in that backup is already here.');
   expect(await read(readReminders)).toEqual(onB);
 });
 
@@ -201,6 +205,98 @@ test('a reminder that the phone switched off is not switched on by its own backu
   await setReminder(reminder('r'));
   const file = await backUp();
   await write(switchOffReminders);
-  await restore(file);
+  expect(await messageOf(file)).toBe('Every entry in that backup is already here.');
   expect(await read(readReminders)).toMatchObject([{ enabled: false }]);
+});
+
+test('an empty backup says that it is empty', async () => {
+  expect(await messageOf(fileOf({}))).toBe('That backup holds no entries.');
+});
+
+test.each([
+  ['delete', 'edit'],
+  ['edit', 'delete'],
+])('with one stamp, the edit stands: %s, then %s', async (...order) => {
+  const movement = bowel(at('08:00'), 7);
+  const files = {
+    edit: fileOf({ bowelMovements: [movement] }),
+    delete: fileOf({ deletions: [{ key: keyOf(movement), deletedAt: movement.updatedAt }] }),
+  };
+  for (const name of order) await restore(files[name]);
+  expect(await entries()).toEqual([movement]);
+});
+
+describe('an action and its Undo leave no trace for a restore', () => {
+  const undone = async (change) => {
+    later();
+    const { changes } = await commitChange(change);
+    later();
+    await revertChanges(changes);
+  };
+
+  test('answers tried on a new phone give way to the old phone’s, and erase none there', async () => {
+    const pickUp = phones('old');
+    await add(wellBeing(DAY, 3), mass(DAY, 2), complications(DAY, ['abscess']));
+    const oldFile = await backUp();
+    await pickUp('new');
+    for (const after of [wellBeing(DAY, 0), mass(DAY, 0), complications(DAY, [])]) {
+      await undone({ before: null, after });
+    }
+    expect(JSON.parse(await backUp()).deletions).toEqual([]);
+    expect(await messageOf(oldFile)).toBe('Added 3 entries.');
+    const newFile = await backUp();
+    await pickUp('old');
+    await restore(newFile);
+    expect(await storedTotals()).toEqual({ [DAY]: 6 });
+  });
+
+  test.each([
+    ['replaced', (before) => ({ before, after: { ...before, value: 0 } })],
+    ['moved', (before) => ({ before, after: { ...before, date: '2026-03-02' } })],
+    ['deleted', (before) => ({ before, after: null })],
+  ])('an answer %s by mistake still loses to a real edit', async (_, mistake) => {
+    const pickUp = phones();
+    await add(wellBeing(DAY, 1));
+    const copy = await backUp();
+    await pickUp('B');
+    await restore(copy);
+    later();
+    await add(wellBeing(DAY, 4), wellBeing('2026-03-02', 3));
+    const edited = await backUp();
+    await pickUp('A');
+    await undone(mistake((await entries())[0]));
+    await restore(edited);
+    expect(await entries()).toMatchObject([{ value: 3 }, { value: 4 }]);
+  });
+
+  test('a real delete is still known after an answer is tried in its place', async () => {
+    await add(wellBeing(DAY, 1));
+    const file = await backUp();
+    await remove(wellBeing(DAY, 1));
+    await undone({ before: null, after: wellBeing(DAY, 2) });
+    await restore(file);
+    expect(await entries()).toEqual([]);
+  });
+
+  test('but a movement that was backed up before its Undo does not come back', async () => {
+    const [added] = (await commitChange({ before: null, after: bowel(at('08:00'), 7) })).changes;
+    const file = await backUp();
+    await revertChange(added);
+    await restore(file);
+    expect(await entries()).toEqual([]);
+  });
+});
+
+test.each([
+  ['here', remove],
+  [
+    'by a restore',
+    (one) => restore(fileOf({ deletions: [{ key: keyOf(one), deletedAt: at('13:00') }] })),
+  ],
+])('a note deleted %s takes its draft with it', async (_, deleteNote) => {
+  const secret = note(at('08:00'), 'Private');
+  await add(secret);
+  await write((db) => putDraft(db, keyOf(secret), 'Private, and half typed'));
+  await deleteNote(secret);
+  expect(await read((db) => readDraft(db, keyOf(secret)))).toBeNull();
 });

@@ -54,9 +54,9 @@ function freshSnapshots({ bowelMovements, painReadings, notes, dailyAssessments,
     const signs = {
       severePain: peakPain >= 7,
       tenderMass: parts.mass === 3,
-      uveitis: daily?.complications?.includes('uveitis'),
-      newFistula: daily?.complications?.includes('new_fistula'),
       abscess: daily?.complications?.includes('abscess'),
+      newFistula: daily?.complications?.includes('new_fistula'),
+      uveitis: daily?.complications?.includes('uveitis'),
     };
     const band = total < 5 ? 'remission' : total < 8 ? 'mild' : total < 17 ? 'moderate' : 'severe';
     return {

@@ -12,11 +12,13 @@ export const fileOf = (content, version = BACKUP_VERSION) =>
 
 export const backUp = async () => (await read((db) => backUpDiary(db, firstLaunchSettings()))).text;
 
-/** Restores as a user who accepts the preview does, and returns the counts. */
-export async function restore(text, { bringBack = false } = {}) {
+/** Restores as a user who accepts the preview does, and returns its effects. */
+export async function restore(text, { bringBack = [] } = {}) {
   const request = { backup: parseBackup(text), current: firstLaunchSettings(), onProgress() {} };
-  return (await restoreBackup({ ...request, answer: { bringBack } })).counts;
+  return (await restoreBackup({ ...request, answer: { bringBack } })).effects;
 }
+
+export const NO_EFFECT = { added: [], changed: [], removed: [], deletedHere: [], newerHere: 0 };
 
 /** Returns a function that switches to the database of another phone, which starts empty. */
 export function phones(first = 'A') {

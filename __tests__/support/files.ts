@@ -1,8 +1,11 @@
 // expo-file-system, expo-print and expo-sharing, over a disk in memory.
+import { Platform } from 'react-native';
 import { disk } from './sqlite';
 
 const DOCUMENTS = 'file:///documents';
 const CACHE = 'file:///cache';
+
+export const PICKED_FOLDER = 'content://downloads';
 
 const parentOf = (uri: string) => uri.slice(0, uri.lastIndexOf('/'));
 
@@ -13,8 +16,10 @@ export const files = {
   folders: new Set<string>(),
   /** What each share sheet was given. */
   shared: [] as { uri: string; name: string; mimeType: string; text: string }[],
-  /** How many more writes succeed. The next one stops half way, as on a full disk. */
+  /** How many more writes succeed. Then the disk is full, and a write stops half way. */
   writesLeft: Infinity,
+  /** iOS raised an exception that Expo does not catch, which ends the app. */
+  crashed: false,
 
   /** Puts a file anywhere, such as `file:///cache/DocumentPicker/a.json`, and returns its URI. */
   put(uri: string, text: string) {
@@ -28,6 +33,7 @@ export const files = {
     files.folders = new Set([DOCUMENTS, CACHE]);
     files.shared = [];
     files.writesLeft = Infinity;
+    files.crashed = false;
   },
 };
 
@@ -35,10 +41,13 @@ function makeFolders(uri: string) {
   for (; uri.length > 'file:///'.length; uri = parentOf(uri)) files.folders.add(uri);
 }
 
+const onPlatform = (ios: string, android: string) => new Error(Platform.select({ ios, android }));
+
+/** Returns false if the disk was full. */
 function write(uri: string, text: string) {
   const full = files.writesLeft-- <= 0;
   files.contents.set(uri, full ? text.slice(0, text.length / 2) : text);
-  if (full) throw new Error('No space left on device');
+  return !full;
 }
 
 function insist(condition: boolean, problem: string) {
@@ -70,7 +79,13 @@ class File extends Item {
   }
   write(text: string, { append = false } = {}) {
     insist(files.folders.has(parentOf(this.uri)), `${this.uri} has no folder`);
-    write(this.uri, append ? files.contents.get(this.uri) + text : text);
+    if (write(this.uri, append ? files.contents.get(this.uri) + text : text)) return;
+    files.crashed ||= append && Platform.OS === 'ios';
+    // iOS words its errors in the phone's language.
+    throw onPlatform(
+      'Die Datei konnte nicht gesichert werden.',
+      'write failed: ENOSPC (No space left on device)',
+    );
   }
   async text() {
     insist(this.exists, `${this.uri} does not exist`);
@@ -89,6 +104,15 @@ class File extends Item {
 }
 
 class Directory extends Item {
+  static pickDirectoryAsync = jest.fn(async () => {
+    files.folders.add(PICKED_FOLDER);
+    return new Directory(PICKED_FOLDER);
+  });
+  createFile(name: string) {
+    const file = new File(this, name);
+    file.create();
+    return file;
+  }
   get exists() {
     return files.folders.has(this.uri);
   }
@@ -115,6 +139,7 @@ class Directory extends Item {
     insist(this.uri === `${DOCUMENTS}/SQLite` && !!disk.bytes, `${this.uri} does not exist`);
     files.put(`${DOCUMENTS}/${name}/diary.db`, Buffer.from(disk.bytes).toString('latin1'));
     disk.bytes = undefined;
+    if (this.exists) this.delete();
   }
   delete() {
     insist(this.exists, `${this.uri} does not exist`);
@@ -127,13 +152,25 @@ class Directory extends Item {
 export const fileSystem = {
   File,
   Directory,
-  Paths: { document: new Directory(DOCUMENTS), cache: new Directory(CACHE) },
+  Paths: {
+    document: new Directory(DOCUMENTS),
+    cache: new Directory(CACHE),
+    get availableDiskSpace() {
+      return files.writesLeft > 0 ? 2 ** 34 : 0;
+    },
+  },
 };
 
 export const print = {
   printToFileAsync: jest.fn(async ({ html }) => {
     const uri = files.put(`${CACHE}/Print/output-${files.contents.size}.pdf`, '');
-    write(uri, html);
+    // Neither system passes on the cause.
+    if (!write(uri, html)) {
+      throw onPlatform(
+        'Error occurred while saving the PDF',
+        'An error occured while writing the PDF data',
+      );
+    }
     return { uri, numberOfPages: 1 };
   }),
   printAsync: jest.fn(async ({ uri }) => void (await new File(uri).text())),

@@ -47,6 +47,8 @@ jest.mock('@react-native-community/datetimepicker', () => ({
 // Hermes has no plural rules, so the tests run without them too.
 delete (Intl as { PluralRules?: unknown }).PluralRules;
 
+afterEach(() => expect(files.crashed).toBe(false));
+
 // Not in afterEach: the app must unmount while the timers that it set are still the fake ones.
 beforeEach(async () => {
   disk.onStatement = null;

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { Card } from '@/components/ui/Card';
 import { AppText } from '@/components/ui/AppText';
-import { noteBackup, shareBackup } from '@/store/backup';
+import { makeBackup, noteBackup } from '@/store/backup';
 import { useStoreDispatch, useStoreSelector, useWording } from '@/store/hooks';
 import { formatDay, formatTime } from '@/wording/dateFormats';
 import { dayOf } from '@/utils/days';
@@ -31,7 +31,7 @@ export function BackupCard(): ReactElement {
       <BackupButton
         testID="backup"
         label={t('backup.make')}
-        share={() => dispatch(shareBackup())}
+        make={() => dispatch(makeBackup())}
         onArrived={(madeAt) => dispatch(noteBackup(madeAt))}
       />
       <RestoreButton look="secondary" />

@@ -8,9 +8,10 @@ import { Problem } from '@/components/ui/Problem';
 import { useAction } from '@/components/ui/useAction';
 import { useStoreDispatch, useWording } from '@/store/hooks';
 import { damageDismissed, type DiaryFailure } from '@/store/diaryStatus';
+import { rescueDiary, setAsideAndRestart } from '@/store/rescue';
 import { restartWhenIdle } from '@/store/startup';
-import type { Instant } from '@/types/records';
-import { describeRescue } from '@/wording/describeBackup';
+import type { BackupFile } from '@/types/backup';
+import { describeRescue } from '@/wording/describeRescue';
 import { FailureScreen } from '@/components/shell/FailureScreen';
 
 const EXPLANATIONS = {
@@ -22,26 +23,21 @@ const EXPLANATIONS = {
   unknown: 'common.failure.unknown',
 } as const satisfies Record<DiaryFailure, string>;
 
-// Loaded on demand, to keep validation off the start-up path.
-const loadRescue = () => import('@/store/rescue');
-
 function PartialBackup(): ReactElement {
   const wording = useWording();
-  const dispatch = useStoreDispatch();
   const [report, setReport] = useState<string[]>([]);
-  const share = async (): Promise<Instant> =>
-    dispatch(
-      (await loadRescue()).shareWhatCanBeRead((entries, losses) =>
-        setReport(describeRescue(entries, losses, wording)),
-      ),
-    );
+  const make = async (): Promise<BackupFile> => {
+    const { file, entries, losses } = await rescueDiary();
+    setReport(describeRescue(entries, losses, wording));
+    return file;
+  };
   return (
     <>
       <BackupButton
         testID="rescue"
         look="secondary"
         label={wording.t('startup.rescue.backUp')}
-        share={share}
+        make={make}
       />
       {report.length > 0 && (
         <AppText testID="rescue-report" variant="small">
@@ -58,7 +54,7 @@ function SetAside(): ReactElement {
   const [asking, setAsking] = useState(false);
   const confirm = (): void => {
     setAsking(false);
-    void run(async () => (await loadRescue()).setAsideAndRestart());
+    void run(setAsideAndRestart);
   };
   return (
     <>

@@ -7,33 +7,31 @@ import { useAction } from '@/components/ui/useAction';
 import { removeCopies } from '@/device/copies';
 import { pickFile } from '@/device/pickFile';
 import { useStoreDispatch, useWording } from '@/store/hooks';
-import type { Backup, RestoreCounts } from '@/types/backup';
+import { readBackupFile, restore } from '@/store/restore';
+import type { Backup, ItemGroup, RestoreEffects } from '@/types/backup';
 import { refuseAs } from '@/utils/refusal';
 import { RestorePreview } from './RestorePreview';
 
 /** Few enough that drawing the bar costs next to nothing. It is never full before the commit. */
 const PROGRESS_STEPS = 10;
 
-// Loaded on demand, to keep validation off the start-up path.
-const loadRestore = () => import('@/store/restore');
-
 export function RestoreButton({ look }: { look: 'primary' | 'secondary' | 'plain' }): ReactElement {
   const { t } = useWording();
   const dispatch = useStoreDispatch();
   const { run, problem } = useAction({ brief: true });
   const [progress, setProgress] = useState<number | null>(null);
-  const [preview, setPreview] = useState<{ backup: Backup; counts: RestoreCounts } | null>(null);
+  const [preview, setPreview] = useState<{ backup: Backup; effects: RestoreEffects } | null>(null);
 
   const onProgress = (share: number): void =>
     setProgress(Math.floor(share * (PROGRESS_STEPS - 1)) / PROGRESS_STEPS);
 
-  const merge = async (load: () => Promise<Backup>, answer?: { bringBack: boolean }) => {
+  const merge = async (load: () => Promise<Backup>, answer?: { bringBack: ItemGroup[] }) => {
     setPreview(null);
     setProgress(0);
     try {
       const backup = await load();
-      const counts = await dispatch((await loadRestore()).restore({ backup, answer, onProgress }));
-      setPreview(counts && { backup, counts });
+      const effects = await dispatch(restore({ backup, answer, onProgress }));
+      setPreview(effects && { backup, effects });
     } finally {
       setProgress(null);
     }
@@ -42,9 +40,9 @@ export function RestoreButton({ look }: { look: 'primary' | 'secondary' | 'plain
   const choose = async (): Promise<void> => {
     try {
       const file = await pickFile().catch(refuseAs('backup.pickerFailed'));
-      if (file) await merge(async () => (await loadRestore()).readBackupFile(file));
+      if (file) await merge(() => readBackupFile(file));
     } finally {
-      removeCopies();
+      removeCopies(['picked']);
     }
   };
 
@@ -65,7 +63,7 @@ export function RestoreButton({ look }: { look: 'primary' | 'secondary' | 'plain
       )}
       {preview && (
         <RestorePreview
-          counts={preview.counts}
+          effects={preview.effects}
           onConfirm={(bringBack) => run(() => merge(async () => preview.backup, { bringBack }))}
           onCancel={() => setPreview(null)}
         />

@@ -9,6 +9,7 @@ import { Problem } from '@/components/ui/Problem';
 import { SubScreen } from '@/components/ui/Screen';
 import { useAction } from '@/components/ui/useAction';
 import { useLeaveGuard } from '@/components/ui/useLeaveGuard';
+import { Waiting } from '@/components/ui/Waiting';
 import { useStoreDispatch, useWording } from '@/store/hooks';
 import { deleteReminder, saveReminder, useRemindersQuery } from '@/store/reminders';
 import type { Reminder } from '@/types/records';
@@ -65,7 +66,6 @@ export function ReminderForm(): ReactElement {
           <Button
             testID="save"
             label={t('common.save')}
-            busy={busy}
             onPress={() => run(() => dispatch(saveReminder(draft)).then(guard.leave))}
           />
         </>
@@ -91,6 +91,7 @@ export function ReminderForm(): ReactElement {
           />
         ))}
       </Card>
+      {busy && <Waiting title={t('reminders.waiting')} />}
       {guard.question}
     </SubScreen>
   );

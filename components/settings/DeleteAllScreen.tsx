@@ -6,6 +6,7 @@ import { Problem } from '@/components/ui/Problem';
 import { SubScreen } from '@/components/ui/Screen';
 import { TextField } from '@/components/ui/TextField';
 import { useAction } from '@/components/ui/useAction';
+import { Waiting } from '@/components/ui/Waiting';
 import { deleteAllData } from '@/store/deleteAll';
 import { useStoreDispatch, useWording } from '@/store/hooks';
 import { Refusal } from '@/utils/refusal';
@@ -28,7 +29,6 @@ export function DeleteAllScreen(): ReactElement {
           testID="confirm-delete-all"
           look="danger"
           label={t('settings.wipe.confirm')}
-          busy={busy}
           onPress={() => run(confirm)}
         />
       }
@@ -46,6 +46,7 @@ export function DeleteAllScreen(): ReactElement {
         />
         <Problem message={problem?.message} />
       </Card>
+      {busy && <Waiting title={t('settings.wipe.underWay')} />}
     </SubScreen>
   );
 }

@@ -6,7 +6,7 @@ import { Icon, type IconName } from '@/components/ui/Icon';
 import { LinkRow } from '@/components/ui/LinkRow';
 import { TabScreen } from '@/components/ui/Screen';
 import { useStoreDispatch, useWording } from '@/store/hooks';
-import { saveSettings } from '@/store/settings';
+import { choosePreferences } from '@/store/settings';
 import { orToast } from '@/store/toasts';
 import type { Settings } from '@/types/settings';
 import { BackupCard } from '@/components/backup/BackupCard';
@@ -27,7 +27,8 @@ function link(route: string, icon: IconName, title: string, detail?: string): Re
 export function SettingsScreen(): ReactElement {
   const { t } = useWording();
   const dispatch = useStoreDispatch();
-  const change = (patch: Partial<Settings>): void => void dispatch(orToast(saveSettings(patch)));
+  const change = (patch: Partial<Settings>): void =>
+    void dispatch(orToast(choosePreferences(patch)));
   return (
     <TabScreen title={t('common.tab.settings')}>
       <Card>

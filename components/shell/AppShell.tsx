@@ -5,6 +5,8 @@ import { SplashScreen } from 'expo-router';
 import { useEffect, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Provider } from 'react-redux';
+import { DamageLine } from '@/components/backup/DamageLine';
+import { RescueScreen } from '@/components/backup/RescueScreen';
 import { RootStack } from '@/components/navigation/RootStack';
 import { iconFont } from '@/components/ui/Icon';
 import { GestureRoot } from '@/components/ui/SwipeLeft';
@@ -14,7 +16,6 @@ import { useStoreDispatch, useStoreSelector } from '@/store/hooks';
 import { openDiary } from '@/store/startup';
 import { WordingProvider } from '@/store/wording';
 import { RegroupingScreen } from './RegroupingScreen';
-import { RescueScreen } from '@/components/backup/RescueScreen';
 import { Themed } from './Themed';
 import { useClock } from './useClock';
 import { usePhoneServices } from './usePhoneServices';
@@ -28,7 +29,11 @@ loadAsync(FONTS).catch(() => {});
 function OpenDiary(): ReactElement {
   useClock();
   usePhoneServices();
-  return <RootStack />;
+  return (
+    <DamageLine>
+      <RootStack />
+    </DamageLine>
+  );
 }
 
 function Startup(): ReactElement {
@@ -44,7 +49,7 @@ function Startup(): ReactElement {
     // The copies are what a kill left in the middle of a backup, a restore or a report.
     if (ready)
       void SplashScreen.hideAsync()
-        .then(removeCopies)
+        .then(() => removeCopies())
         .catch(() => {});
   }, [ready]);
 

@@ -1,11 +1,11 @@
 import { getTableColumns, getTableName } from 'drizzle-orm';
-import type { SQLiteColumn, SQLiteTable } from 'drizzle-orm/sqlite-core';
-import { BACKUP_FORMAT, BACKUP_VERSION } from '@/constants/backup';
-import type { BackupFile, BackupList, BackupLists } from '@/types/backup';
-import type { Settings } from '@/types/settings';
-import type { Db } from '../database';
-import { readReminders } from '../reminders';
-import { deletions, importedSamples, RECORD_TABLES } from '../schema';
+import type { SQLiteColumn } from 'drizzle-orm/sqlite-core';
+import { BACKUP_FORMAT, BACKUP_LIMIT_BYTES, BACKUP_VERSION } from '@/constants/backup';
+import type { Backup, BackupFile, BackupList, BackupLists } from '@/types/backup';
+import { Refusal } from '@/utils/refusal';
+import { checkIntegrity, damageError, type Db } from '../database';
+import { backupSchema } from '../validation';
+import { BACKUP_LISTS, BACKUP_TABLES, itemOfRow, keyColumnOf, timeColumnOf } from './tables';
 
 function asJson({ name, dataType }: SQLiteColumn): string {
   if (dataType === 'boolean')
@@ -13,60 +13,47 @@ function asJson({ name, dataType }: SQLiteColumn): string {
   return dataType === 'json' ? `json(${name})` : name;
 }
 
-/** A whole table as one JSON text, which leaves SQLite several times faster than rows do. */
-async function tableJson(db: Db, table: SQLiteTable, order: SQLiteColumn): Promise<string> {
+async function readRows(db: Db, list: BackupList): Promise<Record<string, unknown>[]> {
+  const table = BACKUP_TABLES[list];
+  const order = timeColumnOf(table) ?? keyColumnOf(table);
   const columns = Object.entries<SQLiteColumn>(getTableColumns(table));
+  // One JSON text leaves SQLite several times faster than rows do, but rounds a real to 15 digits.
+  if (columns.some(([, column]) => column.getSQLType() === 'real')) {
+    return db.select().from(table).orderBy(order);
+  }
   const fields = columns.map(([field, column]) => `'${field}', ${asJson(column)}`);
   const [[json]] = await db.connection.query(
     `SELECT json_group_array(json_object(${fields.join()}))
      FROM (SELECT * FROM ${getTableName(table)} ORDER BY ${order.name})`,
   );
-  return json as string;
-}
-
-/** The diary's lists, as a JSON object's members. */
-async function listsJson(db: Db): Promise<string> {
-  const { bowelMovements, painReadings, dailyAssessments, weightEntries, notes } = RECORD_TABLES;
-  const samples = await db.select().from(importedSamples);
-  const reminders = await readReminders(db);
-  const lists: Record<BackupList, string> = {
-    bowelMovements: await tableJson(db, bowelMovements, bowelMovements.occurredAt),
-    painReadings: await tableJson(db, painReadings, painReadings.occurredAt),
-    dailyAssessments: await tableJson(db, dailyAssessments, dailyAssessments.date),
-    // SQLite's JSON would round a weight to 15 digits.
-    weightEntries: JSON.stringify(
-      await db.select().from(weightEntries).orderBy(weightEntries.date),
-    ),
-    notes: await tableJson(db, notes, notes.occurredAt),
-    deletions: await tableJson(db, deletions, deletions.key),
-    importedSampleIds: JSON.stringify(samples.map(({ externalId }) => externalId)),
-    reminders: JSON.stringify(reminders.map(({ notificationIds, ...reminder }) => reminder)),
-  };
-  return Object.entries(lists)
-    .map(([name, json]) => `"${name}":${json}`)
-    .join();
+  return JSON.parse(json as string);
 }
 
 export async function readLists(db: Db): Promise<BackupLists> {
-  return JSON.parse(`{${await listsJson(db)}}`);
+  const lists: Record<string, unknown[]> = {};
+  for (const list of BACKUP_LISTS) {
+    lists[list] = (await readRows(db, list)).map((row) => itemOfRow(list, row));
+  }
+  // The tables are checked against the records' types.
+  return lists as unknown as BackupLists;
 }
 
-const membersOf = (object: object): string => JSON.stringify(object).slice(1, -1);
-
-function fileOf(lists: string, { locale, weightUnit, appearance }: Settings): BackupFile {
+/** Refuses to make a file that is too large to restore. */
+export function backupFileOf(lists: BackupLists, settings: Backup['settings']): BackupFile {
   const exportedAt = new Date().toISOString();
-  const settings = { locale, weightUnit, appearance };
-  const head = membersOf({ format: BACKUP_FORMAT, version: BACKUP_VERSION, exportedAt, settings });
-  return { exportedAt, text: `{${head},${lists}}` };
+  const head = { format: BACKUP_FORMAT, version: BACKUP_VERSION, exportedAt, settings };
+  const text = JSON.stringify({ ...head, ...lists });
+  if (new TextEncoder().encode(text).length > BACKUP_LIMIT_BYTES) {
+    throw new Refusal('backup.diaryTooLarge');
+  }
+  return { exportedAt, text };
 }
 
-export function backUpLists(lists: BackupLists, settings: Settings): BackupFile {
-  return fileOf(membersOf(lists), settings);
-}
-
-/** Rejects if the file is damaged, since damage can read as rows that no restore would take. */
-export async function backUpDiary(db: Db, settings: Settings): Promise<BackupFile> {
-  const [[verdict]] = await db.connection.query('PRAGMA quick_check(1)');
-  if (verdict !== 'ok') throw new Error(`database disk image is malformed: ${verdict}`);
-  return fileOf(await listsJson(db), settings);
+/** Rejects if the diary is damaged, as it is if it holds anything that a restore would refuse. */
+export async function backUpDiary(db: Db, preferences: Backup['settings']): Promise<BackupFile> {
+  await checkIntegrity(db);
+  const lists = await readLists(db);
+  const { data, error } = backupSchema.safeParse({ ...lists, settings: preferences });
+  if (error) throw damageError(error.issues[0].path.join());
+  return backupFileOf(lists, data.settings);
 }

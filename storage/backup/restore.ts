@@ -1,30 +1,37 @@
 import { RECORD_LISTS } from '@/constants/kinds';
-import type { Backup, BackupLists, RestoreCounts } from '@/types/backup';
+import type { Backup, BackupLists, Item, ItemGroup, RestoreEffects } from '@/types/backup';
 import type { Entry } from '@/types/entry';
-import type { Settings } from '@/types/settings';
-import { dayOf } from '@/utils/days';
+import { PREFERENCES, type Settings } from '@/types/settings';
 import { entriesOf, isDaily, keyOf, recordsOf } from '@/utils/entries';
 import { scoreDays } from '@/utils/hbi';
-import { mergeDiaries, type Item, type Merge, type Version } from '@/utils/mergeDiaries';
-import { countRecords } from '@/utils/records';
-import { readLists } from './make';
+import { mergeDiaries, type Merge, type Version } from '@/utils/mergeDiaries';
+import { countRecords, isEmpty } from '@/utils/records';
 import { write, type Db } from '../database';
 import { putRecords } from '../records';
 import { putReminders, reminderKey } from '../reminders';
 import { putRows, removeRows } from '../rows';
-import { deletions, hbiSnapshots, importedSamples, RECORD_TABLES, reminders } from '../schema';
+import {
+  deletions,
+  drafts,
+  hbiSnapshots,
+  importedSamples,
+  RECORD_TABLES,
+  reminders,
+} from '../schema';
 import { patchSettings } from '../settings';
+import { readLists } from './make';
+import { keyColumnOf } from './tables';
 
 export interface RestoreRequest {
   backup: Backup;
   current: Settings;
   /** The answer to a preview. Without one, a diary that needs a preview is left as it is. */
-  answer?: { bringBack: boolean };
+  answer?: { bringBack: ItemGroup[] };
   onProgress: (share: number) => void;
 }
 
 interface RestoreOutcome {
-  counts: RestoreCounts;
+  effects: RestoreEffects;
   /** The settings now stored, or null for a preview. */
   settings: Settings | null;
 }
@@ -54,7 +61,7 @@ async function writeEntries(
   for (const list of RECORD_LISTS) {
     const table = RECORD_TABLES[list];
     const keys = old[list].map((record) => ('id' in record ? record.id : record.date));
-    await removeRows(db, 'id' in table ? table.id : table.date, keys);
+    await removeRows(db, keyColumnOf(table), keys);
   }
 
   // A day's answers share a row, so it is written whole if any of them changes.
@@ -90,6 +97,12 @@ async function writeDeletions(db: Db, { writes }: Merge, held: Backup['deletions
   const fresh = writes.flatMap(({ key, stamp, item }) => (item ? [] : { key, deletedAt: stamp }));
   await removeRows(db, deletions.key, stale);
   await putRows(db, deletions, fresh);
+  // What was half typed over a note must not outlive it.
+  await removeRows(
+    db,
+    drafts.key,
+    fresh.map(({ key }) => key),
+  );
 }
 
 function writeSampleIds(db: Db, { importedSampleIds, weightEntries }: Backup): Promise<void> {
@@ -98,10 +111,19 @@ function writeSampleIds(db: Db, { importedSampleIds, weightEntries }: Backup): P
   return putRows(db, importedSamples, rows);
 }
 
-/** What a diary with no entries takes from the file, which then holds all that it has. */
-function settingsFrom({ settings, exportedAt }: Backup): Partial<Settings> {
+/** The file's settings that differ from those here, but for any that the user has changed here. */
+function settingsToTake({ settings }: Backup, current: Settings): Backup['settings'] {
+  const taken = PREFERENCES.filter(
+    (name) =>
+      settings[name] && settings[name] !== current[name] && !current.ownPreferences.includes(name),
+  );
+  return Object.fromEntries(taken.map((name) => [name, settings[name]]));
+}
+
+/** A diary that had no entries now has none that the file lacks, so the file is its last backup. */
+function asLastBackup({ exportedAt }: Backup): Partial<Settings> {
   const now = new Date().toISOString();
-  return { ...settings, ...(exportedAt && { lastBackupAt: exportedAt < now ? exportedAt : now }) };
+  return exportedAt ? { lastBackupAt: exportedAt < now ? exportedAt : now } : {};
 }
 
 /** Merges a backup into the diary in one transaction, or says what that would do. */
@@ -109,19 +131,21 @@ export function restoreBackup(request: RestoreRequest): Promise<RestoreOutcome> 
   const { backup, current, answer, onProgress } = request;
   return write(async (db) => {
     const held = await readLists(db);
-    const merge = mergeDiaries(versionsOf(held), versionsOf(backup), {
-      bringBack: answer?.bringBack ?? false,
-      today: dayOf(new Date()),
-    });
-    const { counts } = merge;
-    const hasEntries = RECORD_LISTS.some((list) => held[list].length > 0);
-    if (!answer && (hasEntries || counts.deletedHere > 0)) return { counts, settings: null };
+    const merge = mergeDiaries(versionsOf(held), versionsOf(backup), answer?.bringBack ?? []);
+    const effects = { ...merge.effects, settings: settingsToTake(backup, current) };
+    const hasEntries = !isEmpty(held);
+    const onlyAdds = [effects.changed, effects.removed, effects.deletedHere].flat().length === 0;
+    if (!answer && (hasEntries || !onlyAdds)) return { effects, settings: null };
 
     await writeEntries(db, merge, onProgress);
     await writeReminders(db, merge);
     await writeDeletions(db, merge, held.deletions);
     await writeSampleIds(db, backup);
-    const patch = hasEntries ? {} : { ...settingsFrom(backup), onboarded: true };
-    return { counts, settings: await patchSettings(db, current, patch) };
+    const patch = {
+      ...effects.settings,
+      ...(!hasEntries && asLastBackup(backup)),
+      onboarded: true,
+    };
+    return { effects, settings: await patchSettings(db, current, patch) };
   });
 }

@@ -16,7 +16,6 @@ const TABLES = `
   ALTER TABLE hbi_snapshots DROP movements;
   ALTER TABLE hbi_snapshots ADD movements INTEGER CHECK (movements >= 0);
 
-  ALTER TABLE settings ADD damage_seen INTEGER NOT NULL DEFAULT 0 CHECK (damage_seen IN (0, 1));
   -- Format 2 did not note which settings the user chose, so a restore leaves them all alone.
   ALTER TABLE settings ADD own_preferences TEXT NOT NULL
     DEFAULT '["locale","weightUnit","appearance"]';
