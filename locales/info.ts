@@ -7,8 +7,13 @@ export const info = area(
       title: 'When to get help',
       // These follow the phone's region, whichever wording is chosen.
       contacts: {
-        GB: { emergency: '999 or go to A&E', sameDay: 'your IBD team, your GP or 111' },
+        GB: {
+          country: 'UK',
+          emergency: '999 or go to A&E',
+          sameDay: 'your IBD team, your GP or 111',
+        },
         US: {
+          country: 'US',
           emergency: '911 or go to the emergency room',
           sameDay: 'your IBD team, your doctor or urgent care',
         },
@@ -17,22 +22,24 @@ export const info = area(
           sameDay: 'your IBD team or your doctor',
         },
       },
+      dial: 'Call {{number}} ({{country}})',
+      cannotDial: 'This device cannot make calls. Dial {{number}} on a phone.',
       sections: {
         emergency: {
           heading: 'Get emergency care now',
-          body: 'Call {{emergency}} if you have:\n• heavy bleeding, or bleeding that will not stop\n• large clots of blood',
+          body: 'Call {{emergency}} for any of these:\n• severe tummy pain (7 or more out of 10), or pain that started very suddenly\n• a swollen tummy, with no wind or stool passing\n• vomiting blood, or what looks like coffee grounds\n• bleeding that is heavy or will not stop, or large clots\n• collapsing',
         },
         sameDay: {
           heading: 'Get advice today',
-          body: 'Call {{sameDay}} if you have:\n• severe pain\n• a fever\n• vomiting\n• black or bloody stools\n• a painful red eye',
+          body: 'Call {{sameDay}} for any of these:\n• a fever of 38 °C (100.4 °F) or more\n• vomiting\n• blood in your stools, or black stools\n• passing very little urine\n• a tender lump in your tummy\n• an abscess\n• a new fistula\n• an inflamed eye (uveitis), or a painful one',
         },
         team: {
-          heading: 'Contact your IBD team',
-          body: 'Tell them if you notice:\n• more stools than usual\n• waking at night to go\n• a lump\n• weight loss that you cannot explain',
+          heading: 'Tell your IBD team',
+          body: 'Let them know if you notice:\n• more stools than usual\n• waking at night to go\n• a lump\n• weight loss that you cannot explain',
         },
         limits: {
           heading: 'A low score is not an all-clear',
-          body: 'The HBI misses things. Severe pain with an abscess can still score as remission, so go by how you are and not by the number.\n\nThis page draws on public advice from the NHS and Crohn’s & Colitis UK. It gives no treatment advice and has not been clinically reviewed.',
+          body: 'The HBI misses things. Severe pain with an abscess can total 4, and a blocked bowel less, so go by how you are and not by the number.\n\nThis page draws on public advice from the NHS and Crohn’s & Colitis UK. It gives no treatment advice and has not been clinically reviewed.',
         },
       },
     },
@@ -41,7 +48,7 @@ export const info = area(
       sections: {
         hbi: {
           heading: 'Harvey-Bradshaw Index (HBI)',
-          body: 'One score for each day, the sum of five parts:\n• well-being, from 0 (very well) to 4 (terrible)\n• abdominal pain, from 0 (none) to 3 (severe)\n• 1 for each liquid stool\n• abdominal mass, from 0 (none) to 3 (definite and tender)\n• 1 for each of eight complications\n\nUnder 5 is remission, 5 to 7 is mild, 8 to 16 is moderate, and 17 or more is severe. A day has a total only when well-being and mass are both recorded.\n\nPain or stools that were not logged count as 0, and the day is marked to say so. Complications that were not answered count as 0 too, and show as a dash. A day is also marked if a change of time zone moved some of its points to another day.',
+          body: 'One score for each day, the sum of five parts:\n• well-being, from 0 (very well) to 4 (terrible)\n• abdominal pain, from 0 (none) to 3 (severe)\n• 1 for each liquid stool\n• abdominal mass, from 0 (none) to 3 (definite and tender)\n• 1 for each of eight complications\n\nUnder 5 is remission, 5 to 7 is mild, 8 to 16 is moderate, and 17 or more is severe. A day has a total only when well-being and mass are both recorded.\n\nA part that was not recorded counts as 0. A score may be too low if a part is missing, if its day is not over, or if a change of time zone moved some of its points. Such a total under 5, or one with a warning sign, is called a low score and not remission.',
         },
         bristol: {
           heading: 'Bristol Stool Scale',
@@ -89,6 +96,14 @@ export const info = area(
         GB: {
           emergency: '999 or go to the emergency room',
           sameDay: 'your IBD team, your doctor or 111',
+        },
+      },
+      sections: {
+        emergency: {
+          body: 'Call {{emergency}} for any of these:\n• severe belly pain (7 or more out of 10), or pain that started very suddenly\n• a swollen belly, with no gas or stool passing\n• vomiting blood, or what looks like coffee grounds\n• bleeding that is heavy or will not stop, or large clots\n• collapsing',
+        },
+        sameDay: {
+          body: 'Call {{sameDay}} for any of these:\n• a fever of 100.4 °F (38 °C) or more\n• vomiting\n• blood in your stools, or black stools\n• passing very little urine\n• a tender lump in your belly\n• an abscess\n• a new fistula\n• an inflamed eye (uveitis), or a painful one',
         },
       },
     },

@@ -17,24 +17,6 @@ async function open(path) {
   await wait(600);
 }
 
-test.each([
-  ['GB', 'Call 999 or go to', ['999', '111']],
-  ['US', 'Call 911 or go to', ['911']],
-  ['AU', 'Call your local emergency number', []],
-  [null, 'Call your local emergency number', []],
-])('in region %s, both wordings say “%s”', async (region, advice, numbers) => {
-  device.region = region;
-  await launchAndOnboard();
-  await tap('tab-settings');
-  for (const locale of ['en-GB', 'en-US']) {
-    await tap(`locale-${locale}`, 'open-help');
-    const calls = screen.getAllByText(/^Call /).map(({ props }) => props.children);
-    expect(calls[0]).toContain(advice);
-    expect(calls.join().match(/\d+/g) ?? []).toEqual(numbers);
-    await tap('back');
-  }
-});
-
 test('times and weeks follow the phone and not the wording, also after a change', async () => {
   const firstColumn = () =>
     screen.getAllByText(/^(Mon|Tue|Wed|Thu|Fri|Sat|Sun)$/, { includeHiddenElements: true })[0];

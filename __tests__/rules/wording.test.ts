@@ -1,6 +1,8 @@
+import { WARNING_SIGNS } from '@/constants/scales';
 import { timeHabits } from '@/device/region';
 import { i18n } from '@/locales';
 import { formatDay, formatTime } from '@/wording/dateFormats';
+import { infoSections } from '@/wording/infoPages';
 
 test('UK and US differ in words, date order, clock and first day of the week', () => {
   const sample = (locale) => {
@@ -44,6 +46,28 @@ test('no UK word shows in US English', () => {
   const keys = keysOf(i18n.getResourceBundle('en-GB', 'translation'));
   expect(keys.length).toBeGreaterThan(200);
   expect(keys.filter((key) => british.test(inUs(key)))).toEqual([]);
+});
+
+test.each(['en-GB', 'en-US'])('the help page has every warning sign as ticked, in %s', (locale) => {
+  const t = i18n.getFixedT(locale);
+  const [emergency, sameDay] = infoSections('help', t).map(({ lines }) =>
+    lines.map(({ text }) => text).join('\n'),
+  );
+  const ticked = {
+    blockage: [emergency, `${t('scales.sign.blockage.name')}, ${t('scales.sign.blockage.detail')}`],
+    severePain: [emergency, `${t('scales.painLevel.severe')} ${t('today.row.pain')}`],
+    blood: [sameDay, t('entry.bowel.blood')],
+    fever: [sameDay, `${t('scales.sign.fever.name')} of ${t('scales.sign.fever.detail')}`],
+    vomiting: [sameDay, t('scales.sign.vomiting.name')],
+    tenderMass: [sameDay, t('scales.mass.3.phrase')],
+    abscess: [sameDay, t('scales.complication.abscess.name')],
+    newFistula: [sameDay, t('scales.complication.new_fistula.name')],
+    uveitis: [sameDay, t('scales.complication.uveitis.name')],
+  };
+  for (const sign of WARNING_SIGNS) {
+    const [list, words] = ticked[sign];
+    expect(list.toLowerCase()).toContain(words.toLowerCase());
+  }
 });
 
 test('plurals work without Intl.PluralRules, which Hermes lacks', () => {
