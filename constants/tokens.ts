@@ -97,3 +97,4 @@ export const bandColours: Record<HbiBand, { fill: string; ink: string }> = {
   severe: { fill: '#C62839', ink: '#FFFFFF' },
   incomplete: { fill: '#C4C8D0', ink: '#1A1A2E' },
 };
+export const ALL_BANDS = Object.keys(bandColours) as HbiBand[];

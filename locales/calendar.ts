@@ -7,11 +7,10 @@ export const calendar = area({
   legend: 'HBI of each day',
   symbol: {
     warning: 'A warning sign, such as blood or severe pain',
-    marked:
-      'May be too low: pain or bowel movements not recorded, or entries moved by a time zone change',
-    incomplete: 'The points that an incomplete day already has',
+    marked: 'May be too low. Open the day to see why',
   },
-  outlined: 'Today is only outlined, because its score can still go up.',
+  colours:
+    'A green day with either mark is a low score, not remission. Today is only outlined, because its score can still go up.',
   add: 'Add',
   compare: 'Compare',
   pickFirst: 'Tap the first of two days to compare.',

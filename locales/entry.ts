@@ -28,14 +28,13 @@ export const entry = area(
     gone: 'This entry is no longer in the diary.',
     delete: 'Delete this entry',
     when: {
-      title: 'When',
+      day: 'Day',
       date: 'Date',
       time: 'Time',
       shortCuts: 'Time short cuts',
       shortCut: {
         'ago-0': 'Now',
-        'ago-15': '15 min ago',
-        'ago-60': '1 hour ago',
+        'ago-15': '15 min\nago',
         night: 'Night',
         morning: 'Morning',
         afternoon: 'Afternoon',
@@ -43,10 +42,17 @@ export const entry = area(
       },
       night: 'In the night from {{from}} to {{to}}',
       leavesDay: 'Saving moves this answer, so {{day}} will no longer have one.',
-      dayAndTime: '{{day}}, {{time}}',
-      now: 'now',
+      ask: 'When?',
+      unchosen: 'When were they? Choose a time above, or Yesterday.',
       futureDay: 'That date is in the future. Choose today or an earlier day.',
-      futureTime: 'That time is in the future. For last night, change the date to yesterday.',
+      futureTime: 'That time is in the future. For last night, tap Yesterday.',
+    },
+    unchosen: {
+      'well-being': 'Choose how you feel.',
+      mass: 'Choose an answer.',
+      complications: 'Nothing is chosen for this day. Choose what you have, or “None of these”.',
+      signs: 'Nothing is chosen for this day. If you have none of these, just go back.',
+      checks: 'Nothing is chosen for this day. Choose an answer.',
     },
     effect: {
       unchosen: 'Choose to see the effect on your HBI',
@@ -71,6 +77,7 @@ export const entry = area(
       types: 'Bristol stool type',
       looseCounts: 'Each adds 1 to the HBI',
       unchosen: 'Choose the picture that is closest.',
+      notNone: 'This day has a bowel movement, so it cannot be marked as having none.',
       urgent: 'Urgent',
       blood: 'Blood',
       howMany: 'How many?',
@@ -96,12 +103,10 @@ export const entry = area(
     },
     wellBeing: {
       question: 'How do you feel overall?',
-      unchosen: 'Choose how you feel.',
     },
     mass: {
       question: 'Can you feel a lump in your tummy?',
       hint: 'Lie down and press gently, above all low on your right.',
-      unchosen: 'Choose an answer.',
       row: 'Lump: {{answer}}',
     },
     complications: {
@@ -111,13 +116,18 @@ export const entry = area(
       nonePhrase: 'no complications',
     },
     signs: {
-      question: 'Any of these warning signs?',
-      hint: 'They add nothing to the HBI, and are named beside it.',
+      question: 'Do you have any of these warning signs?',
+      hint: 'They add no points, and are named beside your score.',
     },
     weight: {
       field: { kg: 'Weight (kg)', lb: 'Weight (lb)', st: 'Stone' },
       pounds: 'Pounds',
       fromHealth: 'Weight, imported from Health',
+      last: 'Last weight: {{weight}}, {{day}}',
+      ask: 'Is {{weight}} right?',
+      sudden: '{{last}}. This differs by more than a tenth.',
+      keep: 'Yes, save it',
+      correct: 'No, correct it',
       empty: 'Enter your weight.',
       notANumber:
         '“{{text}}” is not a number. Use digits, with one decimal point or comma at most.',
@@ -128,6 +138,10 @@ export const entry = area(
     },
     note: {
       field: 'What do you want to remember?',
+      pin: 'Pin this note',
+      pinHint:
+        'For a change of treatment, a test result or an operation. Pinned notes go on the first page of a report.',
+      pinned: 'Pinned note',
       counter: '{{length, number}} of 2,000 characters',
       empty: 'The note is empty. Write something first.',
       tooLong_one: 'A note can hold 2,000 characters. This one is {{count}} over.',

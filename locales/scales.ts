@@ -41,7 +41,7 @@ export const scales = area(
     yourRight: 'Your right',
     yourLeft: 'Your left',
     wellBeing: {
-      0: { name: 'Very well', short: 'Very well', detail: 'I feel like my usual self' },
+      0: { name: 'Very well', short: 'Very well', detail: 'Nothing is holding me back' },
       1: {
         name: 'Slightly below par',
         short: 'Below par',

@@ -1,9 +1,10 @@
 import { createApi, fakeBaseQuery } from '@reduxjs/toolkit/query/react';
 import type { PainRegion } from '@/constants/scales';
 import { read, type Db } from '@/storage/database';
+import { readLastWeight, type WeightsUpTo } from '@/storage/lastWeight';
 import { readDay, readDays, readLastRegions } from '@/storage/records';
 import { readDaysAhead } from '@/storage/summary';
-import type { Day, DayRange, DiaryDay, HbiSnapshot } from '@/types/records';
+import type { Day, DayRange, DiaryDay, HbiSnapshot, WeightEntry } from '@/types/records';
 import { lastChecks, type Check } from '@/utils/dayRows';
 import { shiftDay } from '@/utils/days';
 
@@ -50,14 +51,24 @@ export const diaryApi = createApi({
       providesTags: ['Day', 'OtherDays'],
     }),
     daysAhead: build.query<DayRange | null, Day>({
-      queryFn: (today) => fromStorage((db) => readDaysAhead(db, today)),
+      queryFn: (after) => fromStorage((db) => readDaysAhead(db, after)),
       providesTags: ['Day', 'OtherDays'],
     }),
     lastRegions: build.query<PainRegion[], void>({
       queryFn: () => fromStorage((db) => readLastRegions(db, new Date().toISOString())),
       providesTags: ['Derived'],
     }),
+    lastWeight: build.query<WeightEntry | null, WeightsUpTo>({
+      queryFn: (upTo) => fromStorage((db) => readLastWeight(db, upTo)),
+      providesTags: ['Derived'],
+    }),
   }),
 });
 
-export const { useDayQuery, useRecentDaysQuery, useDaysAheadQuery, useLastRegionsQuery } = diaryApi;
+export const {
+  useDayQuery,
+  useRecentDaysQuery,
+  useDaysAheadQuery,
+  useLastRegionsQuery,
+  useLastWeightQuery,
+} = diaryApi;

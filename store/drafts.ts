@@ -1,12 +1,13 @@
 import { read, write } from '@/storage/database';
+import { readDraftKeys } from '@/storage/draftList';
 import { putDraft, readDraft } from '@/storage/drafts';
 import type { Thunk } from '.';
 import { diaryApi, fromStorage } from './api';
 
-export const { useDraftQuery } = diaryApi.injectEndpoints({
+export const { useDraftKeysQuery } = diaryApi.injectEndpoints({
   endpoints: (build) => ({
-    draft: build.query<string | null, string>({
-      queryFn: (key) => fromStorage((db) => readDraft(db, key)),
+    draftKeys: build.query<string[], string>({
+      queryFn: (prefix) => fromStorage((db) => readDraftKeys(db, prefix)),
       providesTags: ['Drafts'],
     }),
   }),

@@ -1,14 +1,14 @@
 import { commitChanges, revertChanges, type Committed } from '@/storage/changes';
 import type { Change, Entry } from '@/types/entry';
-import { dayOf, dayPath } from '@/utils/days';
+import { dayOf } from '@/utils/days';
 import { dayOfEntry } from '@/utils/entries';
-import { describeDeleted, describeSaved } from '@/wording/describeChange';
+import { describeChanges, describeUndone } from '@/wording/describeChange';
 import type { Wording } from '@/wording/phrases';
 import type { Thunk } from '.';
 import { diaryApi } from './api';
 import { entriesChanged } from './followUps';
 import { clockRead } from './session';
-import { addToast, offerUndo } from './toasts';
+import { addToast } from './toasts';
 
 /** Shows what a commit returned, with no second read. */
 export function showCommitted({ changes, days }: Committed): Thunk<void> {
@@ -26,48 +26,45 @@ export function showCommitted({ changes, days }: Committed): Thunk<void> {
   };
 }
 
-export function undoChanges(changes: Change[]): Thunk {
-  return async (dispatch) => dispatch(showCommitted(await revertChanges(changes)));
-}
-
-interface FormResult {
-  entries: Entry[];
-  /** The entry that they replace. */
-  original: Entry | null;
-  /** It may not have been meant, so Undo is offered. */
-  doubtful?: boolean;
-}
-
-/** Saves a form's entries, all or none. Rejects if one is refused or the write fails. */
-export function commitForm(
-  { entries, original, doubtful }: FormResult,
-  wording: Wording,
-  onCommitted: () => void,
-): Thunk {
+/** Takes back a commit, and says what that did. */
+export function undoChanges(changes: Change[], wording: Wording): Thunk {
   return async (dispatch, getState) => {
-    const committed = await commitChanges(entries.map((after) => ({ before: original, after })));
+    dispatch(showCommitted(await revertChanges(changes)));
+    dispatch(addToast(describeUndone(changes, getState().session.today, wording)));
+  };
+}
+
+/** A delete, a move and several alike are each more work to put right than one new entry. */
+function deservesUndo(changes: Change[]): boolean {
+  const leavesItsDay = ({ before, after }: Change): boolean =>
+    before !== null && (after === null || dayOfEntry(before) !== dayOfEntry(after));
+  return changes.some(leavesItsDay) || changes[1]?.after?.kind === 'bowel';
+}
+
+interface SaveOptions {
+  /** Runs in the same turn as the commit, so that React draws both at once. */
+  onCommitted?: (undo: Thunk) => void;
+  /** The caller offers Undo itself, so the message does not. */
+  ownUndo?: boolean;
+}
+
+/** Saves all the changes or none, and says so. Rejects if one is refused or the write fails. */
+export function saveChanges(changes: Change[], wording: Wording, options: SaveOptions = {}): Thunk {
+  return async (dispatch, getState) => {
+    const committed = await commitChanges(changes);
     dispatch(showCommitted(committed));
-    const day = dayOfEntry(entries[0]);
-    const moved = original !== null && dayOfEntry(original) !== day;
-    const severalAlike = entries[1]?.kind === entries[0].kind;
-    const words = describeSaved(entries, moved, getState().session.today, wording);
+    const undo = undoChanges(committed.changes, wording);
     dispatch(
       addToast({
-        message: words.here,
-        elsewhere: { path: dayPath(day), message: words.elsewhere },
-        undo: moved || severalAlike || doubtful ? undoChanges(committed.changes) : undefined,
+        ...describeChanges(changes, getState().session.today, wording),
+        undo: deservesUndo(changes) && !options.ownUndo ? undo : undefined,
       }),
     );
-    // In the same turn, so that React draws the entry, the toast and the form's exit at once.
-    onCommitted();
+    options.onCommitted?.(undo);
   };
 }
 
 /** Deletes at once, so that it holds even if the app is killed while Undo is on offer. */
 export function deleteEntry(entry: Entry, wording: Wording): Thunk {
-  return async (dispatch) => {
-    const committed = await commitChanges([{ before: entry, after: null }]);
-    dispatch(showCommitted(committed));
-    dispatch(offerUndo(describeDeleted(entry, wording), undoChanges(committed.changes)));
-  };
+  return saveChanges([{ before: entry, after: null }], wording);
 }

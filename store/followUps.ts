@@ -1,9 +1,9 @@
 import { createSlice } from '@reduxjs/toolkit';
 import type { Change } from '@/types/entry';
 import { ROW_OF_KIND, type DayRow } from '@/utils/dayRows';
-import { dayOfEntry, isDaily, keyOf } from '@/utils/entries';
+import { keyOf } from '@/utils/entries';
 import { diaryReplaced } from './diaryStatus';
-import { clockRead, withTime } from './session';
+import { clockRead } from './session';
 
 const LIFETIME_MS = 10 * 60_000;
 
@@ -14,15 +14,13 @@ export interface FollowUp {
 }
 type FollowUps = Partial<Record<DayRow, FollowUp>>;
 
-/** An edit of a logged movement or pain keeps its follow-up. A move or the next entry ends it. */
-function follow(followUps: FollowUps, { before, after }: Change): void {
-  const entry = (after ?? before)!;
+/** Any change to the logged entry ends its follow-up, and so does the row's next entry. */
+function endFollowUp(followUps: FollowUps, { before, after }: Change): void {
+  const entry = (before ?? after)!;
   const row = ROW_OF_KIND[entry.kind];
   if (!row) return;
-  const own = followUps[row]?.changes.find((logged) => keyOf(logged.after!) === keyOf(entry));
-  if (own && after && !isDaily(after) && dayOfEntry(after) === dayOfEntry(own.after!))
-    own.after = after;
-  else if (own ?? !before) delete followUps[row];
+  const own = followUps[row]?.changes.some((logged) => keyOf(logged.after!) === keyOf(entry));
+  if (own || !before) delete followUps[row];
 }
 
 export const followUpsSlice = createSlice({
@@ -30,10 +28,10 @@ export const followUpsSlice = createSlice({
   initialState: {} as FollowUps,
   reducers: (create) => ({
     entriesChanged: create.reducer<Change[]>((followUps, { payload }) => {
-      for (const change of payload) follow(followUps, change);
+      for (const change of payload) endFollowUp(followUps, change);
     }),
-    loggedInRow: create.preparedReducer(withTime<Change[]>, (followUps, { payload, meta }) => {
-      followUps[ROW_OF_KIND[payload[0].after!.kind]!] = { changes: payload, loggedAt: meta.now };
+    followUpOffered: create.reducer<FollowUp>((followUps, { payload }) => {
+      followUps[ROW_OF_KIND[payload.changes[0].after!.kind]!] = payload;
     }),
   }),
   extraReducers: (builder) =>
@@ -46,4 +44,4 @@ export const followUpsSlice = createSlice({
       }),
 });
 
-export const { entriesChanged, loggedInRow } = followUpsSlice.actions;
+export const { entriesChanged, followUpOffered } = followUpsSlice.actions;

@@ -4,9 +4,10 @@ import type { Entry, EntryOf } from '@/types/entry';
 import type { DayRow } from '@/utils/dayRows';
 import { createJobQueue } from '@/utils/jobQueue';
 import { stampRecord } from '@/utils/stamps';
+import type { Wording } from '@/wording/phrases';
 import type { Thunk } from '.';
 import { showCommitted, undoChanges } from './entries';
-import { loggedInRow } from './followUps';
+import { followUpOffered } from './followUps';
 import { orToast } from './toasts';
 
 const queue = createJobQueue();
@@ -26,7 +27,7 @@ export function logInRow(entries: Entry[]): Thunk {
   return inTurn(async (dispatch) => {
     const committed = await commitChanges(entries.map((after) => ({ before: null, after })));
     dispatch(showCommitted(committed));
-    dispatch(loggedInRow(committed.changes));
+    dispatch(followUpOffered({ changes: committed.changes, loggedAt: Date.now() }));
   });
 }
 
@@ -39,13 +40,20 @@ export function logPainNow(score: PainScore): Thunk {
   return logInRow([{ kind: 'pain', ...stampRecord(new Date()), score, regions: [] }]);
 }
 
+/** Adds to the entry that a row has just logged. Its follow-ups stay. */
 function amendLogged<Kind extends 'bowel' | 'pain'>(
   row: Kind,
   amend: (logged: EntryOf<Kind>) => Entry,
 ): Thunk {
   return inTurn(async (dispatch, getState) => {
-    const before = getState().followUps[row]?.changes[0].after as EntryOf<Kind> | undefined;
-    if (before) dispatch(showCommitted(await commitChanges([{ before, after: amend(before) }])));
+    const followUp = getState().followUps[row];
+    if (!followUp) return;
+    const [logged] = followUp.changes;
+    const before = logged.after as EntryOf<Kind>;
+    const committed = await commitChanges([{ before, after: amend(before) }]);
+    dispatch(showCommitted(committed));
+    const changes = [{ ...logged, after: committed.changes[0].after }];
+    dispatch(followUpOffered({ ...followUp, changes }));
   });
 }
 
@@ -53,14 +61,17 @@ export function toggleOnLogged(flag: 'blood' | 'urgent'): Thunk {
   return amendLogged('bowel', (movement) => ({ ...movement, [flag]: !movement[flag] }));
 }
 
-export function placeLoggedPain(regions: PainRegion[]): Thunk {
-  return amendLogged('pain', (pain) => ({ ...pain, regions }));
+export function togglePlacesOnLogged(regions: PainRegion[]): Thunk {
+  return amendLogged('pain', (pain) => ({
+    ...pain,
+    regions: pain.regions.length > 0 ? [] : regions,
+  }));
 }
 
 /** Takes back the whole entry, with whatever was added to it. */
-export function undoLogged(row: DayRow): Thunk {
+export function undoLogged(row: DayRow, wording: Wording): Thunk {
   return inTurn(async (dispatch, getState) => {
     const followUp = getState().followUps[row];
-    if (followUp) await dispatch(undoChanges(followUp.changes));
+    if (followUp) await dispatch(undoChanges(followUp.changes, wording));
   });
 }

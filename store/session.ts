@@ -17,9 +17,7 @@ interface Session {
 }
 
 /** Reducers read no clock, so the action carries it. */
-export function withTime<Payload = void>(
-  payload: Payload,
-): { payload: Payload; meta: { now: number } } {
+function withTime<Payload = void>(payload: Payload): { payload: Payload; meta: { now: number } } {
   return { payload, meta: { now: Date.now() } };
 }
 

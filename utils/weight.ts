@@ -47,6 +47,19 @@ export function parseWeight(text: WeightText, unit: WeightUnit): number {
   });
 }
 
+/**
+ * The typed weight, if it is over a tenth from the last one and so may be a slip. Null otherwise,
+ * and for text that `parseWeight` refuses.
+ */
+export function suddenWeight(text: WeightText, unit: WeightUnit, lastKg: number): number | null {
+  try {
+    const kg = parseWeight(text, unit);
+    return Math.abs(kg - lastKg) > lastKg / 10 ? kg : null;
+  } catch {
+    return null;
+  }
+}
+
 /** Rounded inwards, so that the limit as shown is itself accepted. */
 export function weightLimit(end: keyof typeof WEIGHT_LIMITS_KG, unit: WeightUnit): string {
   const kg = WEIGHT_LIMITS_KG[end];

@@ -1,40 +1,66 @@
-import type { Entry } from '@/types/entry';
+import type { Change, Entry } from '@/types/entry';
 import type { Day } from '@/types/records';
-import { dayOfEntry } from '@/utils/entries';
+import { dayPath } from '@/utils/days';
+import { dayOfEntry, isDaily } from '@/utils/entries';
 import { formatTime } from './dateFormats';
 import { describeEntry } from './describeEntry';
-import { dayInSentence, type Wording } from './phrases';
+import { dayInSentence, listOf, type Wording } from './phrases';
 
-function nameSaved(entries: Entry[], { t }: Wording): string {
-  const [{ kind }] = entries;
-  if (entries.length === 1) return t(`entry.kind.${kind}`);
-  return kind === 'bowel' ? t('today.movementCount', { count: entries.length }) : t('entry.checks');
+export interface ChangeWords {
+  message: string;
+  /** For any screen that does not show the day: the day's address, and words that name it. */
+  elsewhere?: { path: string; message: string };
 }
 
-/** What to say after a save, on the entries' own day and on any other screen. */
-export function describeSaved(
-  entries: Entry[],
-  moved: boolean,
-  today: Day,
-  wording: Wording,
-): { here: string; elsewhere: string } {
+/** "Pain", "9 bowel movements" or "Abdominal mass, complications". */
+function nameKinds(entries: Entry[], { t }: Wording): string {
+  const count = entries.length;
+  if (count > 1 && entries[0].kind === 'bowel') return t('today.movementCount', { count });
+  const kinds = [...new Set(entries.map(({ kind }) => kind))];
+  return listOf(kinds.map((kind) => t(`entry.kind.${kind}`).toLowerCase()));
+}
+
+/** As `nameKinds`, but tells one record from the others of its day. */
+function nameExactly(entries: Entry[], wording: Wording): string {
+  const [entry] = entries;
+  if (entries.length > 1 || isDaily(entry)) return nameKinds(entries, wording);
+  const { title } = describeEntry(entry, wording);
+  if (!('occurredAt' in entry)) return title;
+  return wording.t('today.entryAt', { title, time: formatTime(entry.occurredAt, wording) });
+}
+
+/** What to say after changes are saved. */
+export function describeChanges(changes: Change[], today: Day, wording: Wording): ChangeWords {
   const { t } = wording;
-  const what = nameSaved(entries, wording);
-  const day = dayInSentence(dayOfEntry(entries[0]), today, wording);
+  const saved = changes.flatMap(({ after }) => after ?? []);
+  const deleted = changes.flatMap(({ before, after }) => (before && !after ? before : []));
+  const deletes =
+    deleted.length > 0 ? [t('today.deleted', { what: nameExactly(deleted, wording) })] : [];
+  if (saved.length === 0) return { message: deletes[0] };
+
+  const day = dayOfEntry(saved[0]);
+  const moved = changes.some(({ before }) => before && dayOfEntry(before) !== day);
+  const values = { what: nameKinds(saved, wording), day: dayInSentence(day, today, wording) };
+  const say = (key: 'saved' | 'savedTo' | 'movedTo'): string =>
+    [t(`today.${key}`, values), ...deletes].join('. ');
   return {
-    here: t('today.saved', { what }),
-    elsewhere: t(moved ? 'today.movedTo' : 'today.savedTo', { what, day }),
+    message: say('saved'),
+    elsewhere: { path: dayPath(day), message: say(moved ? 'movedTo' : 'savedTo') },
   };
 }
 
-/** Names the entry, so that one Undo can be told from another. */
-export function describeDeleted(entry: Entry, wording: Wording): string {
+/** What to say after changes are undone. */
+export function describeUndone(changes: Change[], today: Day, wording: Wording): ChangeWords {
   const { t } = wording;
-  const { title } = describeEntry(entry, wording);
-  if ('occurredAt' in entry) {
-    return t('today.deletedAt', { what: title, time: formatTime(entry.occurredAt, wording) });
-  }
-  return t('today.deleted', {
-    what: entry.kind === 'weight' ? title : t(`entry.kind.${entry.kind}`),
+  const back = changes.flatMap(({ before }) => before ?? []);
+  const entries = back.length > 0 ? back : changes.flatMap(({ after }) => after ?? []);
+  const [first] = entries;
+  const replaced = changes.length === 1 && back.length === 1 && changes[0].after && isDaily(first);
+  const message = t(replaced ? 'today.backTo' : back.length > 0 ? 'today.back' : 'today.removed', {
+    what: nameExactly(entries, wording),
+    value: describeEntry(first, wording).title,
   });
+  const day = dayOfEntry(first);
+  const named = t('today.onDay', { message, day: dayInSentence(day, today, wording) });
+  return { message, elsewhere: { path: dayPath(day), message: named } };
 }

@@ -1,10 +1,10 @@
 import type { TFunction } from 'i18next';
 import type { BristolType, Complication, PainRegion, PainScore } from '@/constants/scales';
 import type { Entry } from '@/types/entry';
-import type { Check } from '@/utils/dayRows';
+import { isFinding, type Check } from '@/utils/dayRows';
 import { painLevelOf } from '@/utils/hbi';
 import { formatWeight } from '@/utils/weight';
-import { listOf, type Wording } from './phrases';
+import { capitalise, listOf, namesWithin, type Wording } from './phrases';
 
 export function nameRegions(regions: readonly PainRegion[], t: TFunction): string {
   return listOf(regions.map((region) => t(`scales.region.${region}.name`)));
@@ -19,10 +19,27 @@ export function nameComplications(codes: readonly Complication[], t: TFunction):
   return listOf(complicationPhrases(codes, t));
 }
 
-/** Lower-case phrases for an answer about a lump or complications. */
-export function phrasesOfCheck(check: Check, t: TFunction): string[] {
-  if (check.kind === 'mass') return [t(`scales.mass.${check.value}.phrase`)];
-  return complicationPhrases(check.value, t);
+/** Lower-case phrases for answers about a lump or complications. */
+export function phrasesOfChecks(checks: Check[], t: TFunction): string[] {
+  return checks.flatMap((check) =>
+    check.kind === 'mass'
+      ? t(`scales.mass.${check.value}.phrase`)
+      : complicationPhrases(check.value, t),
+  );
+}
+
+/** "Joint pain, mouth ulcers; no lump". Findings come first, so that a "no" cannot cover them. */
+export function describeChecks(checks: Check[], t: TFunction, letters = Infinity): string {
+  const clear = phrasesOfChecks(
+    checks.filter((check) => !isFinding(check)),
+    t,
+  ).join(', ');
+  const found = namesWithin(
+    phrasesOfChecks(checks.filter(isFinding), t),
+    letters - clear.length,
+    t,
+  );
+  return capitalise([found, clear].filter(Boolean).join('; '));
 }
 
 export function speakPain(score: PainScore, t: TFunction): string {
@@ -72,6 +89,6 @@ export function describeEntry(
       return { title: formatWeight(entry.kg, weightUnit), detail };
     }
     case 'note':
-      return { title: kind, detail: entry.text };
+      return { title: entry.pinned ? t('entry.note.pinned') : kind, detail: entry.text };
   }
 }

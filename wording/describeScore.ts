@@ -1,7 +1,7 @@
 import type { TFunction } from 'i18next';
 import type { Day, HbiSnapshot } from '@/types/records';
-import { doubtsOf, mayBeTooLow, pointsSoFar, standingOf } from '@/utils/hbi';
-import { listOf } from './phrases';
+import { doubtsOf, mayBeTooLow, missingParts, pointsSoFar, standingOf } from '@/utils/hbi';
+import { capitalise, listOf } from './phrases';
 
 /** A day's points, with a * if they may be too low, or a dash if no part was recorded. */
 export function markedScore(snapshot: HbiSnapshot, today: Day): string {
@@ -21,4 +21,27 @@ export function nameScore(snapshot: HbiSnapshot, today: Day, t: TFunction): stri
 /** Why a day's score may be too low. Empty if it is not in doubt. */
 export function describeDoubts(snapshot: HbiSnapshot, today: Day, t: TFunction): string {
   return listOf(doubtsOf(snapshot, today).map((doubt) => t(`hbi.doubt.${doubt}`)));
+}
+
+/** The small type under `nameScore`: what the day still needs, or how far to trust its total. */
+export function explainScore(snapshot: HbiSnapshot, today: Day, t: TFunction): string {
+  const missing = missingParts(snapshot).map((part) => t(`hbi.question.${part}`));
+  if (missing.length > 0) return t('hbi.stillToAnswer', { parts: missing.join(', ') });
+
+  const inRange = standingOf(snapshot, today) === 'low' && snapshot.warningSigns.length === 0;
+  // While the day lasts, "so far" has already said that the score may be too low.
+  const reasons = doubtsOf(snapshot, today)
+    .flatMap((doubt) => (doubt === 'dayNotOver' ? [] : t(`hbi.doubt.${doubt}`)))
+    .join(', ');
+  const doubt = reasons && snapshot.date < today ? `${t('hbi.tooLow')}: ${reasons}` : reasons;
+  return [inRange ? t('hbi.remissionRange') : '', doubt].filter(Boolean).map(capitalise).join('. ');
+}
+
+/** "HBI 10, moderate", or "HBI incomplete, 6 points". */
+export function speakScore(snapshot: HbiSnapshot, today: Day, t: TFunction): string {
+  // Joined here, because a month asks for thirty and only fixed phrases are remembered.
+  const name = nameScore(snapshot, today, t).toLowerCase();
+  if (snapshot.total !== null) return `${t('hbi.short')} ${snapshot.total}, ${name}`;
+  const count = pointsSoFar(snapshot);
+  return `${t('hbi.short')} ${name}${count === null ? '' : `, ${t('hbi.pointCount', { count })}`}`;
 }

@@ -1,10 +1,9 @@
 import type { TFunction } from 'i18next';
 import type { WarningSign } from '@/constants/scales';
-import type { Day, HbiSnapshot } from '@/types/records';
+import type { Day } from '@/types/records';
 import type { Locale, TimeHabits, WeightUnit } from '@/types/settings';
 import { formatDay } from './dateFormats';
 import { shiftDay } from '@/utils/days';
-import { marksOf, missingParts } from '@/utils/hbi';
 
 /** All that it takes to put the diary into the user's words. */
 export interface Wording extends TimeHabits {
@@ -29,6 +28,13 @@ export function firstFew(phrases: string[], most: number, t: TFunction): string 
   return more > 0 ? t('common.andMore', { shown, more }) : shown;
 }
 
+/** As `firstFew`, with as many as fit in a number of letters, and at least one. */
+export function namesWithin(phrases: string[], letters: number, t: TFunction): string {
+  let most = phrases.length;
+  while (most > 1 && firstFew(phrases, most, t).length > letters) most -= 1;
+  return firstFew(phrases, most, t);
+}
+
 /** A weekday and date, with the year only when it is not this one. */
 export function shortDate(day: Day, today: Day, locale: Locale): string {
   const thisYear = day.slice(0, 4) === today.slice(0, 4);
@@ -47,19 +53,12 @@ export function dayInSentence(day: Day, today: Day, wording: Wording): string {
   return day === today || day === shiftDay(today, -1) ? name.toLowerCase() : name;
 }
 
-/** A day's band, which is only "for now" until the day is over. */
-export function nameStanding({ date, band, total }: HbiSnapshot, today: Day, t: TFunction): string {
-  const name = t(`hbi.band.${band}`);
-  return date >= today && total !== null ? t('hbi.forNow', { band: name }) : name;
-}
-
-export function nameSigns(signs: WarningSign[], t: TFunction): string {
-  return listOf(signs.map((sign) => t(`hbi.sign.${sign}`)));
-}
-
-/** What must be said wherever a day's score is shown: what it lacks, or what was not logged. */
-export function scoreCaveat(snapshot: HbiSnapshot, t: TFunction): string {
-  const missing = missingParts(snapshot);
-  if (missing.length > 0) return t(`hbi.needs.${missing.length > 1 ? 'both' : missing[0]}`);
-  return listOf(marksOf(snapshot).map((mark) => t(`hbi.mark.${mark}`)));
+export function nameSigns(signs: WarningSign[], t: TFunction, letters = Infinity): string {
+  return capitalise(
+    namesWithin(
+      signs.map((sign) => t(`hbi.sign.${sign}`)),
+      letters,
+      t,
+    ),
+  );
 }

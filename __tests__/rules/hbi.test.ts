@@ -1,14 +1,23 @@
 import { COMPLICATIONS } from '@/constants/scales';
 import { i18n } from '@/locales';
 import { describeEffect } from '@/wording/describeEffect';
-import { bandOf, marksOf, painLevelOf, pointsOf, scoreDay } from '@/utils/hbi';
+import {
+  bandOf,
+  doubtsOf,
+  mayBeTooLow,
+  painLevelOf,
+  pointsOf,
+  scoreDay,
+  standingOf,
+} from '@/utils/hbi';
 import { assessmentOf } from '@/utils/entries';
 import { noRecords } from '@/utils/records';
 import { warningSignsOf } from '@/utils/warningSigns';
-import { scoreCaveat } from '@/wording/phrases';
+import { explainScore, markedScore, nameScore } from '@/wording/describeScore';
 import { bowel, mass, pain, wellBeing } from '../support/entries';
 
 const DAY = '2026-03-03';
+const NEXT_DAY = '2026-03-04';
 const NOON = `${DAY}T12:00:00Z`;
 
 const day = ({ feel = 0, lump = 0, pains = [], stools = [], ticked = [], blood = false }: any) => ({
@@ -76,21 +85,64 @@ test('every part adds to the total', () => {
 });
 
 test.each([
-  [{ feel: null, lump: 1 }, 2, 'Needs well-being'],
-  [{ feel: 2, lump: null }, 3, 'Needs a check for a lump'],
-  [{ feel: null, lump: null }, 1, 'Needs well-being and a check for a lump'],
+  [{ feel: null, lump: 1 }, 2, 'Still to answer: well-being'],
+  [{ feel: 2, lump: null }, 3, 'Still to answer: lump'],
+  [{ feel: null, lump: null }, 1, 'Still to answer: well-being, lump'],
 ])('%j is incomplete, and keeps the points it has', (parts, points, caveat) => {
   const snapshot = score({ ...parts, stools: [7] });
   expect(snapshot).toMatchObject({ total: null, band: 'incomplete' });
   expect(pointsOf(snapshot)).toBe(points);
-  expect(scoreCaveat(snapshot, i18n.t)).toBe(caveat);
+  expect(explainScore(snapshot, NEXT_DAY, i18n.t)).toBe(caveat);
 });
 
-test('a missing entry is marked, and a logged zero is not', () => {
-  expect(score({})).toMatchObject({ total: 0, band: 'remission' });
-  expect(scoreCaveat(score({}), i18n.t)).toBe('Pain not recorded, no bowel movements recorded');
-  expect(marksOf(score({ pains: [0] }))).toEqual(['noMovements']);
-  expect(marksOf(score({ pains: [0], stools: [4] }))).toEqual([]);
+const RECORDED = { pains: [0], stools: [4] };
+
+test.each([
+  [{}, []],
+  [{ feel: null }, ['noWellBeing']],
+  [{ pains: [] }, ['noPain']],
+  [{ stools: [] }, ['noMovements']],
+  [{ lump: null }, ['noMass']],
+  [{ ticked: null }, ['noComplications']],
+])('a finished day with %j is in doubt for %j', (gap, doubts) => {
+  const snapshot = score({ ...RECORDED, ...gap });
+  expect(doubtsOf(snapshot, NEXT_DAY)).toEqual(doubts);
+  expect(mayBeTooLow(snapshot, NEXT_DAY)).toBe(doubts.length > 0);
+});
+
+test('so is a day that is not over, or that lost points to a time zone', () => {
+  expect(doubtsOf(score(RECORDED), DAY)).toEqual(['dayNotOver']);
+  const asLogged = day({ ...RECORDED, stools: [4, 7] });
+  expect(doubtsOf(scoreDay(DAY, day(RECORDED), asLogged), NEXT_DAY)).toEqual(['pointsMoved']);
+});
+
+test('"No bowel movement" is an answer, and leaves no doubt', () => {
+  const records = day({ pains: [0] });
+  records.dailyAssessments[0].noMovement = true;
+  expect(standingOf(scoreDay(DAY, records), NEXT_DAY)).toBe('remission');
+});
+
+test.each([
+  [{}, NEXT_DAY, '0', 'Remission', ''],
+  [{}, DAY, '0*', 'Low so far', 'Remission range'],
+  [{ pains: [] }, DAY, '0*', 'Low so far', 'Remission range. Pain not recorded'],
+  [
+    { pains: [] },
+    NEXT_DAY,
+    '0*',
+    'Low score',
+    'Remission range. May be too low: pain not recorded',
+  ],
+  [{ blood: true }, NEXT_DAY, '0', 'Low score', ''],
+  [{ blood: true }, DAY, '0*', 'Low so far', ''],
+  [{ feel: 4, lump: 1 }, DAY, '5*', 'Mild so far', ''],
+  [{ feel: 4, lump: 1, stools: [] }, NEXT_DAY, '5*', 'Mild', 'May be too low: stools not recorded'],
+  [{ feel: 4, lump: null }, NEXT_DAY, '4*', 'Incomplete', 'Still to answer: lump'],
+])('%j, seen on %s, reads %s, %s', (parts, today, ...words) => {
+  const snapshot = score({ ...RECORDED, ...parts });
+  expect([markedScore, nameScore, explainScore].map((say) => say(snapshot, today, i18n.t))).toEqual(
+    words,
+  );
 });
 
 test.each([

@@ -3,15 +3,13 @@ import { StyleSheet, View } from 'react-native';
 import { Card } from '@/components/ui/Card';
 import { AppText } from '@/components/ui/AppText';
 import { Row } from '@/components/ui/Row';
-import { bandColours, space } from '@/constants/tokens';
+import { ALL_BANDS, bandColours, space } from '@/constants/tokens';
 import { useWording } from '@/store/hooks';
-import { ALL_BANDS } from '@/utils/summary';
 import { nameBandRange } from '@/wording/describeSummary';
 
 const SYMBOLS = [
   ['!', 'warning'],
   ['*', 'marked'],
-  ['+', 'incomplete'],
 ] as const;
 
 export const BandLegend = memo(function BandLegend(): ReactElement {
@@ -37,7 +35,7 @@ export const BandLegend = memo(function BandLegend(): ReactElement {
         </View>
       ))}
       <AppText variant="small" tone="muted">
-        {t('calendar.outlined')}
+        {t('calendar.colours')}
       </AppText>
     </Card>
   );

@@ -9,7 +9,8 @@ import { useToday, useWording } from '@/store/hooks';
 import type { DiaryDay } from '@/types/records';
 import { describePart } from '@/wording/describePart';
 import { HBI_PARTS, recordedPoints, type HbiPart } from '@/utils/hbi';
-import { capitalise, nameStanding, scoreCaveat, shortDate } from '@/wording/phrases';
+import { explainScore, nameScore } from '@/wording/describeScore';
+import { capitalise, shortDate } from '@/wording/phrases';
 
 /** Half a small screen holds "Incomplete" up to this size of text. */
 const HALF_WIDTH_SCALE = 1.5;
@@ -18,19 +19,15 @@ function Total({ day, snapshot }: DiaryDay): ReactElement {
   const styles = useStyles();
   const { t, locale } = useWording();
   const today = useToday();
-  const tone = snapshot.total === null ? 'muted' : 'text';
-  const caveat = scoreCaveat(snapshot, t);
+  const caveat = explainScore(snapshot, today, t);
   return (
     <View accessible testID={`total-${day}`} style={[styles.side, styles.total]}>
       <AppText strong centred maxScale={HALF_WIDTH_SCALE}>
         {shortDate(day, today, locale)}
       </AppText>
-      <AppText variant="small" tone="muted" centred maxScale={HALF_WIDTH_SCALE}>
-        {t(day >= today ? 'hbi.soFar' : 'hbi.short')}
-      </AppText>
-      <ScoreRing snapshot={snapshot} testID="compare-total" />
-      <AppText strong centred tone={tone} maxScale={HALF_WIDTH_SCALE}>
-        {nameStanding(snapshot, today, t)}
+      <ScoreRing snapshot={snapshot} testID="compare-total" size={88} />
+      <AppText strong centred maxScale={HALF_WIDTH_SCALE}>
+        {nameScore(snapshot, today, t)}
       </AppText>
       {caveat !== '' && (
         <AppText variant="small" tone="muted" centred maxScale={HALF_WIDTH_SCALE}>
@@ -102,7 +99,7 @@ const useStyles = themedStyles((palette) => ({
   table: { paddingHorizontal: space.sm },
   sides: { flexDirection: 'row', alignSelf: 'stretch', gap: space.sm },
   side: { flex: 1, alignItems: 'center' },
-  total: { gap: 2 },
+  total: { gap: space.xs },
   part: {
     alignItems: 'center',
     gap: 2,

@@ -4,10 +4,10 @@ import { typeStyle } from '@/components/ui/AppText';
 import { Tap } from '@/components/ui/Tap';
 import { themedStyles } from '@/components/ui/theme';
 import type { HbiBand } from '@/constants/scales';
-import { bandColours, corner, fonts } from '@/constants/tokens';
+import { ALL_BANDS, bandColours, corner, fonts } from '@/constants/tokens';
 import type { Day, HbiSnapshot } from '@/types/records';
-import { ALL_BANDS } from '@/utils/summary';
-import { scoreText, speakDay } from '@/wording/describeCalendarDay';
+import { speakDay } from '@/wording/describeCalendarDay';
+import { markedScore } from '@/wording/describeScore';
 import type { Wording } from '@/wording/phrases';
 
 /** Just under a seventh, so that rounding cannot push the last day onto the next row. */
@@ -81,7 +81,7 @@ export function DayCell(props: DayCellProps): ReactElement {
     >
       <Tile
         date={Number(day.slice(8))}
-        score={snapshot ? scoreText(snapshot) : null}
+        score={snapshot ? markedScore(snapshot, today) : null}
         band={snapshot?.band}
         unfinished={day >= today}
         isToday={day === today}
@@ -99,7 +99,8 @@ const FILLS = byBand('backgroundColor');
 const OUTLINES = byBand('borderColor');
 
 const useStyles = themedStyles((palette) => {
-  const cell = { width: `${DAY_PERCENT}%`, minHeight: 52 } as const;
+  // A week stays on one line, also where seven days cannot each be 44 points wide.
+  const cell = { width: `${DAY_PERCENT}%`, minWidth: 0, minHeight: 52 } as const;
   const date = typeStyle('caption', DATE_SCALE);
   // Three characters may run over the tile's border, so that they do not wrap.
   const score = {

@@ -2,7 +2,8 @@ import { Redirect, useIsFocused, useLocalSearchParams } from 'expo-router';
 import { useEffect, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { AddMenu } from '@/components/entry/AddMenu';
-import { DayView } from '@/components/today/DayView';
+import { ABOVE_TILES, DayView } from '@/components/today/DayView';
+import { LaterEntries } from '@/components/today/LooseEnds';
 import { Button } from '@/components/ui/Button';
 import { leaveScreen, SubScreen } from '@/components/ui/Screen';
 import { useIsNarrow } from '@/components/ui/useIsNarrow';
@@ -34,6 +35,7 @@ export function DayScreen(): ReactElement {
       subtitle={
         date === today || date === shiftDay(today, -1) ? nameDay(date, today, wording) : undefined
       }
+      toastsOnTopUntil={ABOVE_TILES}
       shownPath={dayPath(date)}
       action={
         date <= today && (
@@ -48,7 +50,9 @@ export function DayScreen(): ReactElement {
       }
     >
       <View style={narrow && styles.narrow}>
-        <DayView day={date} onOpenDay={openDay} note={<Disclaimer />} />
+        <DayView day={date} onOpenDay={openDay} note={<Disclaimer />}>
+          {date > today && <LaterEntries after={date} />}
+        </DayView>
       </View>
       {adding && <AddMenu day={date} onClose={() => setAdding(false)} />}
     </SubScreen>
@@ -57,5 +61,5 @@ export function DayScreen(): ReactElement {
 
 const styles = StyleSheet.create({
   // The seven Bristol pictures need the room that Today gives them.
-  narrow: { marginHorizontal: space.xs - space.md },
+  narrow: { marginHorizontal: space.xs - space.sm },
 });

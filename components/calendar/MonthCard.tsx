@@ -13,7 +13,7 @@ import { useDaysAheadQuery } from '@/store/api';
 import { readAroundMonth, useCachedMonth, useMonthQuery } from '@/store/calendar';
 import { useStoreDispatch, useToday, useWording } from '@/store/hooks';
 import type { Day } from '@/types/records';
-import { monthOf } from '@/utils/months';
+import { monthOf, rangeOfMonth } from '@/utils/months';
 import { formatDay } from '@/wording/dateFormats';
 import { MonthGrid } from './MonthGrid';
 
@@ -42,6 +42,9 @@ export function MonthCard({ initial, chosen, onChoose }: MonthCardProps): ReactE
   const query = useMonthQuery(cached ? settled : month, { skip: !focused });
   const scores = cached ?? query.data;
   const ahead = useDaysAheadQuery(today, { skip: !focused }).data;
+  // The next entries that this month does not show, which may be years on.
+  const { end } = rangeOfMonth(month);
+  const later = useDaysAheadQuery(end > today ? end : today, { skip: !ahead }).currentData?.start;
   const last = monthOf(ahead?.end ?? today);
   const turn = (day: Day): void => {
     const next = day < last ? monthOf(day) : last;
@@ -71,12 +74,12 @@ export function MonthCard({ initial, chosen, onChoose }: MonthCardProps): ReactE
       ) : (
         <LoadingOrRetry query={query} />
       )}
-      {ahead && month < monthOf(ahead.start) && (
+      {ahead && later && (
         <Button
           testID="days-ahead"
           look="plain"
-          label={t('calendar.ahead', { month: formatDay(ahead.start, 'month', locale) })}
-          onPress={() => turn(ahead.start)}
+          label={t('calendar.ahead', { month: formatDay(later, 'month', locale) })}
+          onPress={() => turn(later)}
         />
       )}
     </Card>

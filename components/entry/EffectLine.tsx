@@ -11,31 +11,22 @@ interface EffectLineProps {
   day: Day;
   /** Empty until something is chosen. */
   changes: Change[];
-  /** Also says how many movements the day has. */
-  tally?: boolean;
 }
 
 /** What the form would do to its day's HBI. */
-export function EffectLine({ day, changes, tally }: EffectLineProps): ReactElement {
+export function EffectLine({ day, changes }: EffectLineProps): ReactElement {
   const { t } = useWording();
   const stored = useDayQuery(day).currentData;
   const known = stored && changes.length > 0;
   return (
-    <>
-      {tally && stored && (
-        <AppText testID="day-tally" variant="small" centred strong maxScale={LARGE_TEXT_SCALE}>
-          {t('entry.bowel.soFar', { count: stored.records.bowelMovements.length })}
-        </AppText>
-      )}
-      <AppText
-        testID="hbi-effect"
-        variant="small"
-        centred
-        tone={known ? 'text' : 'muted'}
-        maxScale={LARGE_TEXT_SCALE}
-      >
-        {known ? describeEffect(day, stored.records, changes, t) : t('entry.effect.unchosen')}
-      </AppText>
-    </>
+    <AppText
+      testID="hbi-effect"
+      variant="small"
+      centred
+      tone={known ? 'text' : 'muted'}
+      maxScale={LARGE_TEXT_SCALE}
+    >
+      {known ? describeEffect(day, stored.records, changes, t) : t('entry.effect.unchosen')}
+    </AppText>
   );
 }

@@ -1,73 +1,82 @@
 import { useEffect, useRef, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View, type ScrollView } from 'react-native';
+import { AppText } from '@/components/ui/AppText';
 import { Button, IconButton } from '@/components/ui/Button';
 import { Problem } from '@/components/ui/Problem';
 import { SubScreen } from '@/components/ui/Screen';
 import { useLargeText } from '@/components/ui/useLargeText';
 import { space } from '@/constants/tokens';
+import { useAnnouncement } from '@/device/announce';
 import { useToday, useWording } from '@/store/hooks';
-import type { Entry } from '@/types/entry';
+import type { Change } from '@/types/entry';
 import type { Day } from '@/types/records';
 import { dayPath, isNight, shiftDay } from '@/utils/days';
 import { isDaily } from '@/utils/entries';
-import { formatTime } from '@/wording/dateFormats';
 import { dayInSentence, nameDay, shortDate, type Wording } from '@/wording/phrases';
 import { EffectLine } from './EffectLine';
 import type { EntryForm } from './useEntryForm';
-import { WhenCard } from './WhenCard';
+import { WhenBar } from './WhenBar';
 
 interface EntryFrameProps {
   form: EntryForm;
-  /** For a form that counts toward the HBI: its entries so far. */
-  drafts?: Entry[];
-  /** Says how many movements the day has. */
-  tally?: boolean;
-  onSave?: () => void;
-  /** Holds Save until the form knows what it would replace. */
-  waiting?: boolean;
-  /** A second way to save, beside Save. */
+  /** For a form that counts toward the HBI: what it would write as it stands. */
+  changes?: Change[];
+  /** Takes the place of the line on the HBI. */
+  status?: ReactNode;
+  /** The main button, where it does not simply save. */
+  main?: { label?: string; onPress?: () => void; disabled?: boolean };
+  /** A second way to save, beside it. */
   also?: { label: string; onPress: () => void };
   children: ReactNode;
 }
 
-/** Which night the small hours belong to, or that a day is about to lose its answer. */
-function remarkOn({ when, original }: EntryForm, today: Day, wording: Wording): string | undefined {
+/** What the chosen day or time means, where that is easy to miss. */
+function remarkOn(form: EntryForm, today: Day, wording: Wording): string | undefined {
+  const { when, original } = form;
   const { t, locale } = wording;
-  if ('moment' in when && when.moment && isNight(when.moment)) {
-    const [from, to] = [shiftDay(when.day, -1), when.day].map((day) =>
-      shortDate(day, today, locale),
-    );
-    return t('entry.when.night', { from, to });
+  if (original && isDaily(original) && original.date !== when.day) {
+    return t('entry.when.leavesDay', { day: dayInSentence(original.date, today, wording) });
   }
-  if (!original || !isDaily(original) || original.date === when.day) return undefined;
-  return t('entry.when.leavesDay', { day: dayInSentence(original.date, today, wording) });
+  if (!('moment' in when) || form.wholeDay || form.problem) return undefined;
+  if (when.unchosen) return t('entry.when.unchosen');
+  if (!when.moment || !isNight(when.moment)) return undefined;
+  const [from, to] = [shiftDay(when.day, -1), when.day].map((day) => shortDate(day, today, locale));
+  return t('entry.when.night', { from, to });
 }
 
-/** The screen around a form: its day in the header, When at the end, and Save always in reach. */
+/** The screen around a form: its day and time at the top, and Save always in reach. */
 export function EntryFrame(props: EntryFrameProps): ReactElement {
-  const { form, drafts, also } = props;
+  const { form, changes, main, also } = props;
   const { when, problem, original } = form;
   const wording = useWording();
   const { t } = wording;
   const today = useToday();
-  const day = nameDay(when.day, today, wording);
-  // With large text a second button would leave the form no room, so it scrolls with the form.
+  // With large text, the day, the time and a second button scroll, to leave the form some room.
   const roomy = !useLargeText();
 
   const scroll = useRef<ScrollView>(null);
   useEffect(() => {
-    if (problem?.field === 'value') scroll.current?.scrollTo({ y: 0, animated: false });
-    if (problem?.field === 'when') scroll.current?.scrollToEnd({ animated: false });
-  }, [problem]);
+    const atTop = problem?.field === 'value' || (problem?.field === 'when' && !roomy);
+    if (atTop) scroll.current?.scrollTo({ y: 0, animated: false });
+  }, [problem, roomy]);
 
-  const time =
-    'moment' in when && (when.moment ? formatTime(when.moment, wording) : t('entry.when.now'));
-  const second = also && <Button testID="save-another" look="secondary" {...also} />;
+  const remark = remarkOn(form, today, wording);
+  useAnnouncement(remark ?? '');
+  const remarkLine = remark !== undefined && (
+    <AppText testID="when-remark" variant="small" strong centred aria-live="polite">
+      {remark}
+    </AppText>
+  );
+  const whenBar = <WhenBar form={form} />;
+  const second = also && (
+    <Button testID="save-another" look="secondary" style={styles.also} {...also} />
+  );
   return (
     <SubScreen
       title={t(form.kind === 'checks' ? 'entry.checks' : `entry.kind.${form.kind}`)}
       shownPath={dayPath(when.day)}
-      subtitle={time ? t('entry.when.dayAndTime', { day, time }) : day}
+      subtitle={roomy ? undefined : nameDay(when.day, today, wording)}
+      toolbar={roomy && whenBar}
       scrollRef={scroll}
       action={
         original && (
@@ -83,33 +92,24 @@ export function EntryFrame(props: EntryFrameProps): ReactElement {
       footer={
         <>
           {problem?.field === null && <Problem message={problem.message} />}
-          {drafts && (
-            <EffectLine
-              day={when.day}
-              tally={props.tally}
-              changes={drafts.map((after) => ({ before: original, after }))}
-            />
-          )}
+          {roomy && remarkLine}
+          {props.status ?? (changes && <EffectLine day={when.day} changes={changes} />)}
           <View style={styles.buttons}>
             {roomy && second}
             <Button
               testID="save"
-              label={t('common.save')}
-              disabled={props.waiting}
-              onPress={props.onSave ?? (() => form.save())}
+              label={main?.label ?? t('common.save')}
+              disabled={main?.disabled}
+              onPress={main?.onPress ?? (() => form.save())}
               style={styles.save}
             />
           </View>
         </>
       }
     >
+      {!roomy && whenBar}
+      {!roomy && remarkLine}
       {props.children}
-      <WhenCard
-        when={when}
-        remark={remarkOn(form, today, wording)}
-        onChange={form.clearProblem}
-        problem={problem?.field === 'when' ? problem.message : undefined}
-      />
       {!roomy && second}
       {form.question}
     </SubScreen>
@@ -119,4 +119,5 @@ export function EntryFrame(props: EntryFrameProps): ReactElement {
 const styles = StyleSheet.create({
   buttons: { flexDirection: 'row', gap: space.sm },
   save: { flexGrow: 1 },
+  also: { flexShrink: 1 },
 });

@@ -35,7 +35,11 @@ export function EntryPicture({ of }: { of: Entry | EntryKind }): ReactElement {
   if (typeof drawing === 'function') return <Picture svg={drawing(entry, scheme)} width={SIZE} />;
   return (
     <View style={styles.disc}>
-      <Icon name={drawing} size={20} tone="accent" />
+      <Icon
+        name={entry?.kind === 'note' && entry.pinned ? 'pin' : drawing}
+        size={20}
+        tone="accent"
+      />
     </View>
   );
 }

@@ -24,7 +24,7 @@ const FORMS: { [Kind in EntryKind]: ComponentType<FormProps<Kind>> } = {
   complications: (props) => <DailyForm kind="complications" {...props} />,
   mass: (props) => <DailyForm kind="mass" {...props} />,
   signs: (props) => <DailyForm kind="signs" {...props} />,
-  'no-movement': (props) => <DailyForm kind="no-movement" {...props} />,
+  'no-movement': BowelForm,
   weight: WeightForm,
   note: NoteForm,
 };
@@ -60,5 +60,5 @@ export function EntryScreen(): ReactElement {
     );
   }
   const Form = FORMS[kind] as ComponentType<FormProps<EntryKind>>;
-  return <Form day={day} original={original} tapped={params.tapped} show={params.show} />;
+  return <Form {...params} day={day} original={original} />;
 }

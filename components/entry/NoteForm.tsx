@@ -3,9 +3,11 @@ import { Card } from '@/components/ui/Card';
 import { AppText } from '@/components/ui/AppText';
 import { DraftNotice } from '@/components/ui/DraftNotice';
 import { Problem } from '@/components/ui/Problem';
+import { SwitchRow } from '@/components/ui/SwitchRow';
 import { TextField } from '@/components/ui/TextField';
 import { useDraft } from '@/components/ui/useDraft';
 import { useWording } from '@/store/hooks';
+import { dayOf } from '@/utils/days';
 import { keyOf } from '@/utils/entries';
 import { stampRecord } from '@/utils/stamps';
 import { NOTE_LIMIT, noteLength, tidyNote } from '@/utils/validation';
@@ -14,23 +16,29 @@ import { NEW_NOTE_DRAFT } from './openEntry';
 import { useEntryForm, type FormProps } from './useEntryForm';
 import { useTimedWhen } from './useWhen';
 
-export function NoteForm({ day, original }: FormProps<'note'>): ReactElement {
+export function NoteForm({ day, original, draftKey }: FormProps<'note'>): ReactElement {
   const { t } = useWording();
   const when = useTimedWhen(day, original);
-  const opened = original?.text ?? '';
-  const [typed, setTyped] = useState(opened);
+  const opened = { text: original?.text ?? '', pinned: original?.pinned ?? false };
+  const [typed, setTyped] = useState(opened.text);
+  const [pinned, setPinned] = useState(opened.pinned);
   const text = tidyNote(typed);
   const length = noteLength(text);
-  const changed = text !== opened;
+  const changed = text !== opened.text || pinned !== opened.pinned;
 
   // A draft of a note for "now" comes back at the time that it was begun.
   const [begun] = useState(() => new Date());
   const draft = useDraft(
-    original ? keyOf(original) : NEW_NOTE_DRAFT,
-    changed ? { typed, at: (when.moment ?? begun).toISOString() } : null,
+    original ? keyOf(original) : (draftKey ?? `${NEW_NOTE_DRAFT}-${day}`),
+    changed ? { typed, pinned, at: (when.moment ?? begun).toISOString() } : null,
     (kept) => {
-      setTyped(kept?.typed ?? opened);
-      when.setMoment(kept && new Date(kept.at));
+      setTyped(kept?.typed ?? opened.text);
+      // A draft from before there were pins has none.
+      setPinned(kept?.pinned ?? opened.pinned);
+      // A note that is added to a day stays on it, whatever date its draft had.
+      const addedToDay = !original && !draftKey;
+      const at = kept && new Date(kept.at);
+      when.setMoment(at && addedToDay && dayOf(at) !== day ? null : at);
     },
   );
 
@@ -39,12 +47,12 @@ export function NoteForm({ day, original }: FormProps<'note'>): ReactElement {
     original,
     when,
     changed,
-    build: () => ({
-      kind: 'note',
-      ...stampRecord(when.resolve(), original),
-      text,
-      pinned: original?.pinned ?? false,
-    }),
+    build: () => [
+      {
+        before: original,
+        after: { kind: 'note', ...stampRecord(when.resolve(), original), text, pinned },
+      },
+    ],
   });
 
   return (
@@ -66,6 +74,19 @@ export function NoteForm({ day, original }: FormProps<'note'>): ReactElement {
         <Problem message={form.valueProblem} />
         <AppText variant="small" tone={length > NOTE_LIMIT ? 'danger' : 'muted'}>
           {t('entry.note.counter', { length })}
+        </AppText>
+      </Card>
+      <Card>
+        <SwitchRow
+          testID="note-pin"
+          label={`${t('entry.note.pin')}. ${t('entry.note.pinHint')}`}
+          checked={pinned}
+          onPress={() => setPinned(!pinned)}
+        >
+          <AppText strong>{t('entry.note.pin')}</AppText>
+        </SwitchRow>
+        <AppText variant="small" tone="muted" aria-hidden>
+          {t('entry.note.pinHint')}
         </AppText>
       </Card>
     </EntryFrame>

@@ -8,7 +8,7 @@ import { Revealed } from '@/components/ui/RevealingScroll';
 import { PAIN_SCORES, type PainScore } from '@/constants/scales';
 import { useLastRegionsQuery } from '@/store/api';
 import { useWording } from '@/store/hooks';
-import type { EntryOf } from '@/types/entry';
+import type { Change } from '@/types/entry';
 import { Refusal } from '@/utils/refusal';
 import { stampRecord } from '@/utils/stamps';
 import { nameRegions } from '@/wording/describeEntry';
@@ -30,11 +30,9 @@ export function PainForm({ day, original, tapped, show }: FormProps<'pain'>): Re
   const lastRegions =
     useLastRegionsQuery(undefined, { skip: !!original?.regions.length }).data ?? [];
 
-  const entryWith = (chosen: PainScore): EntryOf<'pain'> => ({
-    kind: 'pain',
-    ...stampRecord(when.resolve(), original),
-    score: chosen,
-    regions,
+  const changeTo = (chosen: PainScore): Change => ({
+    before: original,
+    after: { kind: 'pain', ...stampRecord(when.resolve(), original), score: chosen, regions },
   });
   const form = useEntryForm({
     kind: 'pain',
@@ -43,13 +41,13 @@ export function PainForm({ day, original, tapped, show }: FormProps<'pain'>): Re
     changed: score !== (original?.score ?? null) || !isEqual(regions, original?.regions ?? []),
     build() {
       if (score === null) throw new Refusal('entry.pain.unchosen');
-      return entryWith(score);
+      return [changeTo(score)];
     },
   });
 
   const hint = t(score === 0 ? 'entry.pain.whereAtZero' : 'entry.pain.whereHint');
   return (
-    <EntryFrame form={form} drafts={score === null ? [] : [entryWith(score)]}>
+    <EntryFrame form={form} changes={score === null ? [] : [changeTo(score)]}>
       <Problem message={score === null ? form.valueProblem : undefined} />
       <QuestionHeading text={t('entry.pain.question')} hint={t('entry.pain.hint')} />
       <PainScale value={score} onChange={setScore} reveal={opened !== null && !show} />

@@ -1,6 +1,8 @@
+import { router } from 'expo-router';
 import type { ComponentType, ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { wellBeingPicture } from '@/art/weather';
+import { Button } from '@/components/ui/Button';
 import { ChoiceRow } from '@/components/ui/ChoiceRow';
 import { Picture } from '@/components/ui/Picture';
 import { Revealed } from '@/components/ui/RevealingScroll';
@@ -10,16 +12,29 @@ import { useWording } from '@/store/hooks';
 import type { DailyKind, EntryOf } from '@/types/entry';
 import { Question } from './Question';
 
-type Answer<Kind extends DailyKind> = EntryOf<Kind>['value'];
+/** "No bowel movement" is asked in the bowel form. */
+export type QuestionKind = Exclude<DailyKind, 'no-movement'>;
+
+/** Null is unanswered. */
+type Answer<Kind extends QuestionKind> = EntryOf<Kind>['value'] | null;
 
 /**
  * What the user did to an answer. It is kept in place of the result, so that a change of date
  * takes along the user's own ticks and nothing that the first day already had.
  */
-export type Edit<Kind extends DailyKind> = (held: Answer<Kind> | null) => Answer<Kind>;
+export type Edit<Kind extends QuestionKind> = (held: Answer<Kind>) => Answer<Kind>;
 
-export interface QuestionProps<Kind extends DailyKind> {
-  value: Answer<Kind> | null;
+/** Ticks or unticks one code. With its last tick gone, a list is unanswered, not "none". */
+function setTick<Code>(scale: readonly Code[], code: Code, ticked: boolean) {
+  return (held: Code[] | null): Code[] | null => {
+    if (!ticked && !held?.includes(code)) return held;
+    const codes = scale.filter((other) => (other === code ? ticked : held?.includes(other)));
+    return codes.length > 0 ? codes : null;
+  };
+}
+
+export interface QuestionProps<Kind extends QuestionKind> {
+  value: Answer<Kind>;
   onEdit: (edit: Edit<Kind>) => void;
   /** Opens with the chosen answer in view. */
   reveal: boolean;
@@ -71,6 +86,7 @@ function MassQuestion({ value, onEdit, reveal }: QuestionProps<'mass'>): ReactEl
 function ComplicationsQuestion(props: QuestionProps<'complications'>): ReactElement {
   const { value, onEdit, reveal } = props;
   const { t } = useWording();
+  const none = value?.length === 0;
   return (
     <Question
       role="group"
@@ -80,16 +96,14 @@ function ComplicationsQuestion(props: QuestionProps<'complications'>): ReactElem
       <ChoiceRow
         testID="complication-none"
         role="checkbox"
-        checked={value?.length === 0}
+        checked={none}
         title={t('entry.complications.none')}
-        onPress={() => onEdit(() => [])}
+        onPress={() => onEdit(none ? (held) => (held?.length ? held : null) : () => [])}
       />
       {COMPLICATIONS.map((code) => {
         const name = t(`scales.complication.${code}.name`);
         const term = t(`scales.complication.${code}.term`);
         const ticked = value?.includes(code) ?? false;
-        const flip: Edit<'complications'> = (held) =>
-          COMPLICATIONS.filter((other) => (other === code ? !ticked : held?.includes(other)));
         return (
           <Revealed key={code} on={reveal && code === value?.[0]}>
             <ChoiceRow
@@ -98,7 +112,7 @@ function ComplicationsQuestion(props: QuestionProps<'complications'>): ReactElem
               checked={ticked}
               title={name === term ? name : `${name} (${term.toLowerCase()})`}
               detail={t(`scales.complication.${code}.detail`)}
-              onPress={() => onEdit(flip)}
+              onPress={() => onEdit(setTick(COMPLICATIONS, code, !ticked))}
             />
           </Revealed>
         );
@@ -113,8 +127,6 @@ function SignsQuestion({ value, onEdit }: QuestionProps<'signs'>): ReactElement 
     <Question role="group" text={t('entry.signs.question')} hint={t('entry.signs.hint')}>
       {SIGNS.map((code) => {
         const ticked = value?.includes(code) ?? false;
-        const flip: Edit<'signs'> = (held) =>
-          SIGNS.filter((other) => (other === code ? !ticked : held?.includes(other)));
         return (
           <ChoiceRow
             key={code}
@@ -123,33 +135,26 @@ function SignsQuestion({ value, onEdit }: QuestionProps<'signs'>): ReactElement 
             checked={ticked}
             title={t(`scales.sign.${code}.name`)}
             detail={t(`scales.sign.${code}.detail`)}
-            onPress={() => onEdit(flip)}
+            onPress={() => onEdit(setTick(SIGNS, code, !ticked))}
           />
         );
       })}
+      <Button
+        testID="signs-help"
+        look={value ? 'danger' : 'plain'}
+        icon="help-buoy-outline"
+        label={t('info.help.title')}
+        onPress={() => router.push('/help')}
+      />
     </Question>
   );
 }
 
-function NoMovementQuestion({ value, onEdit }: QuestionProps<'no-movement'>): ReactElement {
-  const { t } = useWording();
-  return (
-    <ChoiceRow
-      testID="no-movement"
-      role="checkbox"
-      checked={value === true}
-      title={t('entry.kind.no-movement')}
-      onPress={() => onEdit(() => true)}
-    />
-  );
-}
-
-export const DAILY_QUESTIONS: { [Kind in DailyKind]: ComponentType<QuestionProps<Kind>> } = {
+export const DAILY_QUESTIONS: { [Kind in QuestionKind]: ComponentType<QuestionProps<Kind>> } = {
   'well-being': WellBeingQuestion,
   mass: MassQuestion,
   complications: ComplicationsQuestion,
   signs: SignsQuestion,
-  'no-movement': NoMovementQuestion,
 };
 
 const styles = StyleSheet.create({ pictured: { paddingVertical: 6 } });

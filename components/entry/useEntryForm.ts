@@ -1,13 +1,17 @@
 import { useAction, type Action } from '@/components/ui/useAction';
 import { useLeaveGuard } from '@/components/ui/useLeaveGuard';
-import { deleteEntry, commitForm } from '@/store/entries';
+import type { Thunk } from '@/store';
+import { deleteEntry, saveChanges } from '@/store/entries';
 import { useStoreDispatch, useWording } from '@/store/hooks';
-import type { Entry, EntryKind, EntryOf } from '@/types/entry';
+import type { Change, Entry, EntryKind, EntryOf } from '@/types/entry';
 import type { Day } from '@/types/records';
 import type { EntryParams, FormKind } from './openEntry';
 import type { TimedWhen, When } from './useWhen';
 
-export interface FormProps<Kind extends EntryKind> extends Pick<EntryParams, 'tapped' | 'show'> {
+export interface FormProps<Kind extends EntryKind> extends Pick<
+  EntryParams,
+  'tapped' | 'show' | 'draftKey'
+> {
   day: Day;
   /** The entry being edited. */
   original: EntryOf<Kind> | null;
@@ -17,14 +21,14 @@ interface FormOptions {
   kind: FormKind;
   original: Entry | null;
   when: When | TimedWhen;
+  /** What is chosen belongs to the whole day, so the form's time does not apply. */
+  wholeDay?: boolean;
   /** Whether anything but the date and time differs from how the form opened. */
   changed: boolean;
-  /** The entry or entries as they stand. Throws a `Refusal` if they cannot be made yet. */
-  build(): Entry | Entry[];
-  /** Whether the form has already saved what it opens with. */
-  repeats?: boolean;
+  /** What Save would write. Throws a `Refusal` if the form is not ready. */
+  build(): Change[];
   /** Follows the commit. */
-  onSaved?(entry: Entry): void;
+  onSaved?(changes: Change[]): void;
 }
 
 export interface EntryForm extends FormOptions, ReturnType<typeof useLeaveGuard> {
@@ -32,8 +36,8 @@ export interface EntryForm extends FormOptions, ReturnType<typeof useLeaveGuard>
   /** The message for the form's own fields, which it shows beside them. */
   valueProblem: string | undefined;
   clearProblem(): void;
-  /** Saves, then leaves unless told what to do instead. */
-  save(next?: () => void): Promise<void>;
+  /** Saves and leaves. Given `stay`, the form stays open and is handed the Undo to offer. */
+  save(stay?: (undo: Thunk) => void): Promise<void>;
   remove(): Promise<void>;
 }
 
@@ -47,18 +51,17 @@ export function useEntryForm(options: FormOptions): EntryForm {
   return {
     ...options,
     ...guard,
+    changed,
     problem,
     valueProblem: problem?.field === 'value' ? problem.message : undefined,
     clearProblem: clear,
-    save: (next = guard.leave) =>
+    save: (stay) =>
       run(async () => {
-        const entries = [options.build()].flat();
-        // As after "Save and add another", where Save may have been meant as Done.
-        const doubtful = options.repeats && !changed;
-        await dispatch(
-          commitForm({ entries, original: options.original, doubtful }, wording, next),
-        );
-        for (const entry of entries) options.onSaved?.(entry);
+        const changes = options.build();
+        if (changes.length === 0) return guard.leave();
+        const onCommitted = stay ?? guard.leave;
+        await dispatch(saveChanges(changes, wording, { onCommitted, ownUndo: !!stay }));
+        options.onSaved?.(changes);
       }),
     remove: () =>
       run(async () => {

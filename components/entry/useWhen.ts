@@ -1,25 +1,28 @@
 import { useState } from 'react';
 import { useToday } from '@/store/hooks';
 import type { Day, TimedRecord } from '@/types/records';
-import { atClockTime, atHour, dayOf, isNight, shiftDay } from '@/utils/days';
+import { atClockTime, atHour, dayOf } from '@/utils/days';
 
-/** When an entry happened. */
+/** The day that an entry is for. */
 export interface When {
   day: Day;
   setDay(day: Day): void;
   changed: boolean;
 }
 
-const MINUTES_AGO = { 'ago-0': 0, 'ago-15': 15, 'ago-60': 60 };
+const MINUTES_AGO = { 'ago-0': 0, 'ago-15': 15 };
 const HOURS = { night: 3, morning: 8, afternoon: 15, evening: 20 };
 const MIDDAY = 12;
-const EVENING_STARTS = 18;
 
-export type ShortCut = keyof typeof MINUTES_AGO | keyof typeof HOURS;
+type Recent = keyof typeof MINUTES_AGO;
+type PartOfDay = keyof typeof HOURS;
+export type ShortCut = Recent | PartOfDay;
 
 export interface TimedWhen extends When {
   /** Null means now, whenever the entry comes to be saved. */
   moment: Date | null;
+  /** The time has no default, and the user has not chosen one. */
+  unchosen: boolean;
   shortCuts: ShortCut[];
   shortCut: ShortCut | null;
   setShortCut(shortCut: ShortCut): void;
@@ -33,62 +36,61 @@ export interface TimedWhen extends When {
 
 interface Choice {
   moment: Date | null;
-  /** `default` is a time that the user has not chosen, which gives way to a new date's own. */
   by: ShortCut | 'picker' | 'default';
 }
 
-const isRecent = (by: Choice['by']): by is keyof typeof MINUTES_AGO => by in MINUTES_AGO;
+const isRecent = (by: Choice['by']): by is Recent => by in MINUTES_AGO;
 
 export function useDailyWhen(initial: Day): When {
   const [day, setDay] = useState(initial);
   return { day, setDay, changed: day !== initial };
 }
 
-export function useTimedWhen(initialDay: Day, original: TimedRecord | null): TimedWhen {
+/** The time starts at now today, and at midday on an earlier day. `several` never start at now. */
+export function useTimedWhen(
+  initialDay: Day,
+  original: TimedRecord | null,
+  several = false,
+): TimedWhen {
   const today = useToday();
-  const defaultOn = (day: Day): Choice =>
-    day === today ? { moment: null, by: 'ago-0' } : { moment: atHour(day, MIDDAY), by: 'default' };
+  const defaultOn = (day: Day): Choice => ({
+    moment: day === today ? null : atHour(day, MIDDAY),
+    by: 'default',
+  });
   const [initial, setInitial] = useState((): Choice =>
     original ? { moment: new Date(original.occurredAt), by: 'picker' } : defaultOn(initialDay),
   );
   const [choice, choose] = useState(initial);
-  const [lastSaved, setLastSaved] = useState<Date | null>(null);
   const { moment, by } = choice;
   const day = moment ? dayOf(moment) : today;
   const resolve = (): Date => moment ?? new Date();
+  const unchosen = several && !moment && by === 'default';
 
-  // Catching up goes through a night in order, so the small hours follow the evening just saved.
-  const atTime = (clock: Date): Date => {
-    const afterEvening =
-      lastSaved && dayOf(lastSaved) === day && lastSaved.getHours() >= EVENING_STARTS;
-    const nextNight = atClockTime(shiftDay(day, 1), clock);
-    return afterEvening && isNight(clock) && nextNight <= new Date()
-      ? nextNight
-      : atClockTime(day, clock);
-  };
   const momentOf = (shortCut: ShortCut): Date | null => {
-    if (!isRecent(shortCut)) return atTime(atHour(day, HOURS[shortCut]));
+    if (!isRecent(shortCut)) return atHour(day, HOURS[shortCut]);
     return shortCut === 'ago-0' ? null : new Date(Date.now() - MINUTES_AGO[shortCut] * 60_000);
   };
-  const shortCuts = Object.keys(day === today || isRecent(by) ? MINUTES_AGO : HOURS) as ShortCut[];
+  const shortCuts = [
+    ...(day === today || isRecent(by) ? (Object.keys(MINUTES_AGO) as Recent[]) : []),
+    ...(Object.keys(HOURS) as PartOfDay[]).filter((part) => atHour(day, HOURS[part]) <= new Date()),
+  ];
+  const chosen = moment || unchosen ? by : 'ago-0';
 
   return {
     day,
     moment,
+    unchosen,
     shortCuts,
-    shortCut: shortCuts.find((shortCut) => shortCut === by) ?? null,
+    shortCut: shortCuts.find((shortCut) => shortCut === chosen) ?? null,
     changed: moment?.getTime() !== initial.moment?.getTime(),
     resolve,
-    settle() {
-      setInitial(choice);
-      setLastSaved(moment);
-    },
+    settle: () => setInitial(choice),
     setDay(next) {
-      setLastSaved(null);
+      if (next === day) return;
       if (!moment || by === 'default') choose(defaultOn(next));
       else choose({ moment: atClockTime(next, moment), by: isRecent(by) ? 'picker' : by });
     },
-    setTime: (clock) => choose({ moment: atTime(clock), by: 'picker' }),
+    setTime: (clock) => choose({ moment: atClockTime(day, clock), by: 'picker' }),
     setMoment: (next) => choose(next ? { moment: next, by: 'picker' } : initial),
     setShortCut: (shortCut) => choose({ moment: momentOf(shortCut), by: shortCut }),
   };

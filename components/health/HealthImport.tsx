@@ -31,7 +31,7 @@ function describeImport({ added, outOfRange, found, own }: ImportResult, wording
 }
 
 /** "Import from Health", with what came in beneath. It leaves what is typed in the form alone. */
-export function HealthImport({ onAdded }: { onAdded: () => void }): ReactElement {
+export function HealthImport({ onImported }: { onImported: () => void }): ReactElement {
   const wording = useWording();
   const { t, weightUnit } = wording;
   const today = useToday();
@@ -44,9 +44,8 @@ export function HealthImport({ onAdded }: { onAdded: () => void }): ReactElement
   const importAll = async (): Promise<void> => {
     Keyboard.dismiss();
     setResult(null);
-    const imported = await dispatch(importFromHealth());
-    setResult(imported);
-    if (imported.added.length > 0) onAdded();
+    setResult(await dispatch(importFromHealth()));
+    onImported();
   };
 
   return (

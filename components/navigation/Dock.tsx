@@ -8,7 +8,7 @@ import { Icon } from '@/components/ui/Icon';
 import { Tap, type TapProps } from '@/components/ui/Tap';
 import { themedStyles, usePalette } from '@/components/ui/theme';
 import { useIsNarrow } from '@/components/ui/useIsNarrow';
-import { COLUMN_WIDTH, corner, DOCK_HEIGHT, space } from '@/constants/tokens';
+import { COLUMN_WIDTH, corner, DOCK_HEIGHT, space, TOUCH_TARGET } from '@/constants/tokens';
 import { useStoreDispatch, useStoreSelector, useWording } from '@/store/hooks';
 import { clockRead, dayShown } from '@/store/session';
 import { dayOf } from '@/utils/days';
@@ -102,7 +102,7 @@ export const Dock = memo(function Dock({ current, navigate }: DockProps): ReactE
         locations={[0, 0.35]}
         style={[styles.fade, { bottom: -bottom }]}
       />
-      <View {...ROLES.bar} style={styles.pill}>
+      <View {...ROLES.bar} style={[styles.pill, narrow && styles.narrowPill]}>
         <DockGround />
         {TABS.map((tab) => (
           <DockTab key={tab.route} tab={tab} selected={tab.route === current} navigate={navigate} />
@@ -136,10 +136,17 @@ const useStyles = themedStyles((palette) => ({
     borderColor: palette.line,
     boxShadow: palette.shadow,
   },
+  narrowPill: {
+    minWidth: TABS.length * TOUCH_TARGET + 2,
+    paddingHorizontal: 0,
+    borderRadius: corner.lg,
+  },
   tab: { flex: 1, alignItems: 'center', gap: 1 },
   add: {
     width: DOCK_HEIGHT,
-    height: DOCK_HEIGHT,
+    flexShrink: 1,
+    aspectRatio: 1,
+    alignSelf: 'center',
     alignItems: 'center',
     borderRadius: corner.pill,
     backgroundColor: palette.accent,

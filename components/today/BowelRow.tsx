@@ -2,11 +2,12 @@ import { memo, type ReactElement } from 'react';
 import { bristolPicture } from '@/art/bristol';
 import { openNewEntry } from '@/components/entry/openEntry';
 import { useScheme } from '@/components/ui/theme';
+import { useIsNarrow } from '@/components/ui/useIsNarrow';
 import { BRISTOL_GROUPS, BRISTOL_TYPES, type BristolType } from '@/constants/scales';
 import { useStoreDispatch, useToday, useWording } from '@/store/hooks';
 import { logMovementNow, toggleOnLogged } from '@/store/quickLog';
 import type { Day, Instant } from '@/types/records';
-import { isLiquid } from '@/utils/hbi';
+import { dayOf } from '@/utils/days';
 import { formatTime } from '@/wording/dateFormats';
 import { Chip, QuickRow, useJustLogged } from './QuickRow';
 import { Tile, Tiles } from './Tiles';
@@ -27,8 +28,7 @@ const BristolTile = memo(function BristolTile({ type, pastDay, lit }: BristolTil
       testID={`quick-bristol-${type}`}
       label={t(pastDay ? 'today.bowel.add' : 'today.bowel.log', { type, name })}
       svg={bristolPicture(type, useScheme())}
-      size={38}
-      caption={isLiquid(type) ? t('today.bowel.scores', { type }) : String(type)}
+      caption={String(type)}
       lit={lit}
       divided={type === BRISTOL_GROUPS.loose[0]}
       onPress={() =>
@@ -40,7 +40,8 @@ const BristolTile = memo(function BristolTile({ type, pastDay, lit }: BristolTil
 
 interface BowelRowProps {
   day: Day;
-  count: number;
+  /** 0 is the answer "No bowel movement", and null is not recorded. */
+  count: number | null;
   lastAt: Instant | undefined;
   points: number | null;
 }
@@ -53,38 +54,55 @@ export const BowelRow = memo(function BowelRow(props: BowelRowProps): ReactEleme
   const pastDay = day === useToday() ? null : day;
   const entry = useJustLogged('bowel', day);
   const logged = entry?.kind === 'bowel' ? entry : undefined;
+  const narrow = useIsNarrow();
 
-  const tally = t(pastDay ? 'today.bowel.thatDay' : 'today.bowel.today', { count });
-  const status = lastAt
-    ? t('today.bowel.status', { tally, time: formatTime(lastAt, wording) })
-    : t('today.bowel.hint');
+  const tally = count
+    ? t(pastDay ? 'today.bowel.thatDay' : 'today.bowel.today', { count })
+    : t(
+        count === null
+          ? 'today.bowel.hint'
+          : pastDay
+            ? 'today.bowel.noneThatDay'
+            : 'today.bowel.noneToday',
+      );
+  const status = [
+    lastAt && !narrow
+      ? t('today.bowel.status', { tally, time: formatTime(lastAt, wording) })
+      : tally,
+    // This says why there are fewer points than movements.
+    count && count !== points && t('today.bowel.loose', { count: points ?? 0 }),
+  ];
+
+  const time = logged ? formatTime(logged.occurredAt, wording) : '';
+  const name = logged && t('today.bowel.logged', { type: logged.bristolType, time });
+  const named = logged && {
+    entry: logged,
+    title: narrow ? t('scales.bristolType', { type: logged.bristolType }) : name!,
+    status:
+      dayOf(logged.occurredAt) !== day
+        ? t('common.yesterday')
+        : narrow
+          ? time
+          : `${t('today.points', { count: points ?? 0 })} · ${tally}`,
+    chips: (['blood', 'urgent'] as const).map((flag) => (
+      <Chip
+        key={flag}
+        testID={`quick-${flag}`}
+        role="checkbox"
+        checked={logged[flag]}
+        text={t(`entry.bowel.${flag}`)}
+        onPress={() => dispatch(toggleOnLogged(flag))}
+      />
+    )),
+  };
   return (
     <QuickRow
       row="bowel"
       day={day}
       points={points}
-      status={status}
-      briefStatus={tally}
-      logged={
-        logged &&
-        t('today.bowel.logged', {
-          type: logged.bristolType,
-          time: formatTime(logged.occurredAt, wording),
-        })
-      }
-      chips={
-        logged &&
-        (['blood', 'urgent'] as const).map((flag) => (
-          <Chip
-            key={flag}
-            testID={`quick-${flag}`}
-            role="checkbox"
-            checked={logged[flag]}
-            text={t(`entry.bowel.${flag}`)}
-            onPress={() => dispatch(toggleOnLogged(flag))}
-          />
-        ))
-      }
+      status={status.filter(Boolean).join(' · ')}
+      logged={name}
+      named={named}
     >
       <Tiles role="group" label={t('today.row.bowel')}>
         {BRISTOL_TYPES.map((type) => (

@@ -17,6 +17,9 @@ import { HbiCard } from './HbiCard';
 import { PainRow } from './PainRow';
 import { WellBeingRow } from './WellBeingRow';
 
+/** Until the page is scrolled this far, the top of the screen has no tile for a toast to cover. */
+export const ABOVE_TILES = 175;
+
 interface DayViewProps {
   day: Day;
   onOpenDay: (day: Day) => void;
@@ -51,7 +54,7 @@ export function DayView({ day: wanted, onOpenDay, note, children }: DayViewProps
         <Card style={styles.rows}>
           <BowelRow
             day={day}
-            count={records.bowelMovements.length}
+            count={snapshot.movements}
             lastAt={records.bowelMovements.at(-1)?.occurredAt}
             points={pointsOfRow(snapshot, 'bowel')}
           />
@@ -73,6 +76,6 @@ export function DayView({ day: wanted, onOpenDay, note, children }: DayViewProps
 const styles = StyleSheet.create({
   day: { gap: space.sm },
   leaving: { pointerEvents: 'none' },
-  rows: { paddingHorizontal: 0, paddingTop: space.xs, paddingBottom: space.sm, gap: 2 },
+  rows: { paddingHorizontal: 0, paddingTop: space.xs, paddingBottom: space.sm, gap: space.xs },
   remark: { padding: space.snug },
 });

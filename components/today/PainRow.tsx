@@ -2,12 +2,14 @@ import { memo, type ReactElement } from 'react';
 import { painFace } from '@/art/faces';
 import { openNewEntry, openStoredEntry } from '@/components/entry/openEntry';
 import { useScheme } from '@/components/ui/theme';
+import { useIsNarrow } from '@/components/ui/useIsNarrow';
 import { PAIN_SCORES, type PainScore } from '@/constants/scales';
 import { useLastRegionsQuery } from '@/store/api';
 import { useStoreDispatch, useToday, useWording } from '@/store/hooks';
-import { logPainNow, placeLoggedPain } from '@/store/quickLog';
+import { logPainNow, togglePlacesOnLogged } from '@/store/quickLog';
 import type { EntryOf } from '@/types/entry';
 import type { Day } from '@/types/records';
+import { dayOf } from '@/utils/days';
 import { nameRegions, speakPain } from '@/wording/describeEntry';
 import { Chip, QuickRow, useJustLogged } from './QuickRow';
 import { Tile, Tiles } from './Tiles';
@@ -30,7 +32,6 @@ const PainTile = memo(function PainTile({ score, pastDay, lit }: PainTileProps) 
       testID={`quick-pain-${score}`}
       label={t(pastDay ? 'today.pain.add' : 'today.pain.log', { what: speakPain(score, t) })}
       svg={painFace(score, useScheme())}
-      size={36}
       caption={String(score)}
       lit={lit}
       onPress={() => (pastDay ? openNewEntry('pain', pastDay, score) : dispatch(logPainNow(score)))}
@@ -38,27 +39,23 @@ const PainTile = memo(function PainTile({ score, pastDay, lit }: PainTileProps) 
   );
 });
 
-function SamePlaces(): ReactElement | null {
-  const { t } = useWording();
-  const dispatch = useStoreDispatch();
-  const regions = useLastRegionsQuery().data ?? [];
-  if (regions.length === 0) return null;
-  return (
-    <Chip
-      testID="quick-same-places"
-      text={t('today.pain.samePlaces')}
-      label={t('entry.pain.sameAsLast', { regions: nameRegions(regions, t).toLowerCase() })}
-      onPress={() => dispatch(placeLoggedPain(regions))}
-    />
-  );
-}
-
-/** "Same places" comes first, so that "Where?" stays put as it comes and goes. */
 function PlaceChips({ pain }: { pain: EntryOf<'pain'> }): ReactElement {
   const { t } = useWording();
+  const dispatch = useStoreDispatch();
+  const narrow = useIsNarrow();
+  const regions = useLastRegionsQuery().data ?? [];
   return (
     <>
-      {pain.regions.length === 0 && <SamePlaces />}
+      {regions.length > 0 && (
+        <Chip
+          testID="quick-same-places"
+          role="checkbox"
+          checked={pain.regions.length > 0}
+          text={t(narrow ? 'today.pain.same' : 'today.pain.samePlaces')}
+          label={t('entry.pain.sameAsLast', { regions: nameRegions(regions, t).toLowerCase() })}
+          onPress={() => dispatch(togglePlacesOnLogged(regions))}
+        />
+      )}
       <Chip
         testID="quick-where"
         text={t('today.pain.where')}
@@ -80,20 +77,18 @@ export const PainRow = memo(function PainRow({ day, peak, points }: PainRowProps
   const entry = useJustLogged('pain', day);
   const logged = entry?.kind === 'pain' ? entry : undefined;
   const status = peak === null ? undefined : t('today.pain.worst', { score: peak });
-  const regions = nameRegions(logged?.regions ?? [], t).toLowerCase();
+  const name = logged && t('today.pain.logged', { score: logged.score });
+  const named = logged && {
+    entry: logged,
+    title: name!,
+    status:
+      dayOf(logged.occurredAt) === day
+        ? t('today.points', { count: points ?? 0 })
+        : t('common.yesterday'),
+    chips: logged.score > 0 && <PlaceChips pain={logged} />,
+  };
   return (
-    <QuickRow
-      row="pain"
-      day={day}
-      points={points}
-      status={status}
-      briefStatus={peak === logged?.score ? undefined : status}
-      logged={
-        logged &&
-        t(regions ? 'today.pain.placed' : 'today.pain.logged', { score: logged.score, regions })
-      }
-      chips={logged?.score ? <PlaceChips pain={logged} /> : undefined}
-    >
+    <QuickRow row="pain" day={day} points={points} status={status} logged={name} named={named}>
       <Tiles role="group" label={t('today.row.pain')}>
         {QUICK_SCORES.map((score) => (
           <PainTile key={score} score={score} pastDay={pastDay} lit={score === logged?.score} />

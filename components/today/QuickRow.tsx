@@ -1,6 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
-import { openNewEntry } from '@/components/entry/openEntry';
+import { openNewEntry, openStoredEntry } from '@/components/entry/openEntry';
 import { AppText } from '@/components/ui/AppText';
 import { Icon } from '@/components/ui/Icon';
 import { Tap, type TapProps } from '@/components/ui/Tap';
@@ -13,7 +13,7 @@ import { undoLogged } from '@/store/quickLog';
 import type { Entry } from '@/types/entry';
 import type { Day } from '@/types/records';
 import type { DayRow } from '@/utils/dayRows';
-import { dayOfEntry, isDaily } from '@/utils/entries';
+import { isDaily } from '@/utils/entries';
 import { RowWords } from './RowWords';
 
 /** The entry that a row has just logged, while it offers follow-ups on this day. */
@@ -55,67 +55,73 @@ interface QuickRowProps {
   row: DayRow;
   day: Day;
   status?: string;
-  /** The status beside `chips`, which leave little room. */
-  briefStatus?: string;
   points: number | null;
-  /** What the row has just logged. With `chips`, it takes the place of the title. */
+  /** What the row has just logged, while it can be undone. */
   logged?: string;
-  /** Follow-ups, which go before Undo. */
-  chips?: ReactNode;
+  /** For a movement or a pain: the heading names the entry and opens it, beside its follow-ups. */
+  named?: { entry: Entry; title: string; status: string; chips: ReactNode };
   children: ReactNode;
 }
 
-/** One row of a day: a heading that opens the full form, its follow-ups, and its tiles. */
+/** One row of a day: a heading that opens a form, its follow-ups, and its tiles. */
 export function QuickRow(props: QuickRowProps): ReactElement {
-  const { row, day, status, points, logged, chips } = props;
+  const { row, day, status, points, logged } = props;
   const styles = useStyles();
-  const { t } = useWording();
+  const wording = useWording();
+  const { t } = wording;
   const dispatch = useStoreDispatch();
+  // With large text the follow-ups go under the tiles, and the heading stays as it was.
   const stacked = useLargeText();
-  const loggedAt = useStoreSelector(({ followUps }) => followUps[row]?.loggedAt);
-  useAnnouncement(logged ? `${t(`today.row.${row}`)}: ${logged}` : '', `${row}-${loggedAt}`);
-
+  const named = stacked ? undefined : props.named;
   const title = t(`today.row.${row}`);
+  const loggedAt = useStoreSelector(({ followUps }) => followUps[row]?.loggedAt);
+  useAnnouncement(logged ? `${title}: ${logged}` : '', `${row}-${loggedAt}`);
+
   const spoken = points === null ? t('hbi.notRecorded') : t('hbi.pointCount', { count: points });
-  const entry = useJustLogged(row, day);
-  const fromYesterday = entry !== undefined && dayOfEntry(entry) !== day;
-  const crowded = logged !== undefined && chips !== undefined && !stacked;
+  const open = (): void => (named ? openStoredEntry(named.entry) : openNewEntry(row, day));
+  const arrow = <Icon name="chevron-forward" size={16} tone="muted" />;
   const followUps = logged !== undefined && (
-    <View style={[styles.followUps, !chips && styles.alone]}>
-      {chips}
+    <View style={styles.followUps}>
+      {props.named?.chips}
       <Chip
         plain
         testID="undo"
         text={t('common.undo')}
         label={t('common.undoThis', { what: logged })}
-        onPress={() => dispatch(undoLogged(row))}
+        onPress={() => dispatch(undoLogged(row, wording))}
       />
     </View>
   );
+  const inHeading = !stacked && followUps;
   return (
     <View testID={`row-${row}`}>
       <View style={styles.header}>
         <Tap
           testID={`part-${row}`}
-          label={[`${title}: ${spoken}`, status].filter(Boolean).join('. ')}
-          accessibilityHint={t('today.openForm')}
-          onPress={() => openNewEntry(row, day)}
-          style={styles.heading}
+          label={[named && logged, `${title}: ${spoken}`, status].filter(Boolean).join('. ')}
+          accessibilityHint={t(named ? 'today.editHint' : 'today.openForm')}
+          onPress={open}
+          style={[styles.heading, !inHeading && styles.toArrow]}
         >
           <RowWords
-            layout={stacked ? 'stacked' : crowded ? 'crowded' : 'oneLine'}
-            title={crowded ? logged : title}
-            status={crowded ? props.briefStatus : status}
+            layout={stacked ? 'stacked' : named ? 'entry' : inHeading ? 'besideUndo' : 'plain'}
+            title={named?.title ?? title}
+            status={named?.status ?? status}
             points={points}
-            instead={crowded && fromYesterday ? t('common.yesterday') : undefined}
           />
-          {(stacked || !followUps) && (
-            <View style={styles.chevron}>
-              <Icon name="chevron-forward" size={16} tone="muted" />
-            </View>
-          )}
+          {!inHeading && arrow}
         </Tap>
-        {!stacked && followUps}
+        {inHeading}
+        {inHeading && (
+          <Tap
+            testID={`open-${row}`}
+            label={t('today.open', { what: named ? logged : title })}
+            onPress={open}
+            style={[styles.arrow, styles.toArrow]}
+          >
+            {arrow}
+          </Tap>
+        )}
       </View>
       {props.children}
       {stacked && <View style={styles.below}>{followUps}</View>}
@@ -124,16 +130,17 @@ export function QuickRow(props: QuickRowProps): ReactElement {
 }
 
 const useStyles = themedStyles((palette) => ({
-  header: { flexDirection: 'row', paddingLeft: space.md, paddingRight: space.xs },
+  header: { flexDirection: 'row' },
   heading: {
     flex: 1,
     flexDirection: 'row',
     alignItems: 'center',
     gap: space.xs,
+    paddingLeft: space.snug,
   },
-  chevron: { paddingRight: space.sm },
+  arrow: { alignItems: 'flex-end' },
+  toArrow: { paddingRight: space.snug },
   followUps: { flexDirection: 'row', gap: space.xs },
-  alone: { paddingLeft: space.sm, paddingRight: space.xs },
   below: { minHeight: TOUCH_TARGET, alignItems: 'flex-end', paddingHorizontal: space.sm },
   chip: { alignItems: 'center', paddingHorizontal: space.xs, paddingVertical: 6 },
   outlined: {

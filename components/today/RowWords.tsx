@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/ui/AppText';
+import { useIsNarrow } from '@/components/ui/useIsNarrow';
 import { space, typeScale } from '@/constants/tokens';
 import { useTextScale } from '@/device/textSize';
 import { useWording } from '@/store/hooks';
@@ -8,68 +9,73 @@ import { useWording } from '@/store/hooks';
 const STACKED_MAX_SCALE = 1.7;
 
 interface RowWordsProps {
-  /** `crowded` leaves room for follow-ups, and `stacked` is for large text. */
-  layout: 'oneLine' | 'crowded' | 'stacked';
+  /** `entry` names an entry in the little room beside its follow-ups. `stacked` is for large text. */
+  layout: 'plain' | 'besideUndo' | 'entry' | 'stacked';
   title: string;
   status: string | undefined;
   points: number | null;
-  /** Stands for the points and status, when the title is not about this day. */
-  instead?: string;
 }
 
-/** A row's heading. Each layout keeps one height whatever it says, so that a tap moves nothing. */
-export function RowWords(props: RowWordsProps): ReactElement {
-  const { layout, title, status, points, instead } = props;
+/** A row's heading. It keeps one height whatever it says, so that a tap moves nothing. */
+export function RowWords({ layout, title, status, points }: RowWordsProps): ReactElement {
   const { t } = useWording();
+  const narrow = useIsNarrow();
   const scale = Math.min(useTextScale(), STACKED_MAX_SCALE);
   const score = points === null ? '–' : t('today.points', { count: points });
+  const withScore = status ? `${score} · ${status}` : score;
 
-  if (layout === 'oneLine') {
+  if (layout === 'stacked') {
     return (
-      <View aria-live="polite" style={[styles.words, styles.oneLine]}>
-        <AppText strong maxScale={1.15}>
+      <View aria-live="polite" style={styles.stacked}>
+        <AppText strong maxScale={STACKED_MAX_SCALE}>
           {title}
         </AppText>
         <AppText
           variant="small"
           tone="muted"
           numberOfLines={2}
-          maxScale={1.15}
-          style={styles.words}
+          maxScale={STACKED_MAX_SCALE}
+          style={{ minHeight: 2 * typeScale.small.line * scale }}
         >
-          {status}
-        </AppText>
-        <AppText strong variant="small" tone={points === null ? 'muted' : 'text'}>
-          {score}
+          {withScore}
         </AppText>
       </View>
     );
   }
-  const stacked = layout === 'stacked';
+  const small = layout === 'entry' || (narrow && layout === 'besideUndo');
+  const maxScale = layout === 'plain' && !narrow ? 1.1 : 1;
   return (
-    <View aria-live="polite" style={styles.words}>
-      <AppText
-        strong
-        variant={stacked ? 'body' : 'small'}
-        numberOfLines={stacked ? undefined : 1}
-        maxScale={stacked ? undefined : 1}
-      >
-        {title}
-      </AppText>
-      <AppText
-        variant="small"
-        tone="muted"
-        numberOfLines={stacked ? 2 : 1}
-        maxScale={stacked ? STACKED_MAX_SCALE : 1}
-        style={stacked && { minHeight: 2 * typeScale.small.line * scale }}
-      >
-        {instead ?? (status ? `${score} · ${status}` : score)}
-      </AppText>
-    </View>
+    <>
+      <View aria-live="polite" style={layout === 'entry' ? styles.stacked : styles.words}>
+        <AppText strong variant={small ? 'small' : 'body'} numberOfLines={1} maxScale={maxScale}>
+          {title}
+        </AppText>
+        <AppText variant="small" tone="muted" numberOfLines={1} maxScale={maxScale}>
+          {layout === 'besideUndo' ? withScore : status}
+        </AppText>
+      </View>
+      {layout === 'plain' && (
+        <AppText
+          strong
+          variant="small"
+          tone={points === null ? 'muted' : 'text'}
+          maxScale={maxScale}
+        >
+          {score}
+        </AppText>
+      )}
+    </>
   );
 }
 
 const styles = StyleSheet.create({
-  words: { flex: 1 },
-  oneLine: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
+  // The status goes under the title when it does not fit beside it.
+  words: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'baseline',
+    columnGap: space.sm,
+  },
+  stacked: { flex: 1 },
 });

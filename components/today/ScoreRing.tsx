@@ -7,50 +7,47 @@ import { usePalette } from '@/components/ui/theme';
 import { bandColours } from '@/constants/tokens';
 import { useToday, useWording } from '@/store/hooks';
 import type { HbiSnapshot } from '@/types/records';
-import { pointsSoFar } from '@/utils/hbi';
+import { pointsSoFar, standingOf } from '@/utils/hbi';
 
 interface ScoreRingProps {
   snapshot: HbiSnapshot;
   testID: string;
-  large?: boolean;
+  size: number;
 }
 
-/** A day's total in its band's colour. Points that are not yet a result are grey. */
-export function ScoreRing({ snapshot, testID, large }: ScoreRingProps): ReactElement {
+/** A day's points in its band's colour. They are grey while incomplete, and for a low score. */
+export function ScoreRing({ snapshot, testID, size }: ScoreRingProps): ReactElement {
   const { t } = useWording();
   const { outline, track } = usePalette();
-  const { band, total, date } = snapshot;
   const points = pointsSoFar(snapshot);
-  // A day that is not over must not look like good news.
-  const unfinished = date >= useToday();
-  const grey = band === 'incomplete' || (unfinished && band === 'remission');
+  const standing = standingOf(snapshot, useToday());
+  const grey = standing === 'incomplete' || standing === 'low';
   return (
     <View>
       <Picture
-        svg={scoreRing(points, grey ? outline : bandColours[band].fill, track)}
-        width={large ? 120 : 76}
+        svg={scoreRing(points, grey ? outline : bandColours[standing].fill, track)}
+        width={size}
       />
       <View style={styles.inside}>
         <AppText
           testID={testID}
           variant="title"
-          style={large && styles.figure}
-          tone={total === null ? 'muted' : 'text'}
+          style={size >= 100 && styles.largeFigure}
+          tone={grey ? 'muted' : 'text'}
           maxScale={1}
         >
           {points ?? '–'}
         </AppText>
-        {large && (
-          <AppText variant="small" tone="muted" maxScale={1.2}>
-            {t('hbi.short')}
-          </AppText>
-        )}
+        <AppText variant="small" tone="muted" maxScale={1} style={styles.unit}>
+          {t('hbi.short')}
+        </AppText>
       </View>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  figure: { fontSize: 40, lineHeight: 46 },
+  largeFigure: { fontSize: 40, lineHeight: 46 },
+  unit: { marginTop: -4 },
   inside: { ...StyleSheet.absoluteFill, alignItems: 'center', justifyContent: 'center' },
 });

@@ -26,7 +26,6 @@ export function Tiles({ role, label, children }: TilesProps): ReactElement {
 
 interface TileProps extends Pick<TapProps, 'testID' | 'label' | 'role' | 'checked' | 'onPress'> {
   svg: string;
-  size: number;
   caption: string;
   /** Marks the answer, or the entry that was just logged. */
   lit: boolean;
@@ -35,7 +34,8 @@ interface TileProps extends Pick<TapProps, 'testID' | 'label' | 'role' | 'checke
 }
 
 export function Tile(props: TileProps): ReactElement {
-  const { svg, size, caption, lit, divided, onPress, ...tap } = props;
+  const { svg, caption, lit, divided, onPress, ...tap } = props;
+  const narrow = useIsNarrow();
   const styles = useStyles();
   return (
     <Tap
@@ -46,8 +46,13 @@ export function Tile(props: TileProps): ReactElement {
       style={[styles.tile, divided && styles.divided, lit && styles.lit]}
       {...tap}
     >
-      <Picture svg={svg} width={size} />
-      <AppText variant="caption" centred tone={lit ? 'accent' : 'text'} maxScale={1.15}>
+      <Picture svg={svg} width={narrow ? 36 : 40} />
+      <AppText
+        variant="caption"
+        centred
+        tone={lit ? 'accent' : 'text'}
+        maxScale={narrow ? 1 : 1.15}
+      >
         {caption}
       </AppText>
     </Tap>
@@ -57,7 +62,8 @@ export function Tile(props: TileProps): ReactElement {
 const useStyles = themedStyles((palette) => ({
   track: { flexDirection: 'row', borderRadius: corner.md, backgroundColor: palette.well },
   inset: { marginHorizontal: space.sm },
-  tile: { flex: 1, height: 58, alignItems: 'center' },
+  // Under 318 points seven targets cannot each be 44 wide, and all of them must be in view.
+  tile: { flex: 1, minWidth: 0, height: 62, alignItems: 'center', gap: 1 },
   divided: { boxShadow: `-2px 0 0 ${palette.surface}` },
   lit: {
     borderRadius: corner.md,

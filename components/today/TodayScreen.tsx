@@ -6,13 +6,14 @@ import { Card } from '@/components/ui/Card';
 import { DateStepper } from '@/components/ui/DateStepper';
 import { TabScreen } from '@/components/ui/Screen';
 import { Tap } from '@/components/ui/Tap';
+import { useIsNarrow } from '@/components/ui/useIsNarrow';
 import { useStoreDispatch, useStoreSelector, useToday, useWording } from '@/store/hooks';
 import { dayShown, pastDayUsed } from '@/store/session';
 import type { Day } from '@/types/records';
 import { dayPath, shiftDay } from '@/utils/days';
 import { formatDay } from '@/wording/dateFormats';
 import { shortDate } from '@/wording/phrases';
-import { DayView } from './DayView';
+import { ABOVE_TILES, DayView } from './DayView';
 import { LooseEnds } from './LooseEnds';
 
 export function TodayScreen(): ReactElement {
@@ -20,12 +21,14 @@ export function TodayScreen(): ReactElement {
   const dispatch = useStoreDispatch();
   const today = useToday();
   const pastDay = useStoreSelector((state) => state.session.pastDay);
+  const narrow = useIsNarrow();
   const day = pastDay ?? today;
   const show = useCallback((next: Day) => void dispatch(dayShown(next)), [dispatch]);
   const pastTitle = t(day === shiftDay(today, -1) ? 'common.yesterday' : 'today.pastTitle');
   return (
     <TabScreen
       pinned
+      toastsOnTopUntil={ABOVE_TILES}
       shownPath={dayPath(day)}
       onUse={pastDay ? () => dispatch(pastDayUsed()) : undefined}
       title={
@@ -35,10 +38,10 @@ export function TodayScreen(): ReactElement {
             label={`${pastTitle}. ${t('today.backToToday')}`}
             onPress={() => show(today)}
           >
-            <AppText variant="heading" maxScale={1}>
+            <AppText variant={narrow ? 'subheading' : 'heading'} maxScale={1}>
               {pastTitle}
             </AppText>
-            <AppText variant="small" tone="accent" strong maxScale={1.15}>
+            <AppText variant="small" tone="accent" strong maxScale={narrow ? 1 : 1.15}>
               {t('today.backToToday')}
             </AppText>
           </Tap>
@@ -47,7 +50,7 @@ export function TodayScreen(): ReactElement {
         )
       }
       action={
-        <Card style={styles.stepper}>
+        <Card style={[styles.stepper, narrow && styles.narrow]}>
           <DateStepper
             unit="day"
             value={day}
@@ -71,4 +74,4 @@ export function TodayScreen(): ReactElement {
 }
 
 // One width for every date, so that the arrows stay under the thumb.
-const styles = StyleSheet.create({ stepper: { width: 184, padding: 0 } });
+const styles = StyleSheet.create({ stepper: { width: 184, padding: 0 }, narrow: { width: 170 } });

@@ -24,6 +24,8 @@ export const WellBeingRow = memo(function WellBeingRow(props: WellBeingRowProps)
   const dispatch = useStoreDispatch();
   const logged = useJustLogged('well-being', day);
   const [asked, setAsked] = useState<DailyEntry | null>(null);
+  // The question ends with its day, as when it is left open overnight.
+  if (asked && asked.date !== day) setAsked(null);
   const stored = value === null ? null : answerFor('well-being', day, value);
   const status = value === null ? undefined : t(`scales.wellBeing.${value}.name`);
 
@@ -47,14 +49,13 @@ export const WellBeingRow = memo(function WellBeingRow(props: WellBeingRowProps)
             checked={level === value}
             label={t(`scales.wellBeing.${level}.name`)}
             svg={wellBeingPicture(level, scheme)}
-            size={38}
             caption={t(`scales.wellBeing.${level}.short`)}
             lit={level === value}
             onPress={() => choose(level)}
           />
         ))}
       </Tiles>
-      {asked?.date === day && stored && (
+      {asked && stored && (
         <ReplaceSheet
           pairs={[{ stored, next: asked }]}
           onConfirm={() => log(asked)}

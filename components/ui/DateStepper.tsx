@@ -27,7 +27,7 @@ export function DateStepper(props: DateStepperProps): ReactElement {
     <View style={styles.stepper}>
       <IconButton
         testID={`previous-${unit}`}
-        repeats
+        countsEveryTap
         icon="chevron-back"
         label={t(`common.stepper.${unit}.previous`)}
         onPress={() => onChange(shift(value, -1))}
@@ -46,7 +46,7 @@ export function DateStepper(props: DateStepperProps): ReactElement {
       </PickerTrigger>
       <IconButton
         testID={`next-${unit}`}
-        repeats
+        countsEveryTap
         icon="chevron-forward"
         label={t(`common.stepper.${unit}.next`)}
         disabled={value >= props.last}

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { corner, space } from '@/constants/tokens';
+import { corner, space, TOUCH_TARGET } from '@/constants/tokens';
 import { useWording } from '@/store/hooks';
 import type { Day } from '@/types/records';
 import { formatDay, formatTime } from '@/wording/dateFormats';
@@ -17,21 +17,33 @@ interface FieldProps<Value> {
   testID?: string;
 }
 
-function PickerField(props: Omit<PickerTriggerProps, 'children' | 'style'>): ReactElement {
+type PickerProps = Omit<PickerTriggerProps, 'children' | 'style'>;
+
+/** A date or time in a box that opens its picker. A `compact` one can share a line with others. */
+export function PickerBox({
+  compact,
+  ...props
+}: PickerProps & { compact?: boolean }): ReactElement {
+  const styles = useStyles();
+  const icon = props.mode === 'date' ? 'calendar-outline' : 'time-outline';
+  return (
+    <PickerTrigger style={[styles.box, compact && styles.compact]} {...props}>
+      <AppText variant={compact ? 'small' : 'body'} strong={compact} style={styles.value}>
+        {props.spoken}
+      </AppText>
+      {!compact && <Icon name={icon} size={18} tone="accent" />}
+    </PickerTrigger>
+  );
+}
+
+function PickerField(props: PickerProps): ReactElement {
   const styles = useStyles();
   return (
     <View style={styles.field}>
       <AppText variant="small" tone="muted" strong aria-hidden>
         {props.label}
       </AppText>
-      <PickerTrigger style={styles.box} {...props}>
-        <AppText style={styles.value}>{props.spoken}</AppText>
-        <Icon
-          name={props.mode === 'date' ? 'calendar-outline' : 'time-outline'}
-          size={18}
-          tone="accent"
-        />
-      </PickerTrigger>
+      <PickerBox {...props} />
     </View>
   );
 }
@@ -78,5 +90,6 @@ const useStyles = themedStyles((palette) => ({
     borderColor: palette.outline,
     backgroundColor: palette.surface,
   },
+  compact: { minHeight: TOUCH_TARGET, justifyContent: 'center', paddingHorizontal: space.xs },
   value: { flexShrink: 1 },
 }));

@@ -33,13 +33,13 @@ export function PickerTrigger(props: PickerTriggerProps): ReactElement {
   const { t, uses24HourClock, firstWeekday } = useWording();
   const scheme = useScheme();
   const palette = usePalette();
-  const [draft, setDraft] = useState<Date | null>(null);
+  const [pending, setPending] = useState<Date | null>(null);
   const guard = useTouchGuard();
   const latest = (): Date | undefined =>
     mode === 'date' ? endOfDay(max([new Date(), value, last ? startOf(last) : value])) : undefined;
 
   const open = (): void => {
-    if (Platform.OS === 'ios') return setDraft(value);
+    if (Platform.OS === 'ios') return setPending(value);
     DateTimePickerAndroid.open({
       mode,
       value,
@@ -53,27 +53,27 @@ export function PickerTrigger(props: PickerTriggerProps): ReactElement {
   return (
     <>
       <Tap label={`${label}: ${spoken}`} onPress={open} {...tap} />
-      {draft && (
-        <Sheet title={label} onClose={() => setDraft(null)}>
+      {pending && (
+        <Sheet title={label} onClose={() => setPending(null)}>
           <View onStartShouldSetResponderCapture={guard.watch}>
             <DateTimePicker
               key={guard.resets}
               testID="picker"
               mode={mode}
               display={mode === 'date' ? 'inline' : 'spinner'}
-              value={draft}
+              value={pending}
               maximumDate={latest()}
               themeVariant={scheme}
               accentColor={palette.accent}
-              onValueChange={(_, picked) => guard.ifMeant(() => setDraft(picked))}
+              onValueChange={(_, picked) => guard.ifMeant(() => setPending(picked))}
               style={styles.picker}
             />
           </View>
           <Button
             label={t('common.done')}
             onPress={() => {
-              setDraft(null);
-              onPick(draft);
+              setPending(null);
+              onPick(pending);
             }}
           />
         </Sheet>

@@ -27,12 +27,13 @@ type Reveal = (view: HostInstance | null, always?: boolean) => void;
 const RevealContext = createContext<Reveal>(() => {});
 
 interface RevealingScrollProps extends Pick<ScrollViewProps, 'contentContainerStyle' | 'children'> {
+  onOffset?: (y: number) => void;
   scrollRef?: RefObject<ScrollView | null>;
 }
 
 /** A scroll view that brings a `Revealed` child, or the field being typed in, into view. */
 export function RevealingScroll(props: RevealingScrollProps): ReactElement {
-  const { scrollRef, contentContainerStyle, children } = props;
+  const { scrollRef, onOffset, contentContainerStyle, children } = props;
   const ownRef = useRef<ScrollView>(null);
   const scroll = scrollRef ?? ownRef;
   const frame = useRef<View>(null);
@@ -42,7 +43,8 @@ export function RevealingScroll(props: RevealingScrollProps): ReactElement {
     (view, always) =>
       frame.current?.measureInWindow((_x, frameTop, _width, frameHeight) =>
         view?.measureInWindow((_left, top, _viewWidth, height) => {
-          if (!always && top + height <= frameTop + frameHeight) return;
+          // A long note starts above the frame, and going to its top would lose the cursor.
+          if (!always && (top < frameTop || top + height <= frameTop + frameHeight)) return;
           const y = offset.current + top - frameTop - space.xl;
           scroll.current?.scrollTo({ y: Math.max(0, y), animated: false });
         }),
@@ -66,7 +68,10 @@ export function RevealingScroll(props: RevealingScrollProps): ReactElement {
           tabIndex={process.env.EXPO_OS === 'web' ? 0 : undefined}
           keyboardShouldPersistTaps="handled"
           scrollEventThrottle={16}
-          onScroll={({ nativeEvent }) => (offset.current = nativeEvent.contentOffset.y)}
+          onScroll={({ nativeEvent }) => {
+            offset.current = nativeEvent.contentOffset.y;
+            onOffset?.(offset.current);
+          }}
         >
           {/* The second half of a double tap must not put the keyboard away. */}
           <View style={contentContainerStyle} onStartShouldSetResponder={isStrayTouch}>

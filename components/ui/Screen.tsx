@@ -1,5 +1,5 @@
 import { router, useIsFocused } from 'expo-router';
-import type { ReactElement, ReactNode, RefObject } from 'react';
+import { useState, type ReactElement, type ReactNode, type RefObject } from 'react';
 import { KeyboardAvoidingView, ScrollView, View, type ViewProps } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { COLUMN_WIDTH, DOCK_HEIGHT, space } from '@/constants/tokens';
@@ -18,7 +18,19 @@ interface ScreenProps {
   shownPath?: string;
   /** Sits at the end of the title's row. */
   action?: ReactNode;
+  /**
+   * For a screen with controls at its foot: toasts lie over the top of the content until it is
+   * scrolled this far.
+   */
+  toastsOnTopUntil?: number;
   children: ReactNode;
+}
+
+/** Whether toasts go on top, and the listener that must be told the scroll offset. */
+function useToastsOnTop(limit = -Infinity): [boolean, (offset: number) => void] {
+  const scale = useTextScale();
+  const [onTop, setOnTop] = useState(limit > 0);
+  return [onTop, (offset) => setOnTop(offset < limit * scale)];
 }
 
 /** Lets the last row scroll clear of the toasts. */
@@ -48,6 +60,7 @@ export function TabScreen(props: TabScreenProps): ReactElement {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const narrow = useIsNarrow();
+  const [toastsOnTop, onOffset] = useToastsOnTop(props.toastsOnTopUntil);
   const dock = insets.bottom + space.sm + DOCK_HEIGHT;
   const titleRow = (
     <Row style={[styles.titleRow, pinned && styles.unwrapped, narrow && !pinned && styles.narrow]}>
@@ -72,21 +85,26 @@ export function TabScreen(props: TabScreenProps): ReactElement {
       {pinned && (
         <View style={[styles.column, styles.pinned, narrow && styles.narrow]}>{titleRow}</View>
       )}
-      <ScrollView
-        onScroll={onUse}
-        scrollEventThrottle={1000}
-        contentContainerStyle={[
-          styles.column,
-          styles.tab,
-          narrow && styles.narrow,
-          { paddingBottom: dock },
-        ]}
-      >
-        {!pinned && titleRow}
-        {children}
-        <ToastClearance />
-      </ScrollView>
-      <Toasts bottom={dock} shownPath={props.shownPath} />
+      <View style={styles.page}>
+        <ScrollView
+          onScroll={({ nativeEvent }) => {
+            onUse?.();
+            onOffset(nativeEvent.contentOffset.y);
+          }}
+          scrollEventThrottle={100}
+          contentContainerStyle={[
+            styles.column,
+            styles.tab,
+            narrow && styles.narrow,
+            { paddingBottom: dock },
+          ]}
+        >
+          {!pinned && titleRow}
+          {children}
+          <ToastClearance />
+        </ScrollView>
+        <Toasts bottom={dock} onTop={toastsOnTop} shownPath={props.shownPath} />
+      </View>
     </TabPage>
   );
 }
@@ -100,9 +118,13 @@ export function leaveScreen(): void {
 interface SubScreenProps extends ScreenProps {
   title: string;
   subtitle?: string;
+  /** Stays in view under the title. */
+  toolbar?: ReactNode;
   /** Stays in reach at the bottom, above the keyboard. */
   footer?: ReactNode;
   scrollRef?: RefObject<ScrollView | null>;
+  /** The children scroll themselves, as a long list does. */
+  scrollsItself?: boolean;
 }
 
 /** A screen over the tabs, with a fixed header. */
@@ -110,7 +132,9 @@ export function SubScreen(props: SubScreenProps): ReactElement {
   const styles = useStyles();
   const { t } = useWording();
   const insets = useSafeAreaInsets();
-  const { footer } = props;
+  const narrow = useIsNarrow();
+  const [toastsOnTop, onOffset] = useToastsOnTop(props.toastsOnTopUntil);
+  const { toolbar, footer } = props;
   return (
     <KeyboardAvoidingView
       role="main"
@@ -119,7 +143,7 @@ export function SubScreen(props: SubScreenProps): ReactElement {
       style={styles.page}
     >
       <View style={[styles.bar, styles.header, { paddingTop: insets.top }]}>
-        <View style={[styles.column, styles.headerRow]}>
+        <View style={[styles.column, styles.headerRow, !!toolbar && styles.overToolbar]}>
           <IconButton
             testID="back"
             icon="chevron-back"
@@ -139,24 +163,37 @@ export function SubScreen(props: SubScreenProps): ReactElement {
           </View>
           {props.action}
         </View>
+        {toolbar && <View style={[styles.column, styles.toolbar]}>{toolbar}</View>}
       </View>
       <View style={styles.page}>
-        <RevealingScroll
-          scrollRef={props.scrollRef}
-          contentContainerStyle={[
-            styles.column,
-            styles.sub,
-            !footer && { paddingBottom: insets.bottom },
-          ]}
-        >
-          {props.children}
-          <ToastClearance />
-        </RevealingScroll>
-        <Toasts bottom={footer ? 0 : insets.bottom} shownPath={props.shownPath} />
+        {props.scrollsItself ? (
+          props.children
+        ) : (
+          <RevealingScroll
+            scrollRef={props.scrollRef}
+            onOffset={onOffset}
+            contentContainerStyle={[
+              styles.column,
+              styles.sub,
+              narrow && styles.narrowSub,
+              !footer && { paddingBottom: insets.bottom },
+            ]}
+          >
+            {props.children}
+            <ToastClearance />
+          </RevealingScroll>
+        )}
+        <Toasts
+          bottom={footer ? 0 : insets.bottom}
+          onTop={toastsOnTop}
+          shownPath={props.shownPath}
+        />
       </View>
       {footer && (
         <View style={[styles.bar, styles.footer, { paddingBottom: insets.bottom }]}>
-          <View style={[styles.column, styles.footerContent]}>{footer}</View>
+          <View style={[styles.column, styles.footerContent, narrow && styles.narrowSub]}>
+            {footer}
+          </View>
         </View>
       )}
     </KeyboardAvoidingView>
@@ -176,8 +213,11 @@ const useStyles = themedStyles((palette) => ({
   bar: { backgroundColor: palette.surface, borderColor: palette.line },
   header: { borderBottomWidth: 1 },
   headerRow: { minHeight: 56, flexDirection: 'row', alignItems: 'center', padding: space.xs },
+  overToolbar: { minHeight: 0, paddingVertical: 0 },
+  toolbar: { paddingHorizontal: space.sm, paddingBottom: space.sm },
   titles: { flex: 1 },
   sub: { paddingHorizontal: space.md, paddingTop: space.snug, gap: space.snug },
+  narrowSub: { paddingHorizontal: space.sm },
   footer: { borderTopWidth: 1 },
   footerContent: { paddingHorizontal: space.md, paddingVertical: space.sm, gap: space.sm },
 }));

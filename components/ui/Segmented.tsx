@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
-import { corner, space } from '@/constants/tokens';
+import { View, type StyleProp, type ViewStyle } from 'react-native';
+import { corner } from '@/constants/tokens';
 import { AppText } from './AppText';
 import { Tap } from './Tap';
 import { themedStyles } from './theme';
@@ -10,13 +10,14 @@ interface SegmentedProps<Value> {
   options: readonly { value: Value; label: string; testID?: string }[];
   value: Value | null;
   onChange: (value: Value) => void;
+  style?: StyleProp<ViewStyle>;
 }
 
 /** A choice of one. Its segments wrap when large text needs the room. */
 export function Segmented<Value>(props: SegmentedProps<Value>): ReactElement {
   const styles = useStyles();
   return (
-    <View role="radiogroup" aria-label={props.label} style={styles.track}>
+    <View role="radiogroup" aria-label={props.label} style={[styles.track, props.style]}>
       {props.options.map(({ value, label, testID }) => {
         const chosen = value === props.value;
         return (
@@ -49,7 +50,7 @@ const useStyles = themedStyles((palette) => ({
   segment: {
     flexGrow: 1,
     maxWidth: '100%',
-    paddingHorizontal: space.xs,
+    paddingHorizontal: 3,
     borderRadius: corner.md,
     borderWidth: 1.5,
     borderColor: 'transparent',

@@ -10,14 +10,14 @@ export interface TapProps extends ViewProps, Pick<PressableProps, 'onPressIn'> {
   role?: 'button' | 'link' | 'radio' | 'checkbox' | 'switch' | 'tab';
   checked?: boolean;
   disabled?: boolean;
-  /** Counts each of its own taps, as a stepper must. Otherwise a double tap is one. */
-  repeats?: boolean;
+  /** For a stepper. Otherwise a double tap is one. */
+  countsEveryTap?: boolean;
 }
 
 /** Everything that can be tapped: named, at least 44 points, and dimmed while pressed. */
 export function Tap(props: TapProps): ReactElement {
-  const { label, onPress, role = 'button', checked, repeats, style, ...pressable } = props;
-  const counts = useTapCounts(repeats);
+  const { label, onPress, role = 'button', checked, countsEveryTap, style, ...pressable } = props;
+  const counts = useTapCounts(countsEveryTap);
   const press = (event?: TapEvent): void => {
     if (!props.disabled && counts(event)) onPress();
   };

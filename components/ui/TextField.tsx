@@ -65,6 +65,7 @@ const useStyles = themedStyles((palette) => ({
     backgroundColor: palette.surface,
     color: palette.text,
   },
-  multiline: { minHeight: 140, maxHeight: 220, textAlignVertical: 'top' },
+  // A phone's field grows with its text unasked, and a browser's with `fieldSizing`.
+  multiline: { minHeight: 140, textAlignVertical: 'top', fieldSizing: 'content' },
   invalid: { borderColor: palette.danger, borderWidth: 2 },
 }));

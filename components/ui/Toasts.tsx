@@ -96,14 +96,16 @@ function ToastBar({ toast, shownPath }: { toast: Toast; shownPath?: string }): R
 interface ToastsProps {
   /** How far above its parent's lower edge the stack floats. */
   bottom: number;
+  /** Hangs the stack from its parent's upper edge instead. */
+  onTop: boolean;
   shownPath?: string;
 }
 
-export function Toasts({ bottom, shownPath }: ToastsProps): ReactElement {
+export function Toasts({ bottom, onTop, shownPath }: ToastsProps): ReactElement {
   const styles = useStyles();
   const toasts = useToasts();
   return (
-    <View aria-live="polite" style={[styles.stack, { bottom }]}>
+    <View aria-live="polite" style={[styles.stack, onTop ? styles.onTop : { bottom }]}>
       {toasts.map((toast) => (
         <ToastBar key={toast.id} toast={toast} shownPath={shownPath} />
       ))}
@@ -117,12 +119,13 @@ const useStyles = themedStyles((palette) => ({
     width: '100%',
     maxWidth: COLUMN_WIDTH,
     alignSelf: 'center',
-    // A new toast goes on top, so that an Undo never moves as the thumb reaches for it.
+    // A new toast goes furthest from the edge, so that an Undo never moves as the thumb reaches for it.
     flexDirection: 'column-reverse',
     gap: space.xs,
     padding: space.sm,
     pointerEvents: 'box-none',
   },
+  onTop: { top: 0, flexDirection: 'column', paddingTop: space.xs },
   toast: {
     minHeight: 48,
     flexDirection: 'row',

@@ -23,7 +23,7 @@ interface SeenTap {
   place: { x: number; y: number } | null;
 }
 
-let lastCounted: (SeenTap & { repeats: boolean }) | null = null;
+let lastCounted: (SeenTap & { countsEveryTap: boolean }) | null = null;
 
 function readTap(control: string, event?: TapEvent): SeenTap {
   if (!event) return { control, at: performance.now(), place: null };
@@ -37,24 +37,24 @@ function readTap(control: string, event?: TapEvent): SeenTap {
   };
 }
 
-function isSecondHalf(first: SeenTap, tap: SeenTap, repeats: boolean): boolean {
+function isSecondHalf(first: SeenTap, tap: SeenTap, countsEveryTap: boolean): boolean {
   const gap = tap.at - first.at;
   if (gap < 0 || gap >= DOUBLE_TAP_MS) return false;
-  if (tap.control === first.control) return !repeats;
+  if (tap.control === first.control) return !countsEveryTap;
   if (!first.place || !tap.place) return false;
   return Math.hypot(tap.place.x - first.place.x, tap.place.y - first.place.y) <= SAME_PLACE;
 }
 
 /**
  * The rule under every control: two taps in one place within 0.6 s are one, whatever has come
- * under the finger between them. A control that `repeats` counts each of its own taps.
+ * under the finger between them. With `countsEveryTap`, its own quick taps all count.
  */
-export function useTapCounts(repeats = false): (event?: TapEvent) => boolean {
+export function useTapCounts(countsEveryTap = false): (event?: TapEvent) => boolean {
   const control = useId();
   return (event) => {
     const tap = readTap(control, event);
-    if (lastCounted && isSecondHalf(lastCounted, tap, repeats)) return false;
-    lastCounted = { ...tap, repeats };
+    if (lastCounted && isSecondHalf(lastCounted, tap, countsEveryTap)) return false;
+    lastCounted = { ...tap, countsEveryTap };
     return true;
   };
 }
@@ -62,7 +62,9 @@ export function useTapCounts(repeats = false): (event?: TapEvent) => boolean {
 /** For the ground between controls, where a second half would put the keyboard away. */
 export function isStrayTouch(event: TapEvent): boolean {
   return (
-    !!lastCounted && !lastCounted.repeats && isSecondHalf(lastCounted, readTap('', event), false)
+    !!lastCounted &&
+    !lastCounted.countsEveryTap &&
+    isSecondHalf(lastCounted, readTap('', event), false)
   );
 }
 
