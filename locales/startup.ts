@@ -16,7 +16,7 @@ export const startup = area({
   damaged: 'Some or all of its file cannot be read. Freeing space will not mend it.',
   untouched: 'The file has been left as it is.',
   carryOn: 'Back to the diary',
-  mayBeWrong: 'Your diary is damaged, so scores may be wrong.',
+  mayBeWrong: 'Diary damaged: scores may be wrong.',
   whatToDo: 'What to do',
   newerDiary: 'This diary was saved by a newer version of the app. Update the app to open it.',
   diskFull: 'Not enough storage. Free some space, then try again.',

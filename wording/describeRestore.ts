@@ -77,8 +77,10 @@ function nameItem(item: Item, wording: Wording): string {
     return `${formatTime(clockAt(item.time), wording)} ${days} (${state})`;
   }
   const { title, detail } = describeEntry(item, wording);
-  const time = 'occurredAt' in item ? `${formatTime(item.occurredAt, wording)} ` : '';
-  return `${time}${title}${detail && ` (${detail})`}`;
+  if (item.kind === 'well-being') return `${wording.t('entry.kind.well-being')}: ${title}`;
+  if (!('occurredAt' in item)) return title;
+  const plain = detail === '' || (item.kind === 'bowel' && !item.urgent && !item.blood);
+  return `${formatTime(item.occurredAt, wording)} ${title}${plain ? '' : ` (${detail})`}`;
 }
 
 export interface ListedGroup {

@@ -157,7 +157,7 @@ test('the preview names, by day, what will be changed, moved and removed', async
   );
   shown('losses').toHaveTextContent(
     new RegExp(
-      `Mon 2 Mar 2026Changes Slightly below par.* to Terrible.*Removes 09:00 Note .${REMARK}.*Sun 1 Mar 2026Moves 08:00 Type 6.* to Sat 28 Feb 2026`,
+      `Mon 2 Mar 2026Changes “Well-being: Slightly below par” to “Well-being: Terrible”.*Removes “09:00 Note .${REMARK}.*Sun 1 Mar 2026Moves “08:00 Type 6.* to Sat 28 Feb 2026`,
     ),
   );
   shown('restore-preview').toHaveTextContent('Changes 2 entries. Removes 1 entry.');
