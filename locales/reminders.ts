@@ -19,6 +19,7 @@ export const reminders = area({
     'That would make {{total}} notifications a week, and a phone holds only {{limit}}. Choose fewer days, or switch another reminder off.',
   duplicate: 'You already have a reminder at this time on these days.',
   deleted: 'Reminder deleted',
+  putBack: 'Reminder put back',
   notSet: 'Not set on this phone. Switch it on to try again.',
   noAnswer:
     'The phone did not say whether notifications are allowed. Nothing was saved. Try again.',

@@ -28,7 +28,7 @@ import {
 } from '@/utils/reminders';
 import type { Thunk } from '.';
 import { diaryApi, fromStorage } from './api';
-import { dismissToast, offerUndo, orToast } from './toasts';
+import { dismissToast, offerUndo, orToast, showToast } from './toasts';
 
 interface ReminderList {
   reminders: Reminder[];
@@ -154,10 +154,17 @@ export function saveReminder(reminder: Reminder): Thunk {
   };
 }
 
+function putBack(reminder: Reminder): Thunk {
+  return async (dispatch) => {
+    await dispatch(saveReminder(reminder));
+    dispatch(showToast(i18n.t('reminders.putBack')));
+  };
+}
+
 export function deleteReminder(reminder: Reminder): Thunk {
   return async (dispatch) => {
     await write((db) => removeReminder(db, reminder.id));
-    dispatch(offerUndo(i18n.t('reminders.deleted'), saveReminder(reminder)));
+    dispatch(offerUndo(i18n.t('reminders.deleted'), putBack(reminder)));
     await dispatch(syncReminders());
   };
 }
