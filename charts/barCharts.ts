@@ -1,133 +1,61 @@
 import { scaleLinear } from 'd3-scale';
-import { fill, picture, stroke } from '@/art/svg';
-import { BRISTOL_TYPES, type HbiBand } from '@/constants/scales';
-import { bandColours, palettes, type Scheme } from '@/constants/tokens';
-import type { RangeSummary, Trend } from '@/types/summary';
+import { fill, picture } from '@/art/svg';
+import { BRISTOL_TYPES } from '@/constants/scales';
+import { palettes } from '@/constants/tokens';
+import type { Series } from '@/types/summary';
 import { isLiquid } from '@/utils/hbi';
-import { ALL_BANDS } from '@/utils/summary';
-import { describeBandDays } from '@/wording/describeSummary';
-import {
-  blockSwatch,
-  boxPath,
-  drawKey,
-  label,
-  widthOf,
-  type Chart,
-  type ChartOptions,
-  type KeyItem,
-} from './drawing';
-import { allDaysOf, finish, numberTicks, plotOf, todayOverlay, valueLabels } from './plot';
+import { boxPath, label, widthOf, type DrawChart } from './drawing';
+import { finish, numberTicks, plotOf, type KeyItem } from './plot';
 
 /** Pale enough beside the full accent to be told apart in greyscale. */
 const PALE = 0.4;
-const ROW_HEIGHT = 22;
-const WIDEST_BAR = 24;
+const ROW_HEIGHT = 19;
+const BAR_WIDTHS = { least: 0.3, most: 24 };
 
 /** Movements a day, with the liquid ones at the foot of each bar. */
-export function stoolCountChart(summary: RangeSummary, options: ChartOptions): Chart | null {
+export const stoolCountChart: DrawChart = (wording, options) => {
+  const { t, summary, terms } = wording;
   if (!summary.bowel) return null;
   const { stools, liquid } = summary.bowel;
-  const { t } = options.wording;
   const { accent } = palettes[options.scheme];
-  const scale = scaleLinear([0, Math.max(4, stools.worst.value)], [0, 1]).nice(4);
-  const ticks = numberTicks(scale.ticks(4));
-  const domain: [number, number] = [0, scale.domain()[1]];
-  const plot = plotOf(summary.charted, { domain, ticks, height: 100 }, options);
-  const width = Math.min(plot.slotWidth * 0.75, WIDEST_BAR);
-  const bars = ({ fullDays }: Trend): string =>
-    plot
-      .slotsOf(fullDays)
-      .map(({ x, value }) =>
-        boxPath(x - width / 2, plot.y(value), width, plot.bottom - plot.y(value)),
-      )
+  const scale = scaleLinear([0, Math.max(4, stools.highest.value)], [0, 1]).nice(4);
+  const axis = { domain: scale.domain(), ticks: numberTicks(scale.ticks(4)) };
+  const plot = plotOf(axis, wording, options);
+  const width = Math.min(Math.max(plot.dayWidth * 0.75, BAR_WIDTHS.least), BAR_WIDTHS.most);
+  // A day with no stools gets a sliver, so that it differs from one that was not recorded.
+  const bars = ({ points }: Series, least: number): string =>
+    points
+      .map(({ day, value }) => {
+        const height = Math.max(plot.bottom - plot.y(value), least);
+        return boxPath(plot.xOf(day) - width / 2, plot.bottom - height, width, height);
+      })
       .join('');
-  const days = allDaysOf(stools);
-  const stacks = {
-    layers: [fill(bars(stools), accent, PALE), fill(bars(liquid), accent)],
-    key: [
-      { text: t('insights.key.liquid'), swatch: blockSwatch(accent) },
-      { text: t('insights.key.other'), swatch: blockSwatch(accent, PALE) },
-      ...(plot.grain === 'day' ? [] : [{ text: t(`insights.key.${plot.grain}`) }]),
-    ],
-  };
-  // An averaged bar does not reach the worst day, whose figure would float above it.
-  const figures = { layers: plot.grain === 'day' ? valueLabels(days, plot) : [] };
-  return finish(plot, [stacks, todayOverlay(stools, plot), figures], days);
-}
-
-/** Remission is paler and an incomplete day is hollow, so that all five differ in grey. */
-function bandBox(d: string, band: HbiBand, scheme: Scheme): string {
-  if (band === 'incomplete') return stroke(d, palettes[scheme].outline, 1);
-  const isPale = band === 'remission' && scheme === 'light';
-  return fill(d, bandColours[band].fill, isPale ? 0.6 : undefined);
-}
-
-/** The full days in each band, to scale. Its key is also that of the HBI chart's bands. */
-export function bandChart({ hbi }: RangeSummary, options: ChartOptions): Chart | null {
-  if (!hbi || hbi.points.fullDays.length === 0) return null;
-  const { width, scheme, wording } = options;
-  const name = wording.t('insights.heading.bands');
-  let x = widthOf(name);
-  const dayWidth = (width - x) / hbi.points.fullDays.length;
-  const found = ALL_BANDS.filter((band) => hbi.daysByBand[band] > 0);
-  const parts = found.map((band) => {
-    const length = hbi.daysByBand[band] * dayWidth;
-    x += length;
-    return bandBox(boxPath(x - length, 8, Math.max(length - 1, 0.5), 9), band, scheme);
+  const keyItem = (text: string, opacity?: number): KeyItem => ({
+    text,
+    swatch: (x, y) => fill(boxPath(x - 5, y - 5, 10, 10), accent, opacity),
   });
-  const items = ALL_BANDS.filter((band) => band !== 'incomplete' || found.includes(band)).map(
-    (band): KeyItem => ({
-      text: describeBandDays(hbi, band, wording.t),
-      swatch: (left, y) => bandBox(boxPath(left - 5, y - 5, 10, 10), band, scheme),
-    }),
-  );
-  const key = drawKey(items, 20, options);
-  const layers = [label(name, [0, 12], palettes[scheme].text, 'start'), ...parts, ...key.layers];
-  return { svg: picture(width, key.bottom, layers), width, height: key.bottom };
-}
+  return finish(plot, stools, {
+    layers: [fill(bars(stools, 1.5), accent, PALE), fill(bars(liquid, 0), accent)],
+    key: [keyItem(t(`insights.${terms}.liquidKey`)), keyItem(t('insights.key.otherStools'), PALE)],
+  });
+};
 
-interface BarRow {
-  name: string;
-  count: number;
-  text: string;
-  pale?: boolean;
-}
-
-function barList(rows: BarRow[], { width, scheme }: ChartOptions): Chart {
+export const bristolChart: DrawChart = ({ t, summary: { bowel } }, { width, scheme }) => {
+  if (!bowel) return null;
   const { accent, text: ink } = palettes[scheme];
-  const left = Math.max(...rows.map(({ name }) => widthOf(name))) + 6;
-  const room = width - left - Math.max(...rows.map(({ text }) => widthOf(text))) - 10;
-  const length = scaleLinear([0, Math.max(...rows.map(({ count }) => count))], [0, room]);
-  const layers = rows.flatMap(({ name, count, text, pale }, at) => {
-    const y = (at + 0.5) * ROW_HEIGHT;
-    const bar = count > 0 ? Math.max(1, length(count)) : 0;
+  const names = BRISTOL_TYPES.map((type) => `${type} ${t(`scales.bristol.${type}.name`)}`);
+  const most = Math.max(1, ...Object.values(bowel.byType));
+  const left = Math.max(...names.map(widthOf)) + 6;
+  const room = width - left - widthOf(String(most)) - 10;
+  const layers = BRISTOL_TYPES.flatMap((type, at) => {
+    const [count, y] = [bowel.byType[type], (at + 0.5) * ROW_HEIGHT];
+    const bar = count && Math.max(1, (count / most) * room);
     return [
-      label(name, [0, y], ink, 'start'),
-      fill(boxPath(left, y - 6, bar, 12), accent, pale ? PALE : undefined),
-      label(text, [left + bar + (bar && 5), y], ink, 'start'),
+      label(names[at], [0, y], ink, 'start'),
+      fill(boxPath(left, y - 6, bar, 12), accent, isLiquid(type) ? undefined : PALE),
+      label(count, [left + bar + (bar && 5), y], ink, 'start'),
     ];
   });
-  const height = rows.length * ROW_HEIGHT;
+  const height = names.length * ROW_HEIGHT;
   return { svg: picture(width, height, layers), width, height };
-}
-
-export function bristolChart({ bowel }: RangeSummary, options: ChartOptions): Chart | null {
-  if (!bowel) return null;
-  const rows = BRISTOL_TYPES.map((type) => ({
-    name: `${type} ${options.wording.t(`scales.bristol.${type}.name`)}`,
-    count: bowel.byType[type],
-    text: String(bowel.byType[type]),
-    pale: !isLiquid(type),
-  }));
-  return barList(rows, options);
-}
-
-export function complicationsChart(summary: RangeSummary, options: ChartOptions): Chart | null {
-  const { t } = options.wording;
-  const rows = (summary.complications?.frequency ?? []).map(({ code, days }) => ({
-    name: t(`scales.complication.${code}.name`),
-    count: days,
-    text: t('insights.dayCount', { count: days }),
-  }));
-  return rows.length > 0 ? barList(rows, options) : null;
-}
+};

@@ -1,24 +1,14 @@
-import { fill } from '@/art/svg';
+import { fill, solid } from '@/art/svg';
 import { HBI_BANDS, type ScoredBand } from '@/constants/scales';
 import { bandColours, palettes, type Scheme } from '@/constants/tokens';
-import type { RangeSummary, ScoredDay } from '@/types/summary';
-import { blockSwatch, boxPath, type Chart, type ChartOptions } from './drawing';
-import { crowdedMarks, LANE_HEIGHT, markOverlays } from './hbiMarks';
-import {
-  allDaysOf,
-  finish,
-  numberTicks,
-  plotOf,
-  todayOverlay,
-  trendOverlay,
-  valueLabels,
-  type Overlay,
-  type Plot,
-} from './plot';
+import { mayBeTooLow } from '@/utils/hbi';
+import { boxPath, dotPath, type DrawChart } from './drawing';
+import { FLAG_ROW, flagLayers } from './flags';
+import { dotsPath, finish, lineLayers, numberTicks, plotOf, runsOf, type Plot } from './plot';
 
 /** A quiet range still shows the mild and moderate bands, so that small wobbles look small. */
 const LOWEST_TOP = 12;
-const TICK_ROOM = 11;
+const TICK_ROOM = 10;
 const EDGE_WIDTH = 3;
 
 /** On white each band is darker than the last, even in grey. On dark, more would turn to mud. */
@@ -39,44 +29,35 @@ function bandLayers(top: number, { left, right, y, scheme }: Plot): string[] {
   });
 }
 
-/** Grey squares, off the line. Where days are averaged, the highest stands for its period. */
-function incompleteOverlay(days: ScoredDay[], plot: Plot): Overlay {
-  if (days.length === 0) return { layers: [], key: [] };
-  const { muted } = palettes[plot.scheme];
-  const side = Math.max(3, Math.min(plot.slotWidth, 6));
-  const squares = plot
-    .slotsOf(days)
-    .map(({ x, high }) => boxPath(x - side / 2, plot.y(high) - side / 2, side, side));
-  return {
-    layers: [fill(squares.join(''), muted, 0.8)],
-    key: [{ text: plot.wording.t('insights.key.incomplete'), swatch: blockSwatch(muted, 0.8, 6) }],
-  };
-}
-
-export function hbiChart({ hbi, charted }: RangeSummary, options: ChartOptions): Chart | null {
+export const hbiChart: DrawChart = (wording, { plotHeight = 140, ...options }) => {
+  const { hbi, flags, today } = wording.summary;
   if (!hbi) return null;
-  const { plotHeight: height = 150 } = options;
-  const top = Math.max(hbi.points.worst.value + 1, LOWEST_TOP);
+  const top = Math.max(hbi.highest.value + 1, LOWEST_TOP);
   const ticks: number[] = [];
   for (const value of [...HBI_BANDS.map(({ from }) => from).filter((from) => from < top), top]) {
     // A tick is left out where it would touch the one under it.
-    if (((value - (ticks.at(-1) ?? -top)) / top) * height >= TICK_ROOM) ticks.push(value);
+    if (((value - (ticks.at(-1) ?? -top)) / top) * plotHeight >= TICK_ROOM) ticks.push(value);
   }
-  const complete = hbi.totals?.fullDays ?? [];
-  const lanes = crowdedMarks(complete);
-  const footroom = lanes.length && lanes.length * LANE_HEIGHT + 2;
-  const axis = { ticks: numberTicks(ticks), height, footroom };
-  const plot = plotOf(charted, { domain: [0, top], ...axis }, options);
-  const slots = plot.slotsOf(complete);
-  const days = allDaysOf(hbi.points);
-  const incomplete = hbi.points.fullDays.filter(({ band }) => band === 'incomplete');
-  const overlays = [
-    { layers: bandLayers(top, plot) },
-    trendOverlay(slots, plot),
-    incompleteOverlay(incomplete, plot),
-    ...markOverlays(slots, lanes, plot),
-    todayOverlay(hbi.points, plot),
-    { layers: valueLabels(days, plot) },
-  ];
-  return finish(plot, overlays, days);
-}
+  const axis = { domain: [0, top], ticks: numberTicks(ticks) };
+  const room = flags.length > 0 ? { top: FLAG_ROW } : {};
+  const plot = plotOf({ ...axis, ...room }, wording, { ...options, plotHeight });
+
+  // Today and incomplete days stand off the line, so that half a day does not look like a recovery.
+  const joined = hbi.points.filter(({ day, snapshot }) => day < today && snapshot.total !== null);
+  const doubtful = hbi.points.filter(({ snapshot }) => mayBeTooLow(snapshot, today));
+  const { surface, text } = palettes[plot.scheme];
+  const radius = plot.dayWidth > 8 ? 3.4 : plot.dayWidth > 2.5 ? 2.6 : plot.dayWidth > 0.5 ? 2 : 1;
+  const key = {
+    text: wording.t('insights.key.tooLow'),
+    swatch: (x: number, y: number) => solid(dotPath(x, y, 3.4), surface, text, 1.1),
+  };
+  return finish(plot, hbi, {
+    layers: [
+      ...bandLayers(top, plot),
+      ...flagLayers(flags, plot),
+      ...lineLayers(runsOf(joined), plot),
+      solid(dotsPath(doubtful, radius, plot), surface, text, radius / 3),
+    ],
+    key: doubtful.length > 0 ? [key] : [],
+  });
+};

@@ -1,47 +1,31 @@
 import { scaleLinear } from 'd3-scale';
 import { line } from 'd3-shape';
-import { fill, picture, solid, stroke } from '@/art/svg';
+import { fill, picture, stroke } from '@/art/svg';
 import { palettes } from '@/constants/tokens';
-import type { DayRange } from '@/types/records';
-import type { DayValue, Trend } from '@/types/summary';
+import type { Day } from '@/types/records';
+import type { DayValue, Series } from '@/types/summary';
 import { highestOf } from '@/utils/trends';
-import { formatFigure } from '@/wording/describeSummary';
-import {
-  blockSwatch,
-  boxPath,
-  diamondPath,
-  dotPath,
-  drawKey,
-  label,
-  lineSwatch,
-  tidy,
-  widthOf,
-  type Chart,
-  type ChartOptions,
-  type KeyItem,
-  type Target,
-} from './drawing';
-import { timeAxis, type Slot, type TimeAxis } from './timeAxis';
+import type { SummaryWording } from '@/wording/describeSummary';
+import { dotPath, label, tidy, widthOf, type Chart, type ChartOptions } from './drawing';
+import { isNextDay, timeAxis, type TimeAxis } from './timeAxis';
 
-const TOP = 19;
-const DATE_ROW = 24;
-const SPREAD_OPACITY = 0.25;
+const USUAL_HEIGHT = 80;
+const DATE_ROW = 22;
+const KEY_ROW = 16;
 
 interface ValueAxis {
-  domain: [number, number];
+  domain: number[];
   ticks: { value: number; text: string }[];
-  height: number;
-  /** Room between the plot and its dates. */
-  footroom?: number;
+  /** Where the plot starts, if something stands above it. */
+  top?: number;
 }
 
 /** The frame that every chart over time is drawn in. */
 export interface Plot extends ChartOptions, TimeAxis {
   left: number;
   right: number;
+  top: number;
   bottom: number;
-  /** Where the dates start. */
-  foot: number;
   y: (value: number) => number;
   grid: string[];
 }
@@ -49,133 +33,93 @@ export interface Plot extends ChartOptions, TimeAxis {
 export const numberTicks = (values: number[]): ValueAxis['ticks'] =>
   values.map((value) => ({ value, text: String(value) }));
 
-export function plotOf(range: DayRange, values: ValueAxis, options: ChartOptions): Plot {
-  const { width, scheme, wording } = options;
+/** All text lies outside the plot, where no line can run through it. */
+export function plotOf(
+  { domain, ticks, top = 12 }: ValueAxis,
+  { summary, locale }: SummaryWording,
+  options: ChartOptions,
+): Plot {
+  const { width, scheme, plotHeight = USUAL_HEIGHT } = options;
   const { muted, outline } = palettes[scheme];
-  const left = Math.max(...values.ticks.map(({ text }) => widthOf(text))) + 6;
-  const [right, bottom] = [width - 4, TOP + values.height];
-  const foot = bottom + (values.footroom ?? 0);
-  const y = scaleLinear(values.domain, [bottom, TOP]);
-  const axis = timeAxis(range, left, right, wording.locale);
-  const rules = values.ticks.map(({ value }) => `M${tidy(left)} ${tidy(y(value))}H${right}`);
+  const left = Math.max(...ticks.map(({ text }) => widthOf(text))) + 6;
+  const [right, bottom] = [width - 4, top + plotHeight];
+  const y = scaleLinear(domain, [bottom, top]);
+  const axis = timeAxis(summary.charted, left, right, locale);
+  const rules = ticks.map(({ value }) => `M${tidy(left)} ${tidy(y(value))}H${right}`);
+  const dates = axis.ticks.map(({ x, text }) => {
+    const inside = Math.min(Math.max(x, widthOf(text) / 2), width - widthOf(text) / 2);
+    return label(text, [inside, bottom + 14], muted);
+  });
   const grid = [
     stroke(rules.join(''), outline, 0.6, 0.5),
-    stroke(axis.ticks.map(({ x }) => `M${tidy(x)} ${foot}v5`).join(''), outline, 1),
-    ...values.ticks.map(({ value, text }) => label(text, [left - 6, y(value)], muted, 'end')),
-    ...axis.ticks.map(({ x, text }) => label(text, [keptInside(x, text, width), foot + 14], muted)),
+    stroke(axis.ticks.map(({ x }) => `M${tidy(x)} ${bottom}v5`).join(''), outline, 1),
+    ...ticks.map(({ value, text }) => label(text, [left - 6, y(value)], muted, 'end')),
+    ...dates,
   ];
-  return { ...options, ...axis, left, right, bottom, foot, y, grid };
+  return { ...options, ...axis, left, right, top, bottom, y, grid };
 }
 
-function keptInside(x: number, text: string, width: number): number {
-  return Math.min(Math.max(x, widthOf(text) / 2), width - widthOf(text) / 2);
-}
-
-export function pathThrough(slots: Slot[], { y }: Plot): string {
-  return (
-    line<Slot>(
-      ({ x }) => x,
-      ({ value }) => y(value),
-    ).digits(1)(slots) ?? ''
-  );
-}
-
-/** Splits slots wherever one is missing, so that no line crosses a gap. */
-export function runsOf(slots: Slot[]): Slot[][] {
-  const runs: Slot[][] = [];
-  slots.forEach((slot, at) => {
-    if (slots[at - 1]?.index === slot.index - 1) runs[runs.length - 1].push(slot);
-    else runs.push([slot]);
+/** Splits points wherever a day is missing, so that no line crosses a gap. */
+export function runsOf(points: DayValue[]): DayValue[][] {
+  const runs: DayValue[][] = [];
+  points.forEach((point, at) => {
+    if (at > 0 && isNextDay(points[at - 1].day, point.day)) runs[runs.length - 1].push(point);
+    else runs.push([point]);
   });
   return runs;
 }
 
-/** Writes every value where there is room, and otherwise the one that stands out. */
-export function valueLabels(
-  points: DayValue[],
-  plot: Plot,
-  format = formatFigure,
-  standout = highestOf(points),
-): string[] {
-  const roomy =
-    plot.grain === 'day' &&
-    points.every(({ value }) => widthOf(format(value)) + 2 <= plot.slotWidth);
-  return (roomy ? points : [standout]).map(({ day, value }) => {
-    const text = format(value);
-    const place = keptInside(plot.xOf(day), text, plot.width);
-    return label(text, [place, plot.y(value) - 12], palettes[plot.scheme].text);
-  });
-}
+export const dotsPath = (points: DayValue[], radius: number, { xOf, y }: Plot): string =>
+  points.map(({ day, value }) => dotPath(xOf(day), y(value), radius)).join('');
 
-export const allDaysOf = <Point extends DayValue>({ fullDays, today }: Trend<Point>): Point[] =>
-  today ? [...fullDays, today] : fullDays;
-
-/** Something drawn on a plot, with what the key says of it. */
-export interface Overlay {
-  layers: string[];
-  key: KeyItem[];
-}
-
-/** Today stands alone, off the line, so that a morning does not look like a recovery. */
-export function todayOverlay({ today }: Trend, plot: Plot): Overlay {
-  if (!today) return { layers: [], key: [] };
-  const { accent, surface } = palettes[plot.scheme];
-  const swatch = (x: number, y: number): string =>
-    solid(diamondPath(x, y, 4.5), surface, accent, 1.5);
-  return {
-    layers: [swatch(plot.xOf(today.day), plot.y(today.value))],
-    key: [{ text: plot.wording.t('insights.period.today'), swatch }],
-  };
-}
-
-/** A line with its points, over each slot's spread when days are averaged. */
-function trendLayers(slots: Slot[], plot: Plot): string[] {
-  const { y, slotWidth, grain } = plot;
+/** A line through each run of points. Where dots would run together, only a lone point has one. */
+export function lineLayers(runs: DayValue[][], plot: Plot): string[] {
   const { accent } = palettes[plot.scheme];
-  const room = Math.min(slotWidth * 2, (plot.right - plot.left) / slots.length);
-  const radius = room > 16 ? 3.5 : room > 4.5 ? 2.2 : 1.5;
-  const spreads = (grain === 'day' ? [] : slots).map(({ x, low, high }) =>
-    boxPath(x - slotWidth * 0.4, y(high), slotWidth * 0.8, y(low) - y(high)),
-  );
-  const lines = runsOf(slots).map((run) => pathThrough(run, plot));
+  const points = runs.flat();
+  const room = (plot.right - plot.left) / points.length;
+  const through = line<DayValue>(
+    ({ day }) => plot.xOf(day),
+    ({ value }) => plot.y(value),
+  ).digits(1);
+  const dotted = room > 2.5 ? points : runs.filter((run) => run.length === 1).flat();
+  const radius = plot.dayWidth > 8 ? 3 : room > 5 ? 2.2 : 1.5;
   return [
-    fill(spreads.join(''), accent, SPREAD_OPACITY),
-    stroke(lines.join(''), accent, slotWidth > 5 ? 2 : 1.4),
-    fill(slots.map(({ x, value }) => dotPath(x, y(value), radius)).join(''), accent),
+    stroke(
+      runs.map((run) => through(run)).join(''),
+      accent,
+      room > 5 ? 1.8 : room > 0.5 ? 1.1 : 0.6,
+    ),
+    fill(dotsPath(dotted, radius, plot), accent),
   ];
 }
 
-/** The key says what the line is when it is not one point a day. */
-export function trendOverlay(slots: Slot[], plot: Plot): Overlay {
-  const { grain, scheme, wording } = plot;
-  const { accent } = palettes[scheme];
-  const layers = trendLayers(slots, plot);
-  if (grain === 'day') return { layers, key: [] };
-  const key = [
-    { text: wording.t(`insights.key.${grain}`), swatch: lineSwatch(accent) },
-    { text: wording.t('insights.key.spread'), swatch: blockSwatch(accent, SPREAD_OPACITY) },
-  ];
-  return { layers, key };
+export interface KeyItem {
+  text: string;
+  /** Draws the sample around a point. */
+  swatch: (x: number, y: number) => string;
 }
 
-/** Paints the overlays in order. A tap leads to the nearest of `points`. */
+/** Paints the layers over the grid, with a one-line key beneath. A tap opens the nearest point. */
 export function finish(
   plot: Plot,
-  overlays: Partial<Overlay>[],
-  points: DayValue[],
-  standout = highestOf(points),
+  { points, highest }: Pick<Series, 'points' | 'highest'>,
+  { layers, key = [] }: { layers: string[]; key?: KeyItem[] },
 ): Chart {
-  const items = overlays.flatMap((overlay) => overlay.key ?? []);
-  const key = drawKey(items, plot.foot + DATE_ROW, plot);
-  const layers = overlays.flatMap((overlay) => overlay.layers ?? []);
-  const at = (x: number): Target => {
-    const closeness = points.map(({ day }) => ({ day, value: -Math.abs(plot.xOf(day) - x) }));
-    return { day: highestOf(closeness).day, wholeMonth: plot.grain !== 'day' };
-  };
+  const { width, bottom, scheme } = plot;
+  const height = bottom + DATE_ROW + (key.length > 0 ? KEY_ROW : 0);
+  const keyY = height - KEY_ROW / 2;
+  let next = 0;
+  const keyLayers = key.map(({ text, swatch }) => {
+    const x = next;
+    next += widthOf(text) + 22;
+    return swatch(x + 5, keyY) + label(text, [x + 14, keyY], palettes[scheme].muted, 'start');
+  });
+  const at = (x: number): Day =>
+    highestOf(points.map(({ day }) => ({ day, value: -Math.abs(plot.xOf(day) - x) }))).day;
   return {
-    svg: picture(plot.width, key.bottom, [...plot.grid, ...layers, ...key.layers]),
-    width: plot.width,
-    height: key.bottom,
-    targets: { at, highlight: standout.day },
+    svg: picture(width, height, [...plot.grid, ...layers, ...keyLayers]),
+    width,
+    height,
+    targets: { at, highlight: highest.day },
   };
 }

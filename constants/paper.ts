@@ -19,6 +19,5 @@ const inPixels = (points: number): number => Math.floor((points - 2 * PAGE_MARGI
 
 export const pageHeightOf = ({ height }: Paper): number => inPixels(height);
 
-/** The narrower paper's width and the shorter one's height, so that one cover fits both. */
+/** The narrower paper's, so that one layout fits both. */
 export const PAGE_WIDTH = inPixels(PAPERS['en-GB'].width);
-export const COVER_HEIGHT = pageHeightOf(PAPERS['en-US']);

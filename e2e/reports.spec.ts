@@ -24,6 +24,7 @@ test('check 9: a report opens, prints and downloads; History keeps it', async ({
   await diary.tap('generate');
   await expect(preview(diary).locator('h1')).toHaveText('Clinic <visit>');
   await expect(preview(diary).locator('h2')).toHaveText([
+    ...['Last days recorded', 'Harvey-Bradshaw Index', 'Whole range', 'Pinned notes'],
     ...['Bowel movements', 'Pain', 'Well-being', 'Complications', 'Weight', 'Notes'],
     ...['Day by day', 'About the scales'],
   ]);
@@ -35,7 +36,7 @@ test('check 9: a report opens, prints and downloads; History keeps it', async ({
   });
   await diary.tap('preview-pdf');
   await expect(preview(diary).locator('body')).toHaveClass('printed');
-  expect((await download(diary, 'share-pdf')).text).toContain('Last 7 full days');
+  expect((await download(diary, 'share-pdf')).text).toContain('Last days recorded');
 
   await diary.tap('back');
   await expect(diary.get('report-label')).toHaveValue('Clinic <visit>');

@@ -48,14 +48,14 @@ function diceFrom(seed: number) {
 type Dice = ReturnType<typeof diceFrom>;
 
 /** Disease activity for each day, from 0 to 1: spells of remission, and flares that rise and fade. */
-function courseOf(days: number, dice: Dice): number[] {
-  const course: number[] = Array(dice.between(5, 25)).fill(0);
-  while (course.length < days) {
+function activityByDay(days: number, dice: Dice): number[] {
+  const activity: number[] = Array(dice.between(5, 25)).fill(0);
+  while (activity.length < days) {
     const [length, peak] = [dice.between(18, 50), dice.between(55, 100) / 100];
-    for (let day = 0; day < length; day++) course.push(peak * Math.sin((Math.PI * day) / length));
-    course.push(...Array(dice.between(25, 90)).fill(0));
+    for (let day = 0; day < length; day++) activity.push(peak * Math.sin((Math.PI * day) / length));
+    activity.push(...Array(dice.between(25, 90)).fill(0));
   }
-  return course.slice(0, days);
+  return activity.slice(0, days);
 }
 
 function logDay(diary: DiaryRecords, date: Day, activity: number, kg: number, dice: Dice): void {
@@ -132,7 +132,7 @@ export function sampleDiary(options: { seed: number; days: number; lastDay: Day 
   const dice = diceFrom(seed);
   const diary = noRecords();
   let kg = 70;
-  courseOf(days, dice).forEach((activity, index) => {
+  activityByDay(days, dice).forEach((activity, index) => {
     kg += (70 - 8 * activity - kg) / 20;
     if (dice.chance(0.05)) return;
     logDay(diary, shiftDay(lastDay, index + 1 - days), activity, kg, dice);

@@ -8,10 +8,11 @@ export const { useSummaryQuery } = diaryApi.injectEndpoints({
     summary: build.query<RangeSummary, { range: DayRange; today: Day }>({
       queryFn: ({ range, today }, { signal }) =>
         readSummary(range, today, signal).then(
-          // Frozen at the top, the store does not walk its thousands of points to freeze each.
+          // Frozen here and never compared, so that the store does not walk its every record.
           (summary) => ({ data: Object.freeze(summary) }),
           (error) => ({ error: String(error) }),
         ),
+      structuralSharing: false,
       // Leaving a range drops it, which also stops a long read that is under way.
       keepUnusedDataFor: 0,
       providesTags: ['Derived'],

@@ -1,12 +1,5 @@
-import type {
-  BristolType,
-  Complication,
-  HbiBand,
-  HbiMark,
-  PainRegion,
-  WarningSign,
-} from '@/constants/scales';
-import type { Day, DayRange, Note } from './records';
+import type { BristolType, Complication, PainRegion, WarningSign } from '@/constants/scales';
+import type { Day, DayRange, DiaryDay, HbiSnapshot, Note } from './records';
 
 export interface DayValue {
   day: Day;
@@ -15,114 +8,78 @@ export interface DayValue {
 
 /** A day's HBI total, or the points that it has if it is incomplete. */
 export interface ScoredDay extends DayValue {
-  band: HbiBand;
-  marks: HbiMark[];
+  snapshot: HbiSnapshot;
 }
 
-/** One value for each day that has one. Today is kept apart, because it is unfinished. */
-export interface Trend<Point extends DayValue = DayValue> {
-  /** In date order, without today. */
-  fullDays: Point[];
-  today: Point | null;
-  /** Of the full days, and null without one. */
-  average: number | null;
-  /** The latest of the highest full days, or today if it is higher still. */
-  worst: Point;
+/** One value for each day that has one, in date order. */
+export interface Series<Point extends DayValue = DayValue> {
+  points: Point[];
+  /** The latest, in a tie. */
+  highest: Point;
+  /** It leaves out today, which is unfinished, and is null if no other day has a value. */
+  average: { value: number; days: number } | null;
 }
 
-/** How often something happened, today included. */
+/** On how many days something happened, today included, and the last of them. */
 export interface Tally {
   days: number;
   last: Day | null;
 }
 
-export interface MovementTally extends Tally {
-  movements: number;
-}
+export type StoolFlag = 'night' | 'urgent' | 'blood';
 
-/** The counts are of full days. */
-export interface HbiSummary {
-  /** Complete and incomplete days alike, so the true average is at least this one. */
-  points: Trend<ScoredDay>;
-  /** Complete days alone. */
-  totals: Trend<ScoredDay> | null;
-  daysByBand: Record<HbiBand, number>;
-  daysByMark: Record<HbiMark, number>;
-  /** Incomplete days that already have too many points for remission. */
-  activeIncompleteDays: number;
-}
-
-/** Of the days with at least one movement. */
-export interface BowelSummary {
-  days: number;
-  movements: number;
-  stools: Trend;
-  liquid: Trend;
+/** Of the days with a movement, or with the answer "No bowel movement". */
+export interface BowelSummary extends Record<StoolFlag, Tally> {
+  stools: Series;
+  liquid: Series;
   byType: Record<BristolType, number>;
-  night: MovementTally;
-  urgency: MovementTally;
-  blood: MovementTally;
 }
 
 export interface PainSummary {
   /** The highest score of each day. */
-  dailyPeaks: Trend;
+  dailyPeaks: Series;
   readings: number;
   /** The readings that name each region. */
   byRegion: Record<PainRegion, number>;
 }
 
 export interface ComplicationsSummary {
-  /** Days on which the question was answered, with "none" or otherwise. */
+  /** Days with an answer about complications, a lump or a sign. */
+  daysRecorded: number;
+  /** Days with an answer about complications, "none" included. */
   daysAnswered: number;
-  any: Tally;
   /** Those that occurred, the most frequent first. */
   frequency: (Tally & { code: Complication })[];
+  /** A lump that the user was not sure of counts too. */
+  lump: Tally;
 }
 
-/** In kilograms: the last one recorded on each day. A weighing is whole, so today's counts. */
-export interface WeightSummary {
+/** In kilograms. The points are each day's last weighing, and the extremes are of every one. */
+export interface WeightSummary extends Record<'latest' | 'highest' | 'lowest', DayValue> {
   points: DayValue[];
-  first: DayValue;
-  latest: DayValue;
-  lowest: DayValue;
 }
 
 /** A topic is null when nothing was recorded for it. */
-export interface Period {
+export interface RangeSummary {
   range: DayRange;
-  /** The days of the range that are over. */
-  fullDayCount: number;
-  hbi: HbiSummary | null;
-  bowel: BowelSummary | null;
-  pain: PainSummary | null;
-  wellBeing: Trend | null;
-  complications: ComplicationsSummary | null;
-  weight: WeightSummary | null;
-  /** Newest first. */
-  notes: Note[] | null;
-}
-
-export interface RangeSummary extends Period {
   today: Day;
-  /** The last 7 full days, or as many as the range has. Null for today alone. */
-  week: Period | null;
   /** The range without the blank time before its first entry. */
   charted: DayRange;
-  daysRecorded: number;
-  /** Those that occurred. */
+  /** The days with an entry of any kind, in date order. */
+  days: DiaryDay[];
+  /** Those of them with more than a weight or a note. */
+  symptomDays: DiaryDay[];
+  /** Those that occurred, the most urgent first. */
   warningSigns: (Tally & { sign: WarningSign })[];
+  /** `activeDays` have too many points for remission. */
+  hbi: (Series<ScoredDay> & { activeDays: number }) | null;
+  bowel: BowelSummary | null;
+  pain: PainSummary | null;
+  wellBeing: (Series & { poorDays: number }) | null;
+  complications: ComplicationsSummary | null;
+  weight: WeightSummary | null;
+  /** Oldest first. */
+  notes: Note[];
+  /** The newest pinned notes, oldest first. Their flags are numbered in this order, from 1. */
+  flags: Note[];
 }
-
-/** What the last week and the whole range are set side by side on. */
-export type Measure =
-  | 'hbi'
-  | 'stools'
-  | 'liquid'
-  | 'night'
-  | 'urgency'
-  | 'blood'
-  | 'pain'
-  | 'wellBeing'
-  | 'complications'
-  | 'weight';

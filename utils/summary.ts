@@ -1,184 +1,139 @@
 import {
   BRISTOL_TYPES,
   COMPLICATIONS,
-  HBI_BANDS,
-  HBI_MARKS,
   PAIN_REGIONS,
   WARNING_SIGNS,
   type Topic,
 } from '@/constants/scales';
-import type { BowelMovement, Day, DayRange, DiaryDay } from '@/types/records';
-import type {
-  BowelSummary,
-  ComplicationsSummary,
-  DayValue,
-  HbiSummary,
-  MovementTally,
-  PainSummary,
-  Period,
-  RangeSummary,
-  ScoredDay,
-  Trend,
-  WeightSummary,
-} from '@/types/summary';
-import { countDays, loggedAtNight, shiftDay } from './days';
-import { bandOf, marksOf, pointsSoFar } from './hbi';
-import { lastDays } from './ranges';
-import { countEach, tallyOf, trendOf } from './trends';
+import type { Day, DayRange, DiaryDay } from '@/types/records';
+import type { DayValue, RangeSummary, ScoredDay, StoolFlag, Tally } from '@/types/summary';
+import {
+  complicationsOf,
+  DAY_FIGURES,
+  hasEntryUnder,
+  SYMPTOM_TOPICS,
+  type DayFigure,
+} from './dayFigures';
+import { bandOf, pointsSoFar } from './hbi';
+import { countEach, highestOf, seriesOf, tallyOf } from './trends';
 
-const WEEK = 7;
 const FEWEST_POINTS = 2;
+const MOST_FLAGS = 5;
+const POOR_WELL_BEING = 2;
 
-export const ALL_BANDS = [...HBI_BANDS.map(({ name }) => name), 'incomplete' as const];
-
-/** Zero is a value. Only null and undefined leave a day out. */
-function valuesOf(
-  days: DiaryDay[],
-  valueOf: (day: DiaryDay) => number | null | undefined,
-): DayValue[] {
-  const points = days.map((entry) => ({ day: entry.day, value: valueOf(entry) }));
-  return points.filter((point): point is DayValue => typeof point.value === 'number');
+/** Zero is a value. Only null leaves a day out. */
+function valuesOf(days: DiaryDay[], figure: DayFigure): DayValue[] {
+  const points = days.map((entry) => ({ day: entry.day, value: DAY_FIGURES[figure].of(entry) }));
+  return points.filter((point): point is DayValue => point.value !== null);
 }
 
-function summariseHbi(days: DiaryDay[], today: Day): HbiSummary | null {
+function summariseHbi(days: DiaryDay[], today: Day): RangeSummary['hbi'] {
   const scored = days.flatMap(({ day, snapshot }): ScoredDay | [] => {
     const value = pointsSoFar(snapshot);
-    return value === null ? [] : { day, value, band: snapshot.band, marks: marksOf(snapshot) };
+    return value === null ? [] : { day, value, snapshot };
   });
-  const points = trendOf(scored, today);
-  if (!points) return null;
-  const isComplete = ({ band }: ScoredDay): boolean => band !== 'incomplete';
-  const totals = trendOf(scored.filter(isComplete), today);
-  const bands = points.fullDays.map(({ band }) => band);
-  return {
-    points,
-    totals,
-    daysByBand: countEach(ALL_BANDS, bands),
-    daysByMark: countEach(HBI_MARKS, totals?.fullDays.flatMap(({ marks }) => marks) ?? []),
-    activeIncompleteDays: points.fullDays.filter(
-      (point) => !isComplete(point) && bandOf(point.value) !== 'remission',
-    ).length,
-  };
+  const series = seriesOf(scored, today);
+  const activeDays = scored.filter(({ value }) => bandOf(value) !== 'remission').length;
+  return series && { ...series, activeDays };
 }
 
-export function countAtNight(movements: BowelMovement[]): number {
-  return movements.filter(loggedAtNight).length;
-}
-
-function summariseBowel(allDays: DiaryDay[], today: Day): BowelSummary | null {
-  const days = allDays.filter(({ snapshot }) => snapshot.movements !== null);
-  const perDay = (count: 'movements' | 'liquidStools'): Trend | null =>
-    trendOf(
-      valuesOf(days, ({ snapshot }) => snapshot[count]),
-      today,
-    );
-  const [stools, liquid] = [perDay('movements'), perDay('liquidStools')];
+function summariseBowel(days: DiaryDay[], today: Day): RangeSummary['bowel'] {
+  const stools = seriesOf(valuesOf(days, 'stools'), today);
+  const liquid = seriesOf(valuesOf(days, 'liquid'), today);
   if (!stools || !liquid) return null;
   const types = days.flatMap(({ records }) => records.bowelMovements.map((one) => one.bristolType));
-  const tally = (count: (movements: BowelMovement[]) => number): MovementTally => {
-    const found = valuesOf(days, ({ records }) => count(records.bowelMovements) || null);
-    return { ...tallyOf(found), movements: found.reduce((sum, { value }) => sum + value, 0) };
-  };
+  const daysWith = (flag: StoolFlag): Tally => tallyOf(days.filter(DAY_FIGURES[flag].of));
   return {
-    days: days.length,
-    movements: types.length,
     stools,
     liquid,
     byType: countEach(BRISTOL_TYPES, types),
-    night: tally(countAtNight),
-    urgency: tally((movements) => movements.filter(({ urgent }) => urgent).length),
-    blood: tally((movements) => movements.filter(({ blood }) => blood).length),
+    night: daysWith('night'),
+    urgent: daysWith('urgent'),
+    blood: daysWith('blood'),
   };
 }
 
-function summarisePain(days: DiaryDay[], today: Day): PainSummary | null {
-  const peaks = valuesOf(days, ({ snapshot }) => snapshot.peakPain);
-  const dailyPeaks = trendOf(peaks, today);
+function summarisePain(days: DiaryDay[], today: Day): RangeSummary['pain'] {
+  const dailyPeaks = seriesOf(valuesOf(days, 'pain'), today);
   if (!dailyPeaks) return null;
   const readings = days.flatMap(({ records }) => records.painReadings);
   const regions = readings.flatMap((reading) => reading.regions);
   return { dailyPeaks, readings: readings.length, byRegion: countEach(PAIN_REGIONS, regions) };
 }
 
-function summariseComplications(days: DiaryDay[]): ComplicationsSummary | null {
-  const answers = days.flatMap(({ day, records }) => {
-    const codes = records.dailyAssessments.at(0)?.complications;
-    return codes ? { day, codes } : [];
-  });
-  if (answers.length === 0) return null;
-  const withAny = answers.filter(({ codes }) => codes.length > 0);
+function summariseWellBeing(days: DiaryDay[], today: Day): RangeSummary['wellBeing'] {
+  const points = valuesOf(days, 'wellBeing');
+  const series = seriesOf(points, today);
+  const poorDays = points.filter(({ value }) => value >= POOR_WELL_BEING).length;
+  return series && { ...series, poorDays };
+}
+
+function summariseComplications(allDays: DiaryDay[]): RangeSummary['complications'] {
+  const days = allDays.filter((day) => hasEntryUnder(day, ['complications']));
+  if (days.length === 0) return null;
   return {
-    daysAnswered: answers.length,
-    any: tallyOf(withAny),
+    daysRecorded: days.length,
+    daysAnswered: days.filter(complicationsOf).length,
     frequency: COMPLICATIONS.map((code) => ({
       code,
-      ...tallyOf(withAny.filter(({ codes }) => codes.includes(code))),
+      ...tallyOf(days.filter((day) => complicationsOf(day)?.includes(code))),
     }))
-      .filter((row) => row.days > 0)
+      .filter((tally) => tally.days > 0)
       .sort((a, b) => b.days - a.days),
+    lump: tallyOf(days.filter(({ snapshot }) => snapshot.mass)),
   };
 }
 
-function summariseWeight(days: DiaryDay[]): WeightSummary | null {
-  const points = valuesOf(days, ({ records }) => records.weightEntries.at(-1)?.kg);
-  if (points.length === 0) return null;
-  const lowest = points.reduce((low, point) => (point.value <= low.value ? point : low));
-  return { points, first: points[0], latest: points[points.length - 1], lowest };
-}
-
-/** The days of a range that are over. It is reversed if there are none. */
-function fullDaysOf({ start, end }: DayRange, today: Day): DayRange {
-  return { start, end: end < today ? end : shiftDay(today, -1) };
-}
-
-function summarisePeriod(days: DiaryDay[], range: DayRange, today: Day): Period {
-  const notes = days.flatMap(({ records }) => records.notes).reverse();
-  const wellBeing = valuesOf(days, ({ snapshot }) => snapshot.wellBeing);
+function summariseWeight(days: DiaryDay[]): RangeSummary['weight'] {
+  const weighings = days.flatMap(({ day, records }) =>
+    records.weightEntries.map(({ kg }) => ({ day, value: kg })),
+  );
+  if (weighings.length === 0) return null;
   return {
-    range,
-    fullDayCount: Math.max(0, countDays(fullDaysOf(range, today))),
-    hbi: summariseHbi(days, today),
-    bowel: summariseBowel(days, today),
-    pain: summarisePain(days, today),
-    wellBeing: trendOf(wellBeing, today),
-    complications: summariseComplications(days),
-    weight: summariseWeight(days),
-    notes: notes.length > 0 ? notes : null,
+    points: weighings.filter(({ day }, at) => weighings[at + 1]?.day !== day),
+    latest: weighings[weighings.length - 1],
+    highest: highestOf(weighings),
+    lowest: weighings.reduce((low, point) => (point.value <= low.value ? point : low)),
   };
 }
 
 /** Sums up days that are in date order. Those outside the range, or after today, are ignored. */
 export function summariseDays(allDays: DiaryDay[], range: DayRange, today: Day): RangeSummary {
-  const within = ({ start, end }: DayRange): DiaryDay[] =>
-    allDays.filter(({ day }) => day >= start && day <= end && day <= today);
-  const days = within(range);
-  const whole = summarisePeriod(days, range, today);
-  const week = lastDays(Math.min(WEEK, whole.fullDayCount), fullDaysOf(range, today).end);
+  const days = allDays.filter(({ day }) => day >= range.start && day <= range.end && day <= today);
+  const notes = days.flatMap(({ records }) => records.notes);
   return {
-    ...whole,
+    range,
     today,
-    week: whole.fullDayCount > 0 ? summarisePeriod(within(week), week, today) : null,
     charted: { start: days.at(0)?.day ?? range.start, end: range.end },
-    daysRecorded: days.length,
+    days,
+    symptomDays: days.filter((day) => hasEntryUnder(day, SYMPTOM_TOPICS)),
     warningSigns: WARNING_SIGNS.map((sign) => ({
       sign,
       ...tallyOf(days.filter(({ snapshot }) => snapshot.warningSigns.includes(sign))),
     })).filter((tally) => tally.days > 0),
+    hbi: summariseHbi(days, today),
+    bowel: summariseBowel(days, today),
+    pain: summarisePain(days, today),
+    wellBeing: summariseWellBeing(days, today),
+    complications: summariseComplications(days),
+    weight: summariseWeight(days),
+    notes,
+    flags: notes.filter(({ pinned }) => pinned).slice(-MOST_FLAGS),
   };
 }
 
 /** Whether a topic has the two points that it takes to show more than "Not enough data". */
 export function hasEnough(summary: RangeSummary, topic: Topic): boolean {
-  const daysOf = (trend?: Trend | null): number =>
-    trend ? trend.fullDays.length + (trend.today ? 1 : 0) : 0;
+  const { stools } = summary.bowel ?? {};
   const points: Record<Topic, number | undefined> = {
-    hbi: daysOf(summary.hbi?.points),
-    bowel: summary.bowel?.movements,
+    hbi: summary.hbi?.points.length,
+    // Two days, or two movements on one.
+    bowel: stools && Math.max(stools.points.length, stools.highest.value),
     pain: summary.pain?.readings,
-    wellBeing: daysOf(summary.wellBeing),
-    complications: summary.complications?.daysAnswered,
+    wellBeing: summary.wellBeing?.points.length,
+    complications: summary.complications?.daysRecorded,
     weight: summary.weight?.points.length,
-    notes: summary.notes?.length,
+    notes: summary.notes.length,
   };
   return (points[topic] ?? 0) >= FEWEST_POINTS;
 }

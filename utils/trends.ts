@@ -1,14 +1,7 @@
 import type { Day } from '@/types/records';
-import type { DayValue, Tally, Trend } from '@/types/summary';
-
-export function meanOf(points: DayValue[]): number {
-  return points.reduce((sum, { value }) => sum + value, 0) / points.length;
-}
+import type { DayValue, Series, Tally } from '@/types/summary';
 
 export const toTenths = (value: number): number => Math.round(value * 10) / 10;
-
-/** The whole number that an average stands for. It is rounded from the figure as shown. */
-export const toWhole = (average: number): number => Math.round(toTenths(average));
 
 /** The latest of the highest. */
 export function highestOf<Point extends { value: number }>(points: Point[]): Point {
@@ -16,16 +9,16 @@ export function highestOf<Point extends { value: number }>(points: Point[]): Poi
 }
 
 /** From points in date order, none of them after today. */
-export function trendOf<Point extends DayValue>(points: Point[], today: Day): Trend<Point> | null {
+export function seriesOf<Point extends DayValue>(
+  points: Point[],
+  today: Day,
+): Series<Point> | null {
   if (points.length === 0) return null;
-  const last = points[points.length - 1];
-  const fullDays = last.day === today ? points.slice(0, -1) : points;
-  return {
-    fullDays,
-    today: last.day === today ? last : null,
-    average: fullDays.length > 0 ? meanOf(fullDays) : null,
-    worst: highestOf([last, ...fullDays]),
-  };
+  const finished = points.filter(({ day }) => day < today);
+  const sum = finished.reduce((total, { value }) => total + value, 0);
+  const days = finished.length;
+  const average = days > 0 ? { value: sum / days, days } : null;
+  return { points, highest: highestOf(points), average };
 }
 
 export function tallyOf(days: { day: Day }[]): Tally {

@@ -1,13 +1,15 @@
+import { COMPLICATIONS, SIGNS } from '@/constants/scales';
 import type {
   BristolType,
   Complication,
   MassLevel,
   PainScore,
+  Sign,
   WellBeingLevel,
 } from '@/constants/scales';
 import type { Day, DiaryRecords, TimedRecord } from '@/types/records';
 import { shiftDay, startOf, utcOffsetAt } from '@/utils/days';
-import { assessmentOf } from '@/utils/entries';
+import { answerFor, assessmentOf } from '@/utils/entries';
 import { noRecords } from '@/utils/records';
 
 /** What was logged on a day. Whatever is absent was not. */
@@ -22,8 +24,11 @@ export interface DaySketch {
   wellBeing?: WellBeingLevel;
   mass?: MassLevel;
   complications?: Complication[];
+  signs?: Sign[];
+  noMovement?: true;
   kg?: number;
   note?: string;
+  pins?: string[];
 }
 
 function addDay(diary: DiaryRecords, date: Day, sketch: DaySketch): void {
@@ -51,22 +56,20 @@ function addDay(diary: DiaryRecords, date: Day, sketch: DaySketch): void {
     diary.painReadings.push({ ...stamp('pain', 8), score: pain, regions: pain ? ['RLQ'] : [] });
   }
   if (note) diary.notes.push({ ...stamp('note', 8), text: note, pinned: false });
+  sketch.pins?.forEach((text, at) =>
+    diary.notes.push({ ...stamp(`pin-${at}`, 9, at), text, pinned: true }),
+  );
   const { id, updatedAt } = stamp('weight', 8);
   if (kg) {
     const origin = { source: 'manual', externalId: null } as const;
     diary.weightEntries.push({ id, date, kg, ...origin, recordedAt: updatedAt, updatedAt });
   }
-  const { wellBeing = null, mass = null, complications = null } = sketch;
-  if (wellBeing === null && mass === null && complications === null) return;
-  diary.dailyAssessments.push({
-    ...assessmentOf(date, []),
-    wellBeing,
-    wellBeingAt: wellBeing === null ? null : updatedAt,
-    abdominalMass: mass,
-    abdominalMassAt: mass === null ? null : updatedAt,
-    complications,
-    complicationsAt: complications && updatedAt,
-  });
+  const { wellBeing, mass, complications, signs, noMovement } = sketch;
+  const given = { 'well-being': wellBeing, mass, complications, signs, 'no-movement': noMovement };
+  const answers = Object.entries(given).flatMap(([kind, value]) =>
+    value === undefined ? [] : { ...answerFor(kind, date, value), updatedAt },
+  );
+  if (answers.length > 0) diary.dailyAssessments.push(assessmentOf(date, answers));
 }
 
 /** A diary with one sketch for each day up to `lastDay`. Null is a day without entries. */
@@ -78,52 +81,58 @@ export function diaryOf(sketches: (DaySketch | null)[], lastDay: Day): DiaryReco
   return diary;
 }
 
-const times = (count: number, sketch: (at: number) => DaySketch | null): (DaySketch | null)[] =>
-  Array.from({ length: count }, (_, at) => sketch(at));
+export const times = (count: number, sketch: DaySketch | null): (DaySketch | null)[] =>
+  Array(count).fill(sketch);
 
-const quiet = (at: number): DaySketch => ({
-  formed: 1,
-  pain: at % 4 === 0 ? 2 : 0,
-  wellBeing: at % 5 === 0 ? 1 : 0,
-  mass: 0,
-  complications: [],
+/** Fully logged, with an HBI of 0. */
+export const QUIET: DaySketch = { formed: 1, pain: 0, wellBeing: 0, mass: 0, complications: [] };
+
+/** Fully logged, with this HBI, which is 4 or more. */
+const ill = (total: number, more?: DaySketch): DaySketch => ({
+  ...{ ...QUIET, formed: 0, liquid: total - 4, pain: 5, wellBeing: 2 },
+  ...more,
 });
 
-/** An HBI of 12 at step 0, rising by 2 a step. */
-const flare = (step: number): DaySketch => ({
-  liquid: 6 + step * 2 - (step > 2 ? 3 : 0),
-  night: 1 + (step % 3),
-  urgent: 3,
-  blood: step > 0 ? 2 : 0,
-  pain: step > 2 ? 8 : 5,
-  wellBeing: step > 2 ? 4 : 3,
-  mass: 0,
-  complications: step > 2 ? ['arthralgia', 'aphthous_ulcers'] : ['arthralgia'],
-});
+export const EMERGENCY: DaySketch = { pain: 6, signs: [...SIGNS], noMovement: true };
 
-const MORNING: DaySketch = { liquid: 1, wellBeing: 2, mass: 0 };
-const WEIGHTS: Record<number, number> = { 0: 71.5, 40: 64, 55: 61.2, 87: 70.9 };
+export const EVERY_SIGN: DaySketch = {
+  ...{ liquid: 22, night: 11, urgent: 12, blood: 13, pain: 10, wellBeing: 4, mass: 3 },
+  ...{ complications: [...COMPLICATIONS], signs: [...SIGNS], kg: 188.8 },
+};
 
-/** The courses that a report's cover must tell apart. Each ends today. */
+/** Diaries that a verdict or a leading figure would misread. Each ends today. */
 export const EXAMPLES = {
-  newFlare: [...times(23, quiet), ...times(6, flare), MORNING],
-  passedFlare: times(90, (at) => ({
-    ...(at >= 28 && at < 58 ? flare(Math.floor(5 - Math.abs(at - 43) / 3)) : quiet(at)),
-    kg: WEIGHTS[at],
-  })),
-  slowSlide: times(90, (at) => ({
-    ...quiet(at),
-    formed: at < 78 ? 1 : 2 + Math.floor((at - 78) / 4),
-    night: at > 84 ? 1 : 0,
-  })),
-  quietWithGaps: times(730, (at) =>
-    at % 100 > 70 || at % 9 === 0 ? null : { formed: 1, wellBeing: 0, mass: 0 },
-  ),
-  todayAlone: [MORNING],
-  mostlyIncomplete: times(30, (at) => {
-    if (at % 9 === 0) return quiet(at);
-    return at > 20
-      ? { liquid: 12, blood: 12, pain: 9, wellBeing: 4 }
-      : { formed: 1, liquid: at % 3 };
-  }),
+  loggedOnlyWhenIll: [...times(10, ill(13)), ...times(75, null), ...times(4, ill(10)), null],
+  relapseAfterOldFlare: [
+    ...[...times(25, ill(16, { blood: 3, night: 2, urgent: 4 })), ...times(62, QUIET)],
+    ...[...times(2, ill(19, { blood: 5 })), null],
+  ],
+  newDiary: [
+    ...[...times(22, null), ...times(4, QUIET)],
+    ...[...times(3, ill(7, { blood: 2, night: 1, urgent: 1 })), null],
+  ],
+  moreBlood: [...times(26, ill(5, { blood: 1 })), ...times(3, ill(14, { blood: 10 })), null],
+  fortnightly: [0, 1, 0, 0, 1, 3]
+    .flatMap((liquid) => [...times(13, null), { ...QUIET, liquid }])
+    .concat(null),
+  inHospital: [...times(19, { ...QUIET, liquid: 1 }), ...times(3, ill(20)), ...times(8, null)],
+  tooIllToAnswer: [...times(2, QUIET), ...times(7, { liquid: 3, blood: 3, pain: 8 }), null],
+  twoFlares: [
+    ...[
+      ...times(40, QUIET),
+      ill(12, { pins: ['Calprotectin 840', 'Prednisolone 40 mg, down 5 mg a week'] }),
+    ],
+    ...[...times(9, ill(18)), ...times(10, ill(8)), ...times(45, QUIET)],
+    ...[
+      ill(9, { pins: ['Prednisolone finished'] }),
+      ...times(19, ill(12, { complications: ['arthralgia'] })),
+    ],
+    ...[ill(6, { pins: ['Adalimumab started'] }), ...times(55, QUIET), { formed: 1, wellBeing: 0 }],
+  ],
+  weighedWeekly: [66, 67.5, 69, 70.2, 66.3].flatMap((kg) => [...times(6, null), { kg }]),
+  emergency: [
+    ...times(5, QUIET),
+    { ...EMERGENCY, wellBeing: 2, mass: 0, complications: [] },
+    EMERGENCY,
+  ],
 } satisfies Record<string, (DaySketch | null)[]>;

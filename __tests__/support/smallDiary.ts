@@ -8,7 +8,7 @@ export const SMALL_RANGE = { start: '2026-02-27', end: '2026-03-05' };
  * | Day    | Well-being | Pain     | Stools  | Mass | Complications  | HBI                |
  * | 27 Feb | 2          | 5, 2 → 2 | 7, 6, 4 | 1    | joint, abscess | 2+2+2+1+2 = 9      |
  * | 28 Feb | nothing logged                                                             |
- * | 1 Mar  | 0          | none     | none    | 0    |                | 0, with both marks |
+ * | 1 Mar  | 0          | none     | none    | 0    |                | 0, may be too low  |
  * | 2 Mar  | 1          | 8 → 3    | 7       |      | joint          | incomplete         |
  * | 3 Mar  | 1          | 0 → 0    | 3, 6    | 0    |                | 1+0+1+0+0 = 2      |
  * | 4 Mar  | a weight and a note alone                             | incomplete         |

@@ -17,6 +17,13 @@ export const wordingOf = (locale = 'en-GB', weightUnit = 'kg') => ({
 export const summaryOf = (records, days, lastDay = TODAY) =>
   summariseDays(scoreDays(records), lastDays(days, lastDay), TODAY);
 
+/** A summary as the screen words it. */
+export const inWords = (summary, weightUnit = 'kg') => ({
+  ...wordingOf('en-GB', weightUnit),
+  summary,
+  terms: 'everyday',
+});
+
 /** A report made today. Its range ends today, unless `asked` has another. */
 export const reportOf = (records, days, asked = {}, wording = wordingOf()) =>
   reportHtml(
@@ -27,6 +34,9 @@ export const reportOf = (records, days, asked = {}, wording = wordingOf()) =>
   );
 
 export const textOf = (markup) =>
-  markup.replace(/<(style|svg)[^]*?<\/\1>|<[^>]*>/g, ' ').replace(/\s+/g, ' ');
+  markup
+    .replace(/<\/?b>/g, '')
+    .replace(/<(style|svg)[^]*?<\/\1>|<[^>]*>/g, ' ')
+    .replace(/\s+/g, ' ');
 
 export const pagesOf = (html) => html.match(/<section[^]*?<\/section>/g).map(textOf);

@@ -1,7 +1,7 @@
 import { useRef, type ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import type { Chart, ChartOptions } from '@/charts/drawing';
-import { openDay, openMonth } from '@/components/calendar/openDay';
+import type { DrawChart } from '@/charts/drawing';
+import { openDay } from '@/components/calendar/openDay';
 import { AppText } from '@/components/ui/AppText';
 import { Picture } from '@/components/ui/Picture';
 import { Tap } from '@/components/ui/Tap';
@@ -9,9 +9,8 @@ import { useScheme } from '@/components/ui/theme';
 import { useIsNarrow } from '@/components/ui/useIsNarrow';
 import { COLUMN_WIDTH, space } from '@/constants/tokens';
 import { useTextScale } from '@/device/textSize';
-import { useWording } from '@/store/hooks';
-import type { RangeSummary } from '@/types/summary';
 import { formatDay } from '@/wording/dateFormats';
+import type { SummaryWording } from '@/wording/describeSummary';
 
 /** Large text enlarges a chart until it has only this much room to be laid out in. */
 const NARROWEST_LAYOUT = 220;
@@ -24,25 +23,24 @@ function useChartWidth(): number {
 }
 
 interface ChartViewProps {
-  draw: (summary: RangeSummary, options: ChartOptions) => Chart | null;
-  summary: RangeSummary;
+  draw: DrawChart;
+  wording: SummaryWording;
   heading?: string;
   /** The chart in words, or its name if the card's figures already say what it shows. */
   spoken: string;
 }
 
-export function ChartView({ draw, summary, heading, spoken }: ChartViewProps): ReactElement | null {
-  const wording = useWording();
+export function ChartView({ draw, wording, heading, spoken }: ChartViewProps): ReactElement | null {
   const width = useChartWidth();
   const zoom = Math.min(Math.max(1, useTextScale()), width / NARROWEST_LAYOUT);
-  const chart = draw(summary, { width: width / zoom, scheme: useScheme(), wording });
+  const chart = draw(wording, { width: width / zoom, scheme: useScheme() });
   const touchedAt = useRef<number>(undefined);
   if (!chart) return null;
   const { targets } = chart;
   const content = (
     <>
       {heading && (
-        <AppText variant="small" strong style={styles.heading}>
+        <AppText variant="small" strong>
           {heading}
         </AppText>
       )}
@@ -56,13 +54,11 @@ export function ChartView({ draw, summary, heading, spoken }: ChartViewProps): R
       </View>
     );
   }
-  // A keyboard or a screen reader points at nothing, and gets the day that stands out.
+  // A keyboard or a screen reader points at nothing, and gets the highest day.
   const open = (): void => {
     const x = touchedAt.current;
     touchedAt.current = undefined;
-    if (x === undefined) return openDay(targets.highlight);
-    const { day, wholeMonth } = targets.at(x / zoom);
-    (wholeMonth ? openMonth : openDay)(day);
+    openDay(x === undefined ? targets.highlight : targets.at(x / zoom));
   };
   const day = formatDay(targets.highlight, 'medium', wording.locale);
   return (
@@ -78,4 +74,4 @@ export function ChartView({ draw, summary, heading, spoken }: ChartViewProps): R
   );
 }
 
-const styles = StyleSheet.create({ chart: { gap: 2 }, heading: { paddingTop: space.xs } });
+const styles = StyleSheet.create({ chart: { gap: 2 } });

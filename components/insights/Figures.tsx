@@ -1,77 +1,36 @@
-import type { ReactElement, ReactNode } from 'react';
-import { View } from 'react-native';
+import type { ReactElement } from 'react';
+import { useWindowDimensions, View } from 'react-native';
 import { AppText } from '@/components/ui/AppText';
-import { Row } from '@/components/ui/Row';
 import { themedStyles } from '@/components/ui/theme';
-import { useLargeText } from '@/components/ui/useLargeText';
-import { bandColours, corner, space } from '@/constants/tokens';
-import type { NamedReading } from '@/wording/describeInsight';
-import { capitalise } from '@/wording/phrases';
+import { corner, space } from '@/constants/tokens';
+import { useTextScale } from '@/device/textSize';
+import type { Figure } from '@/wording/rangeFigures';
 
-function SmallPrint({ detail, caveat }: NamedReading): ReactElement | null {
-  const lines = [capitalise(detail), caveat && `* ${caveat}`].filter(Boolean);
-  if (lines.length === 0) return null;
-  return (
-    <AppText variant="small" tone="muted">
-      {lines.join('\n')}
-    </AppText>
-  );
-}
+/** Under this width, at the usual text size, figures go one under another. */
+const TWO_COLUMNS_FROM = 270;
 
-interface HeadlineProps {
-  reading: NamedReading;
-  picture?: ReactNode;
-  testID: string;
-}
-
-/** A card's one large figure, with its phrase, and its denominators small beneath. */
-export function Headline({ reading, picture, testID }: HeadlineProps): ReactElement {
+/** A card's figures. One that has a bar takes the whole width. */
+export function Figures({ figures }: { figures: Figure[] }): ReactElement | null {
   const styles = useStyles();
-  const { name, figure, word, band } = reading;
-  const colours = band && bandColours[band];
-  return (
-    <View accessible testID={testID} style={styles.headline}>
-      <View style={styles.words}>
-        <Row style={styles.lead}>
-          <AppText variant="title" maxScale={1.6}>
-            {figure}
-          </AppText>
-          <AppText
-            strong
-            style={[
-              styles.word,
-              colours && [styles.band, { backgroundColor: colours.fill, color: colours.ink }],
-            ]}
-          >
-            {word}
-          </AppText>
-        </Row>
-        <AppText>{name}</AppText>
-        <SmallPrint {...reading} />
-      </View>
-      {picture}
-    </View>
-  );
-}
-
-/** The figures under a chart. No change is coloured as good or bad. */
-export function Figures({ readings }: { readings: NamedReading[] }): ReactElement | null {
-  const styles = useStyles();
-  const stacked = useLargeText();
-  if (readings.length === 0) return null;
+  const stacked = useWindowDimensions().width / useTextScale() < TWO_COLUMNS_FROM;
+  if (figures.length === 0) return null;
+  const plain = stacked || figures[0].share !== undefined ? styles.whole : styles.half;
   return (
     <View testID="figures" style={styles.figures}>
-      {readings.map((reading) => (
-        <View key={reading.name} accessible style={!stacked && styles.figure}>
-          <AppText variant="small" tone="muted" strong style={!stacked && styles.name}>
-            {reading.name}
+      {figures.map(({ name, value, detail, share }) => (
+        <View key={name} accessible style={share === undefined ? plain : styles.barred}>
+          <AppText variant="small" tone={share === undefined ? 'muted' : 'text'}>
+            {name}
           </AppText>
-          <View style={!stacked && styles.words}>
-            <AppText>
-              <AppText strong>{reading.figure}</AppText> {reading.word}
-            </AppText>
-            <SmallPrint {...reading} />
+          <View style={styles.phrase}>
+            <AppText strong>{value}</AppText>
+            <AppText variant="small">{detail}</AppText>
           </View>
+          {share !== undefined && (
+            <View style={styles.track}>
+              <View style={[styles.bar, { width: `${share * 100}%` }]} />
+            </View>
+          )}
         </View>
       ))}
     </View>
@@ -79,22 +38,24 @@ export function Figures({ readings }: { readings: NamedReading[] }): ReactElemen
 }
 
 const useStyles = themedStyles((palette) => ({
-  headline: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
-  words: { flex: 1 },
-  lead: { rowGap: 0 },
-  word: { flexShrink: 1 },
-  band: {
-    paddingHorizontal: space.snug,
-    paddingVertical: 2,
-    borderRadius: corner.md,
-    overflow: 'hidden',
+  figures: { flexDirection: 'row', flexWrap: 'wrap', rowGap: space.sm },
+  half: { width: '50%', paddingRight: space.xs },
+  phrase: {
+    maxWidth: '100%',
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'baseline',
+    columnGap: space.xs,
   },
-  figures: {
-    gap: space.sm,
-    paddingTop: space.snug,
-    borderTopWidth: 1,
-    borderColor: palette.line,
+  whole: { width: '100%' },
+  barred: {
+    width: '100%',
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'baseline',
+    justifyContent: 'space-between',
+    columnGap: space.sm,
   },
-  figure: { flexDirection: 'row', alignItems: 'baseline', gap: space.sm },
-  name: { width: '36%' },
+  track: { width: '100%', marginTop: 2, borderRadius: corner.pill, backgroundColor: palette.track },
+  bar: { height: 6, minWidth: 6, borderRadius: corner.pill, backgroundColor: palette.accent },
 }));

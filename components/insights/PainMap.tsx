@@ -4,7 +4,6 @@ import { torsoPicture } from '@/art/torso';
 import { AppText } from '@/components/ui/AppText';
 import { useScheme } from '@/components/ui/theme';
 import { Torso } from '@/components/entry/Torso';
-import { space } from '@/constants/tokens';
 import { useWording } from '@/store/hooks';
 import type { PainSummary } from '@/types/summary';
 import { describePainRegions } from '@/wording/describeSummary';
@@ -26,4 +25,4 @@ export function PainMap({ pain }: { pain: PainSummary }): ReactElement {
   );
 }
 
-const styles = StyleSheet.create({ map: { gap: space.sm, paddingTop: space.xs } });
+const styles = StyleSheet.create({ map: { gap: 2 } });

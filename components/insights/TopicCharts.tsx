@@ -1,75 +1,61 @@
 import type { ReactElement } from 'react';
-import { bandChart, bristolChart, complicationsChart, stoolCountChart } from '@/charts/barCharts';
+import { bristolChart, stoolCountChart } from '@/charts/barCharts';
 import { hbiChart } from '@/charts/hbiChart';
 import { painChart, weightChart, wellBeingChart } from '@/charts/trendCharts';
+import { NoteRow } from '@/components/notes/NoteRow';
 import { BRISTOL_TYPES, type Topic } from '@/constants/scales';
-import { useWording } from '@/store/hooks';
-import type { RangeSummary } from '@/types/summary';
-import { ALL_BANDS } from '@/utils/summary';
-import { describeBandDays } from '@/wording/describeSummary';
+import type { SummaryWording } from '@/wording/describeSummary';
 import { ChartView } from './ChartView';
-import { RecentNotes } from './RecentNotes';
+
+const RECENT_NOTES = 3;
+const LINE_CHARTS = { hbi: hbiChart, wellBeing: wellBeingChart, weight: weightChart };
 
 export interface TopicProps {
   topic: Topic;
-  summary: RangeSummary;
+  wording: SummaryWording;
 }
 
-/** What a card shows between its headline and its other figures. */
-export function TopicCharts({ topic, summary }: TopicProps): ReactElement {
-  const { t } = useWording();
-  const { hbi, bowel, complications, notes } = summary;
+/** What a card shows between its title and its figures. */
+export function TopicCharts({ topic, wording }: TopicProps): ReactElement | null {
+  const { t, summary } = wording;
   switch (topic) {
-    case 'hbi': {
-      const bands = hbi ? ALL_BANDS.map((band) => describeBandDays(hbi, band, t)) : [];
-      const spoken = `${t('insights.heading.bands')}. ${bands.join(', ')}`;
-      return (
-        <>
-          <ChartView draw={hbiChart} summary={summary} spoken={t('insights.heading.hbi')} />
-          <ChartView draw={bandChart} summary={summary} spoken={spoken} />
-        </>
-      );
-    }
     case 'bowel': {
       const [count, types] = [t('insights.heading.stoolCount'), t('insights.heading.bristol')];
       const spoken = BRISTOL_TYPES.map(
-        (type) => `${t('scales.bristolType', { type })}: ${bowel?.byType[type]}`,
-      );
+        (type) => `${t('scales.bristolType', { type })}: ${summary.bowel?.byType[type]}`,
+      ).join(', ');
       return (
         <>
-          <ChartView draw={stoolCountChart} summary={summary} heading={count} spoken={count} />
-          <ChartView
-            draw={bristolChart}
-            summary={summary}
-            heading={types}
-            spoken={spoken.join(', ')}
-          />
+          <ChartView draw={stoolCountChart} wording={wording} heading={count} spoken={count} />
+          <ChartView draw={bristolChart} wording={wording} heading={types} spoken={spoken} />
         </>
       );
     }
     case 'pain': {
       const heading = t('insights.heading.dailyPeak');
-      return <ChartView draw={painChart} summary={summary} heading={heading} spoken={heading} />;
+      return <ChartView draw={painChart} wording={wording} heading={heading} spoken={heading} />;
     }
-    case 'wellBeing':
+    // Its figures are its bars.
+    case 'complications':
+      return null;
+    case 'notes':
+      return (
+        <>
+          {summary.notes
+            .slice(-RECENT_NOTES)
+            .reverse()
+            .map((note) => (
+              <NoteRow key={note.id} testID="recent-note" note={note} />
+            ))}
+        </>
+      );
+    default:
       return (
         <ChartView
-          draw={wellBeingChart}
-          summary={summary}
-          spoken={t('insights.heading.wellBeing')}
+          draw={LINE_CHARTS[topic]}
+          wording={wording}
+          spoken={t(`insights.heading.${topic}`)}
         />
       );
-    case 'complications': {
-      const spoken = (complications?.frequency ?? []).map(({ code, days }) =>
-        t('insights.onDays', { what: t(`scales.complication.${code}.name`), count: days }),
-      );
-      return <ChartView draw={complicationsChart} summary={summary} spoken={spoken.join(', ')} />;
-    }
-    case 'weight':
-      return (
-        <ChartView draw={weightChart} summary={summary} spoken={t('insights.heading.weight')} />
-      );
-    case 'notes':
-      return <RecentNotes notes={notes ?? []} />;
   }
 }

@@ -30,6 +30,7 @@ export function RootStack(): ReactElement {
           <Stack.Screen name="(tabs)" />
           <Stack.Screen name="day/[date]" />
           <Stack.Screen name="compare" />
+          <Stack.Screen name="notes" />
           <Stack.Screen name="delete-all" />
           <Stack.Screen name="entry/[kind]" options={form} />
           <Stack.Screen name="reminders" />

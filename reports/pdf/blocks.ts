@@ -1,5 +1,6 @@
-import type { Chart } from '@/charts/drawing';
+import type { DrawChart } from '@/charts/drawing';
 import { PAGE_WIDTH } from '@/constants/paper';
+import type { SummaryWording } from '@/wording/describeSummary';
 import { drawing, tag, tagWith, type Content, type Html } from './html';
 import { heightOf, TEXT, type TextStyle } from './lines';
 
@@ -16,7 +17,7 @@ export interface Block {
 
 export interface Table {
   selector: string;
-  head: Html;
+  head: Html | null;
   headHeight: number;
 }
 
@@ -30,11 +31,12 @@ const ROW_EXTRA = 5;
 /** What a box's padding and border take from its width, and add to its height. */
 export const BOX_EXTRA = { width: 24, height: 12 };
 
-export const heightOfAll = (blocks: Block[]): number =>
-  blocks.reduce((sum, { height }) => sum + height, 0);
-
 export function heading(text: string): Block {
   return { html: tag('h2', text), height: HEADING_HEIGHT, keepWithNext: true };
+}
+
+export function coverHeading(text: string): Block {
+  return { html: tag('h2.name', text), height: SUBHEADING_HEIGHT, keepWithNext: true };
 }
 
 export function subheading(text: string): Block {
@@ -56,8 +58,10 @@ export function smallPrint(text: string): Block {
   return paragraph(text, { selector: 'p.small.muted', style: TEXT.small });
 }
 
-export function chartBlock(chart: Chart): Block {
-  return { html: drawing(chart.svg), height: chart.height };
+/** Empty if there is nothing to draw. */
+export function chartBlocks(draw: DrawChart, wording: SummaryWording, plotHeight = 100): Block[] {
+  const chart = draw(wording, { width: PAGE_WIDTH, scheme: 'light', plotHeight });
+  return chart ? [{ html: drawing(chart.svg), height: chart.height }] : [];
 }
 
 /** Columns are a heading and a width. */
@@ -76,6 +80,11 @@ export function cellHeight(text: string, width: number, style: TextStyle = TEXT.
 }
 
 /** `height` is that of the tallest cell's text. */
-export function rowOf(table: Table, cells: Content, height = TEXT.body.line): Block {
-  return { html: tag('tr', cells), height: height + ROW_EXTRA, table };
+export function rowOf(
+  table: Table,
+  cells: Content,
+  height = TEXT.body.line,
+  selector = 'tr',
+): Block {
+  return { html: tag(selector, cells), height: height + ROW_EXTRA, table };
 }

@@ -1,27 +1,22 @@
-import { KINDS } from '@/constants/kinds';
 import type { Section, WarningSign } from '@/constants/scales';
 import type { DiaryDay } from '@/types/records';
-import { entriesOf } from '@/utils/entries';
+import { hasEntryUnder, SYMPTOM_TOPICS } from '@/utils/dayFigures';
 import { pointsSoFar } from '@/utils/hbi';
-import type { Telling } from '@/wording/describeSummary';
+import type { SummaryWording } from '@/wording/describeSummary';
 import type { ReportRequest } from './request';
 
 /** All that the parts of a report are made from. */
-export interface Report extends Telling, Pick<ReportRequest, 'sections' | 'comment'> {
+export interface Report extends SummaryWording, Pick<ReportRequest, 'sections' | 'comment'> {
   /** The label, or the app's name without one. */
   title: string;
-  /** The days that have an entry in a chosen section. */
-  days: DiaryDay[];
   timeZone: string;
 }
 
-export const SYMPTOM_SECTIONS: Section[] = ['hbi', 'bowel', 'pain', 'wellBeing', 'complications'];
-
-/** A sign is shown if any of its sections is chosen. The mass has no section of its own. */
+/** A sign is shown if any of its sections is chosen. */
 const SIGN_SECTIONS: Record<WarningSign, Section[]> = {
   blood: ['bowel'],
   severePain: ['pain'],
-  tenderMass: SYMPTOM_SECTIONS,
+  tenderMass: SYMPTOM_TOPICS,
   blockage: ['complications'],
   fever: ['complications'],
   vomiting: ['complications'],
@@ -34,16 +29,24 @@ export function isSignShown(sign: WarningSign, sections: readonly Section[]): bo
   return SIGN_SECTIONS[sign].some((section) => sections.includes(section));
 }
 
-function hasEntry({ records, snapshot }: DiaryDay, section: Section): boolean {
-  if (section === 'hbi') return pointsSoFar(snapshot) !== null;
-  return entriesOf(records).some(({ kind }) => KINDS[kind].topic === section);
-}
+export const symptomSections = (sections: readonly Section[]): Section[] =>
+  sections.filter((section) => SYMPTOM_TOPICS.includes(section));
 
-/** A day with only a hidden note, say, must look the same as a day with nothing. */
+/**
+ * The days that have something in the chosen sections, without the notes that were not chosen.
+ * A day with only a private note, say, must look the same as a day with nothing.
+ */
 export function daysShown(days: DiaryDay[], sections: readonly Section[]): DiaryDay[] {
-  return days.filter(
-    (day) =>
-      sections.some((section) => hasEntry(day, section)) ||
-      day.snapshot.warningSigns.some((sign) => isSignShown(sign, sections)),
-  );
+  return days.flatMap(({ day, snapshot, records }) => {
+    const notes = records.notes.filter(({ pinned }) =>
+      sections.includes(pinned ? 'pinnedNotes' : 'notes'),
+    );
+    const shown = { day, snapshot, records: { ...records, notes } };
+    const hasSomething =
+      notes.length > 0 ||
+      hasEntryUnder(shown, sections) ||
+      (sections.includes('hbi') && pointsSoFar(snapshot) !== null) ||
+      snapshot.warningSigns.some((sign) => isSignShown(sign, sections));
+    return hasSomething ? shown : [];
+  });
 }

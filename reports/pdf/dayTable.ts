@@ -1,113 +1,162 @@
 import { PAGE_WIDTH } from '@/constants/paper';
-import type { Topic } from '@/constants/scales';
-import type { DayRange, DiaryDay } from '@/types/records';
+import type { WarningSign } from '@/constants/scales';
+import type { Day, DayRange, DiaryDay } from '@/types/records';
+import { DAY_FIGURES, lastDaysRecorded, type DayFigure } from '@/utils/dayFigures';
 import { countDays, shiftDay } from '@/utils/days';
-import { marksOf, missingParts, recordedPoints } from '@/utils/hbi';
-import { countAtNight } from '@/utils/summary';
+import { pointsSoFar, standingOf } from '@/utils/hbi';
 import { formatDay } from '@/wording/dateFormats';
-import { scoreText } from '@/wording/describeCalendarDay';
-import { listOf } from '@/wording/phrases';
-import { cellHeight, heading, rowOf, smallPrint, tableOf, type Block } from './blocks';
-import { daysShown, isSignShown, SYMPTOM_SECTIONS, type Report } from './context';
-import { tag, tagWith, type Html } from './html';
+import { describeSilence, nameSign, otherFindings } from '@/wording/describeFindings';
+import { describeDoubts, markedScore, nameScore } from '@/wording/describeScore';
+import { firstFew, shortDate } from '@/wording/phrases';
+import { cellHeight, rowOf, smallPrint, tableOf, type Block, type Table } from './blocks';
+import { isSignShown, type Report } from './context';
+import { tag, tagWith, type Content } from './html';
 import { TEXT } from './lines';
 
+const DAYS_ON_COVER = 7;
 const NOT_RECORDED = '–';
-const WIDTHS = { day: 96, score: 88, part: 38 };
+const WIDTHS = { day: 98, score: 104, figure: 33 };
 
-interface Column {
-  /** The column is there only if all of these are ticked. */
-  needs: Topic[];
-  value(day: DiaryDay): number | null;
+/** These signs are a number in a column of their own, so they are stressed there and not named. */
+const COLUMN_OF_SIGN: Partial<Record<WarningSign, DayFigure>> = {
+  blood: 'blood',
+  severePain: 'pain',
+};
+
+/** The columns that the chosen sections allow. The last has the findings, and the width left. */
+interface Layout {
+  table: Table;
+  figures: DayFigure[];
+  lastWidth: number;
+  span: string;
 }
 
-const COLUMNS = {
-  wellBeing: { needs: ['wellBeing'], value: ({ snapshot }) => snapshot.wellBeing },
-  pain: { needs: ['hbi', 'pain'], value: ({ snapshot }) => recordedPoints(snapshot, 'pain') },
-  liquid: { needs: ['bowel'], value: ({ snapshot }) => recordedPoints(snapshot, 'liquidStools') },
-  mass: { needs: ['hbi'], value: ({ snapshot }) => snapshot.mass },
-  stools: { needs: ['bowel'], value: ({ snapshot }) => snapshot.movements },
-  night: {
-    needs: ['bowel'],
-    value: ({ snapshot, records }) =>
-      snapshot.movements !== null ? countAtNight(records.bowelMovements) : null,
-  },
-  peak: { needs: ['pain'], value: ({ snapshot }) => snapshot.peakPain },
-  complications: {
-    needs: ['complications'],
-    value: ({ snapshot }) => snapshot.complicationsCount,
-  },
-} satisfies Record<string, Column>;
-const ALL_COLUMNS = Object.keys(COLUMNS) as (keyof typeof COLUMNS)[];
-
-function scoreCell({ day, snapshot }: DiaryDay, { t, summary }: Report): Html {
-  const { band } = snapshot;
-  const figure = scoreText(snapshot);
-  if (day === summary.today)
-    return tag('td', tag('span.total', figure), ' ', t('reports.page.soFar'));
-  return tag('td', tag(`span.total.${band}`, figure), ' ', t(`hbi.band.${band}`));
+function layoutOf({ t, sections }: Report): Layout {
+  const all = Object.keys(DAY_FIGURES) as DayFigure[];
+  const figures = all.filter((name) => sections.includes(DAY_FIGURES[name].topic));
+  const scored = sections.includes('hbi');
+  const heads: [string, number][] = [[t('reports.page.day'), WIDTHS.day]];
+  if (scored) heads.push([t('hbi.short'), WIDTHS.score]);
+  for (const name of figures) heads.push([t(`reports.page.column.${name}`), WIDTHS.figure]);
+  const lastWidth = heads.reduce((left, [, width]) => left - width, PAGE_WIDTH);
+  const last = sections.includes('complications') ? 'findings' : 'remarks';
+  heads.push([t(`reports.page.column.${last}`), lastWidth]);
+  const table = tableOf(scored ? 'table.days.scored.small' : 'table.days.small', heads);
+  return { table, figures, lastWidth, span: `colspan="${heads.length}"` };
 }
 
-/** The day's warning signs and complications, and then what its score lacks. */
-function remarksOn({ snapshot, records }: DiaryDay, { t, sections }: Report): [string, string] {
-  const signs = snapshot.warningSigns
-    .filter((sign) => isSignShown(sign, sections))
-    .map((sign) => t(`reports.page.sign.${sign}`));
-  const codes = sections.includes('complications') && records.dailyAssessments.at(0)?.complications;
-  const terms = (codes || []).map((code) => t(`scales.complication.${code}.term`).toLowerCase());
-  const lacks =
-    snapshot.total === null
-      ? missingParts(snapshot).map((part) => t(`reports.page.missing.${part}`))
-      : marksOf(snapshot).map((mark) => t(`hbi.mark.${mark}`));
+function numberCells(day: DiaryDay, { figures }: Layout, report: Report): Content {
+  const { t, sections, summary } = report;
+  const { snapshot } = day;
+  const standing = standingOf(snapshot, summary.today);
+  const score = pointsSoFar(snapshot) !== null && [
+    tag(
+      `span.total.${standing === 'low' ? 'incomplete' : standing}`,
+      markedScore(snapshot, summary.today),
+    ),
+    ` ${nameScore(snapshot, summary.today, t)}`,
+  ];
+  const stressed = snapshot.warningSigns.map((sign) => COLUMN_OF_SIGN[sign]);
   return [
-    listOf([...new Set([...signs, ...terms])]),
-    sections.includes('hbi') ? listOf(lacks) : '',
+    sections.includes('hbi') && tag('td', score || tag('span.total', NOT_RECORDED)),
+    figures.map((name) =>
+      tag(stressed.includes(name) ? 'td.warning' : 'td', DAY_FIGURES[name].of(day) ?? NOT_RECORDED),
+    ),
+  ];
+}
+
+/** A day's signs, mass and complications, warning signs first. `oneLine` counts what will not fit. */
+function findingsOf(
+  day: DiaryDay,
+  report: Report,
+  oneLine?: Layout,
+): [text: string, html: Content] {
+  const { t, sections } = report;
+  const { warningSigns, mass, complicationsCount } = day.snapshot;
+  const signs = warningSigns
+    .filter((sign) => !COLUMN_OF_SIGN[sign] && isSignShown(sign, sections))
+    .map((sign) => nameSign(sign, report));
+  const asked = sections.includes('complications');
+  const names = [...signs, ...(asked ? otherFindings(day, report) : [])];
+  if (names.length === 0) {
+    const denied = [
+      mass === 0 && t('reports.page.noMass'),
+      complicationsCount === 0 && t('reports.page.noComplications'),
+    ];
+    const text = asked ? denied.filter(Boolean).join(', ') || NOT_RECORDED : '';
+    return [text, tag('span.muted', text)];
+  }
+  // The mark still stands out in grey.
+  const line = (most: number): string => (signs.length > 0 ? '! ' : '') + firstFew(names, most, t);
+  const overflows = (text: string): boolean =>
+    !!oneLine && cellHeight(text, oneLine.lastWidth, TEXT.small) > TEXT.small.line;
+  let most = names.length;
+  while (most > 1 && overflows(line(most))) most -= 1;
+  const text = line(most);
+  return [text, tag(signs.length > 0 ? 'span.warning' : 'b', text)];
+}
+
+const wideRow = (text: Content, { table, span }: Layout): Block =>
+  rowOf(table, tagWith(span, 'td', text), TEXT.small.line);
+
+/** What the tables' marks and columns mean, for the chosen sections. */
+export function dayTableKey({ t, sections }: Report): Block {
+  const parts = (['hbi', 'bowel', 'wellBeing'] as const).filter((one) => sections.includes(one));
+  return smallPrint(
+    [...parts, 'dash' as const].map((part) => t(`reports.page.key.${part}`)).join(' '),
+  );
+}
+
+/** The cover's rows, which are one line each. */
+export function lastDaysTable(report: Report): Block[] {
+  const { summary, locale } = report;
+  const layout = layoutOf(report);
+  const { silence, rows } = lastDaysRecorded(summary, DAYS_ON_COVER);
+  return [
+    ...(silence ? [wideRow(tag('b', describeSilence(silence, report)), layout)] : []),
+    ...rows.map((day) => {
+      const cells = [
+        tag('td', shortDate(day.day, summary.today, locale)),
+        numberCells(day, layout, report),
+        tag('td', findingsOf(day, report, layout)[1]),
+      ];
+      const height = TEXT.small.line + Number(day.afterJump);
+      return rowOf(layout.table, cells, height, day.afterJump ? 'tr.jump' : 'tr');
+    }),
   ];
 }
 
 /** Every day of the range once, with a run of empty days as one row. */
 export function dayTable(report: Report): Block[] {
   const { t, locale, sections, summary } = report;
-  const columns = ALL_COLUMNS.filter((name) =>
-    COLUMNS[name].needs.every((section) => sections.includes(section)),
-  );
-  if (columns.length === 0) return [];
-  const scoring = sections.includes('hbi');
-  const heads: [string, number][] = [[t('reports.page.day'), WIDTHS.day]];
-  if (scoring) heads.push([t('hbi.short'), WIDTHS.score]);
-  for (const name of columns) heads.push([t(`reports.page.column.${name}`), WIDTHS.part]);
-  const remarksWidth = heads.reduce((left, [, width]) => left - width, PAGE_WIDTH);
-  heads.push([t('reports.page.remarks'), remarksWidth]);
-  const table = tableOf(scoring ? 'table.days.scored.small' : 'table.days.small', heads);
-  const dateOf = (day: string): string => formatDay(day, 'weekdayMedium', locale);
+  const layout = layoutOf(report);
+  const dateOf = (day: Day): string => formatDay(day, 'weekdayMedium', locale);
 
   const dayRow = (day: DiaryDay): Block => {
-    const [findings, lacks] = remarksOn(day, report);
+    const [findings, html] = findingsOf(day, report);
+    const isScored = sections.includes('hbi') && pointsSoFar(day.snapshot) !== null;
+    const doubts = isScored ? describeDoubts(day.snapshot, summary.today, t) : '';
     const cells = [
       tag('td', dateOf(day.day)),
-      scoring && scoreCell(day, report),
-      columns.map((name) => tag('td', COLUMNS[name].value(day) ?? NOT_RECORDED)),
-      tag('td', findings && tag('div', tag('b', findings)), lacks && tag('div.muted', lacks)),
+      numberCells(day, layout, report),
+      tag('td', html, doubts && tag('div.muted', `* ${doubts}`)),
     ];
-    const remarks = findings && lacks ? `${findings}\n${lacks}` : findings || lacks;
-    return rowOf(table, cells, cellHeight(remarks, remarksWidth, TEXT.small));
+    const text = [findings, doubts && `* ${doubts}`].filter(Boolean).join('\n');
+    return rowOf(layout.table, cells, cellHeight(text, layout.lastWidth, TEXT.small));
   };
   const emptyRow = ({ start, end }: DayRange): Block => {
     const count = countDays({ start, end });
-    const text = t('reports.page.emptyDays', { count, start: dateOf(start), end: dateOf(end) });
-    return rowOf(table, tagWith(`colspan="${heads.length}"`, 'td.muted', text), TEXT.small.line);
+    const dates = { start: dateOf(start), end: dateOf(end) };
+    return wideRow(tag('span.muted', t('reports.page.emptyDays', { count, ...dates })), layout);
   };
 
   const rows: Block[] = [];
   let next = summary.range.start;
-  const symptoms = SYMPTOM_SECTIONS.filter((section) => sections.includes(section));
-  for (const day of daysShown(report.days, symptoms)) {
+  for (const day of summary.symptomDays) {
     if (next < day.day) rows.push(emptyRow({ start: next, end: shiftDay(day.day, -1) }));
     rows.push(dayRow(day));
     next = shiftDay(day.day, 1);
   }
   if (next <= summary.range.end) rows.push(emptyRow({ start: next, end: summary.range.end }));
-  const guide = [t('reports.page.dash'), ...(scoring ? [t('reports.page.signsOfScore')] : [])];
-  const lead = { ...smallPrint(guide.join(' ')), keepWithNext: true };
-  return [heading(t('reports.page.dayByDay')), lead, ...rows];
+  return rows;
 }

@@ -6,9 +6,8 @@ export interface TextStyle {
 
 /** The stylesheet and the page breaks are both worked out from these. */
 export const TEXT = {
-  title: { size: 20, line: 25 },
-  alert: { size: 17, line: 22 },
-  verdict: { size: 13, line: 17 },
+  title: { size: 18, line: 23 },
+  lead: { size: 12, line: 16 },
   body: { size: 11, line: 15 },
   small: { size: 10, line: 13 },
 } satisfies Record<string, TextStyle>;

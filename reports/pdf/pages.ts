@@ -19,10 +19,13 @@ export function roomUnder(head: string, pageHeight: number): number {
 }
 
 /** The height that a block adds after another, which is more if it opens a table. */
-export function heightAfter(previous: Block | undefined, block: Block): number {
+function heightAfter(previous: Block | undefined, block: Block): number {
   const opens = block.table !== previous?.table;
   return block.height + (opens ? (block.table?.headHeight ?? 0) : 0);
 }
+
+export const heightOfAll = (blocks: Block[]): number =>
+  blocks.reduce((sum, block, at) => sum + heightAfter(blocks[at - 1], block), 0);
 
 export function paginate(blocks: Block[], room: number): Block[][] {
   const pages: Block[][] = [[]];

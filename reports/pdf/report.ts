@@ -4,13 +4,12 @@ import type { Day, DiaryDay } from '@/types/records';
 import { summariseDays } from '@/utils/summary';
 import { formatRange } from '@/wording/dateFormats';
 import type { Wording } from '@/wording/phrases';
-import { daysShown, type Report } from './context';
+import { daysShown, symptomSections, type Report } from './context';
 import { cover } from './cover';
-import { dayTable } from './dayTable';
 import { tag } from './html';
 import { paginate, renderPages, roomUnder } from './pages';
 import type { ReportRequest } from './request';
-import { scalesSection, topicSections } from './sections';
+import { chosenSections, scalesSection } from './sections';
 import { reportStyles } from './styles';
 
 /** The report runs nothing and fetches nothing, wherever it is opened. */
@@ -32,23 +31,24 @@ export function reportHtml(
   wording: Wording,
 ): string {
   const { t, locale } = wording;
-  const days = daysShown(allDays, sections);
-  const summary = summariseDays(days, range, today);
+  const summary = summariseDays(daysShown(allDays, sections), range, today);
   // What is not ticked is dropped here, so that no part can show it by mistake.
-  for (const section of TOPICS.filter((topic) => !sections.includes(topic))) {
-    summary[section] = null;
-    if (summary.week) summary.week[section] = null;
-  }
+  summary.symptomDays = daysShown(summary.days, symptomSections(sections));
+  for (const topic of TOPICS)
+    if (topic !== 'notes' && !sections.includes(topic)) summary[topic] = null;
   const title = label.replace(/\s+/g, ' ') || t('common.appName');
-  const report: Report = { ...wording, summary, sections, comment, title, days, timeZone };
-  const { page, overleaf } = cover(report);
-  const inside = [
-    ...overleaf,
-    ...topicSections(report),
-    ...dayTable(report),
-    ...scalesSection(report),
-  ];
+  const report: Report = {
+    ...wording,
+    terms: 'clinical',
+    summary,
+    sections,
+    comment,
+    title,
+    timeZone,
+  };
   const paper = PAPERS[locale];
+  const { page, overflow } = cover(report, pageHeightOf(paper));
+  const inside = [...overflow, ...chosenSections(report), ...scalesSection(report)];
   const pages = [page, ...paginate(inside, roomUnder(title, pageHeightOf(paper)))];
   return `<!doctype html>
 <html lang="${locale}">

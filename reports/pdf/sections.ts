@@ -1,19 +1,19 @@
 import { bristolPicture } from '@/art/bristol';
 import { torsoPicture } from '@/art/torso';
 import { bristolChart, stoolCountChart } from '@/charts/barCharts';
-import type { Chart, ChartOptions } from '@/charts/drawing';
 import { painChart, weightChart, wellBeingChart } from '@/charts/trendCharts';
 import { PAGE_WIDTH } from '@/constants/paper';
-import { BRISTOL_TYPES, type Topic } from '@/constants/scales';
-import type { RangeSummary } from '@/types/summary';
+import { BRISTOL_TYPES, type Section } from '@/constants/scales';
+import { dayOf } from '@/utils/days';
 import { formatWeight } from '@/utils/weight';
 import { formatDay, formatTime } from '@/wording/dateFormats';
-import { dateIn, regionsByCount } from '@/wording/describeSummary';
+import { regionsByCount } from '@/wording/describeSummary';
 import { infoSections } from '@/wording/infoPages';
+import { figuresOf, unscoredSignFigures } from '@/wording/rangeFigures';
 import {
   CELL_PADDING,
   cellHeight,
-  chartBlock,
+  chartBlocks,
   heading,
   paragraph,
   rowOf,
@@ -21,7 +21,8 @@ import {
   tableOf,
   type Block,
 } from './blocks';
-import type { Report } from './context';
+import { symptomSections, type Report } from './context';
+import { dayTable, dayTableKey } from './dayTable';
 import { drawing, tag, typed } from './html';
 import { splitText, TEXT } from './lines';
 
@@ -34,32 +35,20 @@ const NOTE_WIDTH = PAGE_WIDTH - WHEN_WIDTH;
 /** A note that is higher than this is cut into rows, so that it can go on over the page. */
 const NOTE_PART = 40 * TEXT.body.line;
 
-export const chartOptions = (report: Report): ChartOptions => ({
-  width: PAGE_WIDTH,
-  scheme: 'light',
-  wording: report,
-});
-
-function chart(
-  draw: (summary: RangeSummary, options: ChartOptions) => Chart | null,
-  report: Report,
-): Block[] {
-  const drawn = draw(report.summary, chartOptions(report));
-  return drawn ? [chartBlock(drawn)] : [];
-}
-
 function bowel(report: Report): Block[] {
+  if (!report.summary.bowel) return [];
   return [
     subheading(report.t('insights.heading.stoolCount')),
-    ...chart(stoolCountChart, report),
+    ...chartBlocks(stoolCountChart, report),
     subheading(report.t('insights.heading.bristol')),
-    ...chart(bristolChart, report),
+    ...chartBlocks(bristolChart, report),
   ];
 }
 
 function pain(report: Report): Block[] {
   const { t } = report;
-  const part = report.summary.pain!;
+  const part = report.summary.pain;
+  if (!part) return [];
   const rows = regionsByCount(part).map((region) =>
     tag('tr', tag('td', t(`scales.region.${region}.term`)), tag('td', part.byRegion[region])),
   );
@@ -79,7 +68,7 @@ function pain(report: Report): Block[] {
   const map = tag('div.columns', torso, tag('div', tag('table', head, tag('tbody', rows))));
   return [
     subheading(t('insights.heading.dailyPeak')),
-    ...chart(painChart, report),
+    ...chartBlocks(painChart, report),
     subheading(t('insights.heading.regions')),
     rows.length > 0 ? { html: map, height: TORSO_HEIGHT } : paragraph(t('insights.noRegions')),
   ];
@@ -87,28 +76,19 @@ function pain(report: Report): Block[] {
 
 function complications(report: Report): Block[] {
   const { t } = report;
-  const { frequency, daysAnswered } = report.summary.complications!;
-  if (frequency.length === 0) return [paragraph(t('reports.page.noneOn', { count: daysAnswered }))];
   const table = tableOf('table', [
-    [t('reports.page.complication'), 338],
-    [t('reports.page.daysOfAnswered', { count: daysAnswered }), 180],
-    [t('reports.page.last'), 120],
+    [t('reports.page.finding'), 338],
+    [t('reports.page.days'), 300],
   ]);
-  return frequency.map(({ code, days, last }) => {
-    const term = t(`scales.complication.${code}.term`);
-    const name = t(`scales.complication.${code}.name`);
-    const both = term === name ? term : `${term} (${name.toLowerCase()})`;
-    const cells = [both, days, last && dateIn(report, last)];
-    return rowOf(
-      table,
-      cells.map((cell) => tag('td', cell)),
-    );
-  });
+  return [...unscoredSignFigures(report), ...figuresOf('complications', report)].map(
+    ({ name, value, detail }) =>
+      rowOf(table, [tag('td', name), tag('td', tag('b', value), ` ${detail}`)]),
+  );
 }
 
 function weight(report: Report): Block[] {
-  const { t, days, locale, weightUnit } = report;
-  const weighings = days.flatMap(({ day, records }) =>
+  const { t, summary, locale, weightUnit } = report;
+  const weighings = summary.days.flatMap(({ day, records }) =>
     records.weightEntries.map(({ kg }) => [
       tag('td.muted', formatDay(day, 'medium', locale)),
       tag('td', tag('b', formatWeight(kg, weightUnit))),
@@ -126,19 +106,20 @@ function weight(report: Report): Block[] {
     const cells = weighings.slice(at * WEIGHTS_IN_A_ROW, (at + 1) * WEIGHTS_IN_A_ROW);
     return rowOf(table, cells, TEXT.small.line);
   });
-  return [...chart(weightChart, report), ...rows];
+  return [...chartBlocks(weightChart, report), ...rows];
 }
 
-function notes(report: Report): Block[] {
-  const { t, days, locale } = report;
+function notes(report: Report, pinned: boolean): Block[] {
+  const { t, summary, locale } = report;
   const table = tableOf('table', [
     [t('reports.page.when'), WHEN_WIDTH],
     [t('reports.page.note'), NOTE_WIDTH],
   ]);
   const heights = { first: NOTE_PART, later: NOTE_PART };
-  return days.flatMap(({ day, records }) =>
-    records.notes.flatMap(({ occurredAt, text }) => {
-      const when = `${formatDay(day, 'medium', locale)}, ${formatTime(occurredAt, report)}`;
+  return summary.notes
+    .filter((note) => note.pinned === pinned)
+    .flatMap(({ occurredAt, text }) => {
+      const when = `${formatDay(dayOf(occurredAt), 'medium', locale)}, ${formatTime(occurredAt, report)}`;
       return splitText(text, NOTE_WIDTH - 2 * CELL_PADDING, TEXT.body, heights).map((part, at) => {
         const cells = [
           tag('td.muted', at === 0 ? when : t('reports.page.continued')),
@@ -146,31 +127,33 @@ function notes(report: Report): Block[] {
         ];
         return rowOf(table, cells, cellHeight(part, NOTE_WIDTH));
       });
-    }),
-  );
+    });
 }
 
-/** In the report's order. Each is called only when its part of the summary has something in it. */
+/** In the report's order. Each is empty if nothing was recorded for it. */
 const BODIES = {
+  pinnedNotes: (report) => notes(report, true),
   bowel,
   pain,
-  wellBeing: (report) => chart(wellBeingChart, report),
+  wellBeing: (report) => chartBlocks(wellBeingChart, report),
   complications,
   weight,
-  notes,
-} satisfies Record<Exclude<Topic, 'hbi'>, (report: Report) => Block[]>;
+  notes: (report) => notes(report, false),
+} satisfies Record<Exclude<Section, 'hbi'>, (report: Report) => Block[]>;
 
-export function topicSections(report: Report): Block[] {
-  const { t, sections, summary } = report;
-  return (Object.keys(BODIES) as (keyof typeof BODIES)[])
-    .filter((topic) => sections.includes(topic))
-    .flatMap((topic) => {
-      const nothing = topic === 'complications' ? 'neverAnswered' : 'nothingInRange';
-      const body = summary[topic]
-        ? BODIES[topic](report)
-        : [paragraph(t(`reports.page.${nothing}`))];
-      return [heading(t(`reports.section.${topic}`)), ...body];
+/** Each chosen section under its heading, and then the table of days. */
+export function chosenSections(report: Report): Block[] {
+  const { t, sections } = report;
+  const blocks = (Object.keys(BODIES) as (keyof typeof BODIES)[])
+    .filter((section) => sections.includes(section))
+    .flatMap((section) => {
+      const body = BODIES[section](report);
+      const shown = body.length > 0 ? body : [paragraph(t('reports.page.nothingInRange'))];
+      return [heading(t(`reports.section.${section}`)), ...shown];
     });
+  if (symptomSections(sections).length === 0) return blocks;
+  const key = { ...dayTableKey(report), keepWithNext: true };
+  return [...blocks, heading(t('reports.page.dayByDay')), key, ...dayTable(report)];
 }
 
 export function scalesSection({ t }: Report): Block[] {

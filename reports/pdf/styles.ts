@@ -1,7 +1,7 @@
 import { PAGE_WIDTH, type Paper } from '@/constants/paper';
 import { bandColours, palettes } from '@/constants/tokens';
 import { CELL_PADDING, GAP, HEADING_HEIGHT, SUBHEADING_HEIGHT } from './blocks';
-import { FIGURE_HEIGHT } from './coverTiles';
+import { TOPIC_WIDTH } from './coverFacts';
 import { TEXT, type TextStyle } from './lines';
 import { FOLIO_WIDTH } from './pages';
 import { STOOLS_HEIGHT, TORSO_HEIGHT } from './sections';
@@ -38,35 +38,39 @@ h2 {
   height: ${HEADING_HEIGHT}px; padding-top: 18px; border-bottom: 1px solid ${accent};
   color: ${accent}; font-size: 15px; line-height: 18px;
 }
+h2.name { height: ${SUBHEADING_HEIGHT}px; padding-top: 9px; border: none; ${sized(TEXT.body)} }
 h3 { height: ${SUBHEADING_HEIGHT}px; padding-top: 9px; font-size: 11px; }
-p, table, .tiles, .comment, .gap { margin-top: ${GAP}px; }
+p, table, .comment { margin-top: ${GAP}px; }
 svg { display: block; width: 100%; }
 .small { ${sized(TEXT.small)} }
-.verdict, .signs { ${sized(TEXT.verdict)} }
-.alert { color: ${danger}; font-weight: 600; ${sized(TEXT.alert)} }
+.lead, .signs { ${sized(TEXT.lead)} }
+.warning { color: ${danger}; font-weight: 600; }
 .muted { color: ${muted}; }
-.lines, th { white-space: pre-line; }
+th { white-space: pre-line; }
 .typed { white-space: pre-wrap; overflow-wrap: anywhere; unicode-bidi: plaintext; text-align: start; tab-size: 3; }
 .name { font-weight: 600; text-transform: uppercase; white-space: nowrap; }
 
 .box { padding: 5px 9px; border: 1px solid ${line}; border-radius: 6px; background: ${page}; }
 .signs { border-color: ${danger}; border-left-width: 5px; background: none; }
 .comment { background: ${accentTint}; }
-.tiles { display: flex; gap: ${GAP}px; }
-.tiles > div { flex: 1; min-width: 0; }
-.value { display: flex; align-items: center; gap: 8px; height: ${FIGURE_HEIGHT}px; font-size: 26px; font-weight: 600; white-space: nowrap; }
-.band { padding: 2px 8px; border: 1px solid ${outline}; border-radius: 10px; font-size: 12px; }
+.flag { display: flex; gap: 8px; }
+:not(.flag) + .flag { margin-top: ${GAP}px; }
+.flag > span { flex: 0 0 72px; white-space: nowrap; }
+.flag > .typed { min-width: 0; overflow: hidden; white-space: nowrap; text-overflow: ellipsis; }
 
 table { width: 100%; border-collapse: collapse; table-layout: fixed; }
 th, td { padding: 2px ${CELL_PADDING}px; border-bottom: 1px solid ${line}; text-align: left; vertical-align: top; }
 th { border-color: ${outline}; color: ${muted}; ${sized(TEXT.small)} vertical-align: bottom; }
-.aside { display: inline-block; }
-.worse { color: ${danger}; font-weight: 600; }
-.same { color: ${muted}; }
+.figures { margin: 0; }
+.figures td:first-child { width: ${TOPIC_WIDTH}px; }
+.figures span { margin-right: 3px; white-space: nowrap; }
 .weights { width: auto; white-space: nowrap; }
 .days th { font-size: 9px; }
-.days tr > :not(:first-child):not(:last-child) { padding: 2px 0; border-right: 1px solid ${line}; text-align: center; }
-.days td:not(:last-child) { white-space: nowrap; }
+.days tr > :not(:first-child):not(:last-child) { padding: 2px 0; text-align: center; }
+.days td.warning { text-decoration: underline; }
+.days tr > :last-child:not(:first-child) { padding: 2px 0 2px ${2 * CELL_PADDING}px; }
+.jump td { border-top: 2px solid ${text}; }
+.days td:not(:last-child), .cover .days td { white-space: nowrap; }
 .days.scored tr > :nth-child(2):not(:last-child) { text-align: left; }
 .total { display: inline-block; min-width: 26px; border-radius: 3px; font-weight: 600; text-align: center; }
 
