@@ -19,16 +19,18 @@ import { checkRange } from '@/utils/ranges';
 import { Refusal } from '@/utils/refusal';
 import type { Wording } from '@/wording/phrases';
 import type { Thunk } from '.';
+import { dropDraft } from './drafts';
 import { changeHistory } from './history';
 import { saveSettings } from './settings';
 
 const CSV_SLICE_DAYS = 366;
+export const REPORT_DRAFT = 'report';
 
 export type Generation = Thunk<Promise<GeneratedFile[]>>;
 /** Told the share of the work that is done, from 0 to 1. */
 export type OnProgress = (done: number) => void;
 
-interface Draft
+interface PlannedFile
   extends Pick<GeneratedFile, 'kind'>, Partial<Pick<GeneratedFile, 'label' | 'sections'>> {
   ending: string;
   /** Writes the file, and returns its size in bytes. */
@@ -36,14 +38,14 @@ interface Draft
 }
 
 /** Makes all of a range's files and their records, or none of them. */
-function generate(what: 'report' | 'data', range: DayRange, drafts: Draft[]): Generation {
+function generate(what: 'report' | 'data', range: DayRange, planned: PlannedFile[]): Generation {
   return changeHistory(async () => {
     const taken = (await read(readFiles)).map(({ path }) => path);
     const stem = freshStem(what, range, taken);
     const createdAt = new Date().toISOString();
     const common = { rangeStart: range.start, rangeEnd: range.end, createdAt };
     const files: GeneratedFile[] = [];
-    for (const { kind, ending, save, label = null, sections = null } of drafts) {
+    for (const { kind, ending, save, label = null, sections = null } of planned) {
       const path = stem + ending;
       const sizeBytes = await save(path);
       files.push({ id: newId(), kind, path, sizeBytes, label, sections, ...common });
@@ -53,7 +55,7 @@ function generate(what: 'report' | 'data', range: DayRange, drafts: Draft[]): Ge
   });
 }
 
-/** Also remembers the label and sections for the next report. */
+/** Also remembers the label and sections for the next report, and ends the form's draft. */
 export function generateReport(
   request: ReportRequest,
   wording: Wording,
@@ -80,8 +82,10 @@ export function generateReport(
       wording,
     );
     const save = (name: string): Promise<number> => writeReport(name, html, PAPERS[wording.locale]);
-    const draft = { kind: 'pdf', ending: `.${extension}`, label, sections, save } as const;
-    return dispatch(generate('report', range, [draft]));
+    const report = { kind: 'pdf', ending: `.${extension}`, label, sections, save } as const;
+    const files = await dispatch(generate('report', range, [report]));
+    await dispatch(dropDraft(REPORT_DRAFT));
+    return files;
   };
 }
 

@@ -1,22 +1,24 @@
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { AppText } from '@/components/ui/AppText';
 import { Card } from '@/components/ui/Card';
 import { useDaysAheadQuery } from '@/store/api';
 import { generateCsv } from '@/store/generate';
 import { useToday, useWording } from '@/store/hooks';
-import type { DayRange } from '@/types/records';
+import { rangeOfDates, USUAL_DATES } from '@/utils/ranges';
 import { GenerateFrame } from './GenerateFrame';
-import { RangeCard, usualRange } from './RangeCard';
+import { RangeCard } from './RangeCard';
+import { useFileForm } from './useFileForm';
 
 export function CsvForm(): ReactElement {
-  const { t } = useWording();
-  const today = useToday();
-  const end = useDaysAheadQuery(today).data?.end;
-  const [chosen, setChosen] = useState<DayRange | null>(null);
-  const range = chosen ?? usualRange(today, end);
+  const wording = useWording();
+  const { t } = wording;
+  const lastAhead = useDaysAheadQuery(useToday()).data?.end;
+  const form = useFileForm(USUAL_DATES, (dates, today, onProgress) =>
+    generateCsv(rangeOfDates(dates, today, lastAhead), wording, onProgress),
+  );
   return (
-    <GenerateFrame kind="csv" request={range} generate={generateCsv}>
-      <RangeCard range={range} onChange={setChosen} today={today} end={end} />
+    <GenerateFrame kind="csv" form={form}>
+      <RangeCard dates={form.fields} onChange={form.change} lastAhead={lastAhead} />
       <Card title={t('reports.csv.contents')}>
         <AppText>{t('reports.csv.contentsBody')}</AppText>
       </Card>

@@ -5,23 +5,21 @@ import { ProgressBar } from '@/components/ui/ProgressBar';
 import { SubScreen } from '@/components/ui/Screen';
 import { useLeaveGuard } from '@/components/ui/useLeaveGuard';
 import { useWording } from '@/store/hooks';
-import { useGeneration, type Generate } from './useGeneration';
+import type { FileForm } from './useFileForm';
 
-interface GenerateFrameProps<Request> {
+interface GenerateFrameProps<Fields> {
   kind: 'pdf' | 'csv';
-  /** What the form holds. */
-  request: Request;
-  generate: Generate<Request>;
+  form: FileForm<Fields>;
   /** Whether leaving would lose typed text. */
   typed?: boolean;
   children: ReactNode;
 }
 
 /** What both forms share: the button, its progress and its failure. */
-export function GenerateFrame<Request>(props: GenerateFrameProps<Request>): ReactElement {
-  const { kind, request, generate, typed = false } = props;
+export function GenerateFrame<Fields>(props: GenerateFrameProps<Fields>): ReactElement {
+  const { kind, form, typed = false } = props;
   const { t } = useWording();
-  const { start, share, problem, isMade } = useGeneration(request, generate);
+  const { start, progress, problem, isMade } = form;
   const { question } = useLeaveGuard(typed && !isMade);
   return (
     <SubScreen
@@ -29,13 +27,13 @@ export function GenerateFrame<Request>(props: GenerateFrameProps<Request>): Reac
       footer={
         <>
           <Problem message={problem} />
-          {share !== null && (
-            <ProgressBar testID="progress" label={t('reports.making')} share={share} />
+          {progress !== null && (
+            <ProgressBar testID="progress" label={t('reports.making')} share={progress} />
           )}
           <Button
             testID="generate"
             label={t(`reports.${kind}.generate`)}
-            busy={share !== null}
+            busy={progress !== null}
             onPress={start}
           />
         </>

@@ -1,4 +1,5 @@
-import { useState, type ReactElement } from 'react';
+import isEqual from 'fast-deep-equal';
+import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { AppText } from '@/components/ui/AppText';
 import { Card } from '@/components/ui/Card';
@@ -10,14 +11,18 @@ import { useLargeText } from '@/components/ui/useLargeText';
 import { SECTIONS } from '@/constants/scales';
 import { space } from '@/constants/tokens';
 import { TEXT_LIMITS, type ReportRequest, type TypedField } from '@/reports/pdf/request';
-import { generateReport } from '@/store/generate';
+import { generateReport, REPORT_DRAFT } from '@/store/generate';
 import { useHistoryQuery } from '@/store/history';
 import { useStoreSelector, useToday, useWording } from '@/store/hooks';
 import { dayOf } from '@/utils/days';
+import { rangeOfDates, USUAL_DATES, type Dates } from '@/utils/ranges';
 import { toggleIn } from '@/utils/toggle';
 import { noteLength, tidyNote } from '@/utils/validation';
 import { GenerateFrame } from './GenerateFrame';
-import { RangeCard, usualRange } from './RangeCard';
+import { RangeCard } from './RangeCard';
+import { useFileForm } from './useFileForm';
+
+type Fields = Omit<ReportRequest, 'range'> & { dates: Dates };
 
 interface LimitedFieldProps {
   field: TypedField;
@@ -46,35 +51,42 @@ function LimitedField({ field, text, setText }: LimitedFieldProps): ReactElement
 }
 
 export function PdfForm(): ReactElement {
-  const { t } = useWording();
+  const wording = useWording();
+  const { t } = wording;
   const today = useToday();
   const { reportLabel, reportSections } = useStoreSelector((state) => state.settings);
-  const [opened] = useState<ReportRequest>(() => ({
-    range: usualRange(today),
+  const usual: Fields = {
+    dates: USUAL_DATES,
     sections: reportSections,
     label: reportLabel,
     comment: '',
-  }));
-  const [fields, setFields] = useState(opened);
-  const { range, sections, label, comment } = fields;
-  const change = (patch: Partial<ReportRequest>): void => setFields({ ...fields, ...patch });
+  };
+  const form = useFileForm(usual, ({ dates, sections, label, comment }, day, onProgress) => {
+    const typed = { label: tidyNote(label), comment: tidyNote(comment) };
+    return generateReport(
+      { range: rangeOfDates(dates, day), sections, ...typed },
+      wording,
+      onProgress,
+    );
+  });
+  const { fields, change } = form;
+  const { dates, sections, label, comment } = fields;
+  const unsaved = !form.isMade && !isEqual({ dates, sections, label, comment }, usual);
+  // A draft from an earlier release has no `dates`, so it keeps the usual ones.
+  const draft = useDraft(REPORT_DRAFT, unsaved ? fields : null, (kept) => change(kept ?? usual));
   // One made today is a try at this report, and not the one before it.
   const last = useHistoryQuery().data?.find(
     ({ kind, createdAt }) => kind === 'pdf' && dayOf(createdAt) < today,
   );
-  const request = { range, sections, label: tidyNote(label), comment: tidyNote(comment) };
   // Large text needs the width for "Complications".
   const tight = useLargeText() && styles.tight;
-  const typed = request.label !== reportLabel || request.comment !== '';
-  // The whole form, or a section that was unticked would come back ticked.
-  const draft = useDraft('report', typed ? fields : null, (kept) => setFields(kept ?? opened));
+  const typed = tidyNote(label) !== reportLabel || tidyNote(comment) !== '';
   return (
-    <GenerateFrame kind="pdf" request={request} generate={generateReport} typed={typed}>
+    <GenerateFrame kind="pdf" form={form} typed={typed}>
       <DraftNotice draft={draft} />
       <RangeCard
-        range={range}
-        onChange={(next) => change({ range: next })}
-        today={today}
+        dates={dates}
+        onChange={(next) => change({ dates: next })}
         since={last?.rangeEnd}
       />
       <Card title={t('reports.pdf.sections')} style={tight}>
@@ -86,6 +98,7 @@ export function PdfForm(): ReactElement {
             style={tight}
             title={t(`reports.section.${section}`)}
             checked={sections.includes(section)}
+            disabled={form.progress !== null}
             onPress={() => change({ sections: toggleIn(SECTIONS, sections, section) })}
           />
         ))}
