@@ -9,6 +9,7 @@ import { freshStem } from '@/reports/fileNames';
 import { reportHtml } from '@/reports/pdf/report';
 import { checkRequest, type ReportRequest } from '@/reports/pdf/request';
 import { read, write } from '@/storage/database';
+import { putDraft } from '@/storage/drafts';
 import { addFiles, readFiles } from '@/storage/generatedFiles';
 import { readDays } from '@/storage/records';
 import { readInSlices } from '@/storage/summary';
@@ -19,7 +20,6 @@ import { checkRange } from '@/utils/ranges';
 import { Refusal } from '@/utils/refusal';
 import type { Wording } from '@/wording/phrases';
 import type { Thunk } from '.';
-import { dropDraft } from './drafts';
 import { changeHistory } from './history';
 import { saveSettings } from './settings';
 
@@ -50,7 +50,10 @@ function generate(what: 'report' | 'data', range: DayRange, planned: PlannedFile
       const sizeBytes = await save(path);
       files.push({ id: newId(), kind, path, sizeBytes, label, sections, ...common });
     }
-    await write((db) => addFiles(db, files));
+    await write(async (db) => {
+      await addFiles(db, files);
+      if (what === 'report') await putDraft(db, REPORT_DRAFT, null);
+    });
     return files;
   });
 }
@@ -83,9 +86,7 @@ export function generateReport(
     );
     const save = (name: string): Promise<number> => writeReport(name, html, PAPERS[wording.locale]);
     const report = { kind: 'pdf', ending: `.${extension}`, label, sections, save } as const;
-    const files = await dispatch(generate('report', range, [report]));
-    await dispatch(dropDraft(REPORT_DRAFT));
-    return files;
+    return dispatch(generate('report', range, [report]));
   };
 }
 

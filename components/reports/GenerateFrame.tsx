@@ -1,4 +1,4 @@
-import type { ReactElement, ReactNode } from 'react';
+import { useState, type ReactElement, type ReactNode } from 'react';
 import { Button } from '@/components/ui/Button';
 import { Problem } from '@/components/ui/Problem';
 import { ProgressBar } from '@/components/ui/ProgressBar';
@@ -6,6 +6,9 @@ import { SubScreen } from '@/components/ui/Screen';
 import { useLeaveGuard } from '@/components/ui/useLeaveGuard';
 import { useWording } from '@/store/hooks';
 import type { FileForm } from './useFileForm';
+
+/** Progress moves in this many steps, so that it costs few renders. */
+const STEPS = 10;
 
 interface GenerateFrameProps<Fields> {
   kind: 'pdf' | 'csv';
@@ -19,7 +22,8 @@ interface GenerateFrameProps<Fields> {
 export function GenerateFrame<Fields>(props: GenerateFrameProps<Fields>): ReactElement {
   const { kind, form, typed = false } = props;
   const { t } = useWording();
-  const { start, progress, problem, isMade } = form;
+  const { start, busy, problem, isMade } = form;
+  const [progress, setProgress] = useState(0);
   const { question } = useLeaveGuard(typed && !isMade);
   return (
     <SubScreen
@@ -27,14 +31,12 @@ export function GenerateFrame<Fields>(props: GenerateFrameProps<Fields>): ReactE
       footer={
         <>
           <Problem message={problem} />
-          {progress !== null && (
-            <ProgressBar testID="progress" label={t('reports.making')} share={progress} />
-          )}
+          {busy && <ProgressBar testID="progress" label={t('reports.making')} share={progress} />}
           <Button
             testID="generate"
             label={t(`reports.${kind}.generate`)}
-            busy={progress !== null}
-            onPress={start}
+            busy={busy}
+            onPress={() => start((done) => setProgress(Math.floor(done * STEPS) / STEPS))}
           />
         </>
       }

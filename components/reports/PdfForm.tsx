@@ -98,7 +98,7 @@ export function PdfForm(): ReactElement {
             style={tight}
             title={t(`reports.section.${section}`)}
             checked={sections.includes(section)}
-            disabled={form.progress !== null}
+            disabled={form.busy}
             onPress={() => change({ sections: toggleIn(SECTIONS, sections, section) })}
           />
         ))}

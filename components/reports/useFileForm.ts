@@ -7,16 +7,12 @@ import { useStoreDispatch } from '@/store/hooks';
 import type { Day } from '@/types/records';
 import { dayOf } from '@/utils/days';
 
-/** Progress moves in this many steps, so that it costs few renders. */
-const STEPS = 10;
-
 export interface FileForm<Fields> {
   fields: Fields;
   /** Does nothing while a file is being made, so that the form always shows what is in it. */
   change(patch: Partial<Fields>): void;
-  start(): void;
-  /** How much is done, from 0 to 1. Null unless a file is being made. */
-  progress: number | null;
+  start(onProgress: OnProgress): void;
+  busy: boolean;
   /** A failure shows only while the form is unchanged. */
   problem: string | undefined;
   /** Whether the form, as it now stands, has been made into a file. */
@@ -32,13 +28,11 @@ export function useFileForm<Fields>(
   const navigation = useNavigation();
   const { run, busy, problem } = useAction();
   const [fields, setFields] = useState(opened);
-  const [progress, setProgress] = useState(0);
   const [tried, setTried] = useState<Fields | null>(null);
   const unchanged = isEqual(tried, fields);
-  const make = async (): Promise<void> => {
+  const make = async (onProgress: OnProgress): Promise<void> => {
     setTried(fields);
-    setProgress(0);
-    const onProgress: OnProgress = (done) => setProgress(Math.floor(done * STEPS) / STEPS);
+    onProgress(0);
     const [shown, companion] = await dispatch(generate(fields, dayOf(new Date()), onProgress));
     if (!navigation.isFocused()) return;
     router.push({ pathname: '/report/[id]', params: { id: shown.id, with: companion?.id } });
@@ -46,8 +40,8 @@ export function useFileForm<Fields>(
   return {
     fields,
     change: (patch) => void (busy || setFields({ ...fields, ...patch })),
-    start: () => void run(make),
-    progress: busy ? progress : null,
+    start: (onProgress) => void run(() => make(onProgress)),
+    busy,
     problem: unchanged ? problem?.message : undefined,
     isMade: unchanged && !busy && !problem,
   };
