@@ -18,8 +18,8 @@ export const stoolCountChart: DrawChart = (wording, options) => {
   if (!summary.bowel) return null;
   const { stools, liquid } = summary.bowel;
   const { accent } = palettes[options.scheme];
-  const scale = scaleLinear([0, Math.max(4, stools.highest.value)], [0, 1]).nice(4);
-  const axis = { domain: scale.domain(), ticks: numberTicks(scale.ticks(4)) };
+  const scale = scaleLinear([0, Math.max(4, stools.highest.value)], [0, 1]).nice(3);
+  const axis = { domain: scale.domain(), ticks: numberTicks(scale.ticks(3)) };
   const plot = plotOf(axis, wording, options);
   const width = Math.min(Math.max(plot.dayWidth * 0.75, BAR_WIDTHS.least), BAR_WIDTHS.most);
   // A day with no stools gets a sliver, so that it differs from one that was not recorded.

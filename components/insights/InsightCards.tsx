@@ -18,6 +18,7 @@ import { TopicCharts, type TopicProps } from './TopicCharts';
 const InsightCard = memo(function InsightCard({ topic, wording }: TopicProps): ReactElement {
   const { t, summary } = wording;
   const enough = hasEnough(summary, topic);
+  // One day of fever or vomiting is worth naming, however little else there is.
   const signs = topic === 'complications' ? unscoredSignFigures(wording) : [];
   return (
     <Card testID="insight-card" title={t(`insights.topic.${topic}`)}>
@@ -32,7 +33,7 @@ const InsightCard = memo(function InsightCard({ topic, wording }: TopicProps): R
         </>
       )}
       {topic === 'hbi' && <FlagLines wording={wording} />}
-      {enough && <Figures figures={[...signs, ...figuresOf(topic, wording)]} />}
+      <Figures figures={[...signs, ...(enough ? figuresOf(topic, wording) : [])]} />
       {/* The heat map draws from the first reading. */}
       {topic === 'pain' && summary.pain && <PainMap pain={summary.pain} />}
       {topic === 'notes' && (

@@ -45,9 +45,14 @@ export function LastDayRow({ row, wording, isTable }: LastDayRowProps): ReactEle
       style={[styles.row, row.afterJump && styles.afterJump]}
     >
       <View style={styles.line}>
-        <AppText variant={narrow ? 'small' : 'body'} style={styles.date}>
+        <AppText variant={narrow || !isTable ? 'small' : 'body'} style={styles.date}>
           {date}
         </AppText>
+        {!isTable && (
+          <AppText variant="small" tone="muted" style={styles.label}>
+            {wording.t('hbi.short')}
+          </AppText>
+        )}
         <AppText
           strong
           centred
@@ -97,6 +102,7 @@ const useStyles = themedStyles((palette) => ({
   afterJump: { borderTopWidth: 2, borderColor: palette.outline },
   line: { minHeight: 30, flexDirection: 'row', alignItems: 'center' },
   date: { flex: 1, paddingRight: space.xs },
+  label: { paddingRight: space.xs },
   score: { paddingVertical: 2, borderRadius: corner.sm, overflow: 'hidden' },
   picture: { alignItems: 'center' },
 }));

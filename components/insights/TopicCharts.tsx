@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { View } from 'react-native';
 import { bristolChart, stoolCountChart } from '@/charts/barCharts';
 import { hbiChart } from '@/charts/hbiChart';
 import { painChart, weightChart, wellBeingChart } from '@/charts/trendCharts';
@@ -40,14 +41,14 @@ export function TopicCharts({ topic, wording }: TopicProps): ReactElement | null
       return null;
     case 'notes':
       return (
-        <>
+        <View>
           {summary.notes
             .slice(-RECENT_NOTES)
             .reverse()
             .map((note) => (
               <NoteRow key={note.id} testID="recent-note" note={note} />
             ))}
-        </>
+        </View>
       );
     default:
       return (

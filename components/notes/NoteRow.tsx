@@ -48,7 +48,7 @@ export const NoteRow = memo(function NoteRow(props: { note: Note; testID: string
 });
 
 const useStyles = themedStyles((palette) => ({
-  note: { paddingBottom: space.sm, borderBottomWidth: 1, borderColor: palette.line },
+  note: { paddingVertical: space.sm, borderBottomWidth: 1, borderColor: palette.line },
   head: { gap: 2 },
   when: { flexGrow: 1, flexShrink: 1 },
 }));

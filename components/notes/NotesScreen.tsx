@@ -53,7 +53,7 @@ const NoteList = memo(function NoteList({ search }: { search: string }): ReactEl
           isError || !currentData || query.isFetchingNextPage ? (
             <LoadingOrRetry query={query} />
           ) : notes?.length === 0 ? (
-            <AppText testID="no-notes" tone="muted">
+            <AppText testID="no-notes" tone="muted" style={styles.found}>
               {t(search === '' ? 'insights.notes.none' : 'insights.notes.noMatch')}
             </AppText>
           ) : null
@@ -91,8 +91,7 @@ const styles = StyleSheet.create({
     maxWidth: COLUMN_WIDTH,
     alignSelf: 'center',
     paddingHorizontal: space.md,
-    gap: space.sm,
   },
   search: { paddingTop: space.snug },
-  found: { paddingVertical: space.xs },
+  found: { paddingTop: space.xs },
 });
