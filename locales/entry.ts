@@ -43,7 +43,7 @@ export const entry = area(
       night: 'In the night from {{from}} to {{to}}',
       leavesDay: 'Saving moves this answer, so {{day}} will no longer have one.',
       ask: 'When?',
-      unchosen: 'When were they? Choose a time above, or Yesterday.',
+      unchosen: 'When were they? Choose a time or Yesterday.',
       futureDay: 'That date is in the future. Choose today or an earlier day.',
       futureTime: 'That time is in the future. For last night, tap Yesterday.',
     },

@@ -1,11 +1,13 @@
 import isEqual from 'fast-deep-equal';
 import { useState, type ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { Problem } from '@/components/ui/Problem';
 import { Revealed } from '@/components/ui/RevealingScroll';
 import { PAIN_SCORES, type PainScore } from '@/constants/scales';
+import { space, TOUCH_TARGET } from '@/constants/tokens';
 import { useLastRegionsQuery } from '@/store/api';
 import { useWording } from '@/store/hooks';
 import type { Change } from '@/types/entry';
@@ -51,20 +53,21 @@ export function PainForm({ day, original, tapped, show }: FormProps<'pain'>): Re
       <Problem message={score === null ? form.valueProblem : undefined} />
       <QuestionHeading text={t('entry.pain.question')} hint={t('entry.pain.hint')} />
       <PainScale value={score} onChange={setScore} reveal={opened !== null && !show} />
-      <Revealed on={show === 'places'}>
+      <Revealed on={show === 'places'} style={styles.places}>
+        {lastRegions.length > 0 && (
+          <Button
+            testID="same-regions"
+            look="secondary"
+            icon="repeat"
+            disabled={score === 0}
+            label={t('entry.pain.sameAsLast', {
+              regions: nameRegions(lastRegions, t).toLowerCase(),
+            })}
+            onPress={() => setMarked(lastRegions)}
+            style={styles.same}
+          />
+        )}
         <Card title={t('entry.pain.where')}>
-          {lastRegions.length > 0 && (
-            <Button
-              testID="same-regions"
-              look="secondary"
-              icon="repeat"
-              disabled={score === 0}
-              label={t('entry.pain.sameAsLast', {
-                regions: nameRegions(lastRegions, t).toLowerCase(),
-              })}
-              onPress={() => setMarked(lastRegions)}
-            />
-          )}
           <BodyMap chosen={regions} onChange={setMarked} disabled={score === 0} />
           {regions.length > 0 ? (
             <AppText testID="chosen-regions" strong centred tone="accent">
@@ -80,3 +83,8 @@ export function PainForm({ day, original, tapped, show }: FormProps<'pain'>): Re
     </EntryFrame>
   );
 }
+
+const styles = StyleSheet.create({
+  places: { gap: space.sm },
+  same: { minHeight: TOUCH_TARGET, paddingVertical: 0 },
+});

@@ -51,7 +51,7 @@ export function PainScale({
   return (
     <Card testID="pain-scale" style={styles.card}>
       <View style={[styles.reading, stacked && styles.stacked]}>
-        <Picture svg={painFace(score, scheme)} width={112} />
+        <Picture svg={painFace(score, scheme)} width={102} />
         <View style={stacked ? styles.wordsBelow : styles.words}>
           <AppText testID="pain-level" variant="heading" maxScale={1.6}>
             {level || t('entry.pain.blank')}

@@ -57,7 +57,7 @@ const DockTab = memo(function DockTab({ tab, selected, navigate }: DockTabProps)
       style={styles.tab}
     >
       <Icon name={selected ? tab.icon : `${tab.icon}-outline`} size={21} tone={tone} />
-      <AppText variant="tab" tone={tone} maxScale={1}>
+      <AppText variant="tab" tone={tone} maxScale={1} style={styles.label}>
         {label}
       </AppText>
     </Tap>
@@ -142,6 +142,7 @@ const useStyles = themedStyles((palette) => ({
     borderRadius: corner.lg,
   },
   tab: { flex: 1, alignItems: 'center', gap: 1 },
+  label: { letterSpacing: -0.2 },
   add: {
     width: DOCK_HEIGHT,
     flexShrink: 1,

@@ -19,7 +19,10 @@ import { ScoreRing } from './ScoreRing';
 import { YesterdayLink } from './YesterdayLink';
 
 const WORDS_MAX_SCALE = 1.7;
-const LARGEST_RING = 116;
+const LARGEST_RING = 108;
+const SMALLEST_RING = 80;
+/** What the margins and one line on yesterday take of the screen's width. */
+const BESIDE_RING = 264;
 /** In letters: a low score with no pain, stools or complications recorded. */
 const LONGEST_CAVEAT = 88;
 
@@ -66,7 +69,10 @@ export const HbiCard = memo(function HbiCard({ snapshot, onOpenDay }: HbiCardPro
   const { t } = useWording();
   const today = useToday();
   const stacked = useLargeText();
-  const ring = Math.min(LARGEST_RING, useWindowDimensions().width * 0.28);
+  const ring = Math.min(
+    LARGEST_RING,
+    Math.max(SMALLEST_RING, useWindowDimensions().width - BESIDE_RING),
+  );
   const scale = Math.min(useTextScale(), WORDS_MAX_SCALE);
   // The card always keeps room for its longest words, so that no tap moves the rows.
   const lines = Math.ceil(LONGEST_CAVEAT / useLettersPerLine(stacked ? 0 : ring, WORDS_MAX_SCALE));

@@ -15,6 +15,7 @@ import { useWording } from '@/store/hooks';
 import { nameSigns } from '@/wording/phrases';
 
 const MAX_SCALE = 1.6;
+const NO_BREAK_SPACE = '\u00a0';
 /** The two icons, and the space around them. */
 const BESIDE_WORDS = 70;
 
@@ -51,7 +52,7 @@ export const HelpLink = memo(function HelpLink({ signs, brief }: HelpLinkProps):
             {`${brief ? nameSigns(signs, t, room) : all}. `}
           </AppText>
         )}
-        {help}
+        {help.replaceAll(' ', NO_BREAK_SPACE)}
       </AppText>
       <Icon name="chevron-forward" size={16} tone={tone} />
     </Tap>

@@ -32,7 +32,7 @@ export function ScoreRing({ snapshot, testID, size }: ScoreRingProps): ReactElem
         <AppText
           testID={testID}
           variant="title"
-          style={size >= 100 && styles.largeFigure}
+          style={size > 90 && styles.largeFigure}
           tone={grey ? 'muted' : 'text'}
           maxScale={1}
         >

@@ -44,12 +44,15 @@ export const YesterdayLink = memo(function YesterdayLink(
         {text}
       </AppText>
       {signs !== '' && <Icon name="alert-circle" size={16} tone="danger" />}
-      <Icon name="chevron-forward" size={14} tone="accent" />
+      {/* The longer wording has room for one icon. */}
+      {(signs === '' || snapshot.total !== null) && (
+        <Icon name="chevron-forward" size={14} tone="accent" />
+      )}
     </Tap>
   );
 });
 
 const styles = StyleSheet.create({
   link: { flexDirection: 'row', alignItems: 'center', justifyContent: 'flex-start', gap: 2 },
-  words: { flexShrink: 1 },
+  words: { flexShrink: 1, letterSpacing: -0.2 },
 });

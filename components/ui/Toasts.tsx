@@ -125,7 +125,7 @@ const useStyles = themedStyles((palette) => ({
     padding: space.sm,
     pointerEvents: 'box-none',
   },
-  onTop: { top: 0, flexDirection: 'column', paddingTop: space.xs },
+  onTop: { top: 0, flexDirection: 'column', paddingTop: 0 },
   toast: {
     minHeight: 48,
     flexDirection: 'row',
