@@ -4,6 +4,7 @@ import { layoutFaults } from './layoutFaults';
 
 /** The taps that lead from Today to each screen, and those that lead back. */
 const TOURS: [string[], string[]][] = [
+  [['part-bowel', 'no-movement'], ['save']],
   [['quick-well-being-2', 'quick-pain-8', 'quick-bristol-7', 'quick-blood'], []],
   [['quick-choose', 'mass-3'], ['save']],
   [['quick-neither'], []],
@@ -14,17 +15,21 @@ const TOURS: [string[], string[]][] = [
   ],
   [['quick-well-being-4'], ['cancel']],
   [['add'], ['add-bowel', 'back']],
-  [['part-bowel', 'save'], []],
-  [['bristol-6', 'urgent'], []],
+  [['add', 'add-bowel', 'save'], []],
+  [['bristol-6', 'urgent', 'count-3'], []],
   [['back'], ['confirm']],
-  [['part-pain'], []],
+  [['add', 'add-pain'], []],
   [['pain-7', 'region-RLQ'], []],
   [['pain-0'], ['save']],
   [['part-well-being'], ['back']],
   [['add', 'add-mass'], ['back']],
   [['add', 'add-complications', 'complication-uveitis'], ['save']],
+  [['add', 'add-signs', 'sign-fever', 'sign-blockage'], ['save']],
   [['add', 'add-weight', 'save'], ['back']],
-  [['add', 'add-note'], ['back']],
+  [
+    ['add', 'add-note', 'note-pin'],
+    ['back', 'confirm'],
+  ],
   [['tab-calendar'], []],
   [['day-2026-03-02'], ['back']],
   [['tab-insights'], []],
@@ -66,6 +71,12 @@ for (const [colorScheme, locale] of [
       onEveryScreen(diary, () => diary.expectAccessible()));
   });
 }
+
+test.describe('280 points wide', () => {
+  test.use({ viewport: { width: 280, height: 653 } });
+  test('nothing is clipped or out of reach', ({ diary, page }) =>
+    onEveryScreen(diary, async () => expect.soft(await page.evaluate(layoutFaults)).toEqual([])));
+});
 
 test.describe('320 points wide', () => {
   test.use({ viewport: { width: 320, height: 568 } });

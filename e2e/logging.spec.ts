@@ -16,7 +16,7 @@ test('check 2, check 3: a day scores 10 in 12 taps, and 9 after an edit', async 
     'save',
   );
   await expect(diary.get('hbi-total')).toHaveText('10');
-  await expect(diary.get('hbi-band')).toHaveText('Moderate, for now');
+  await expect(diary.get('hbi-band')).toHaveText('Moderate so far');
   expect(diary.taps).toBe(12);
 
   await diary.tap(diary.row('Type 7').first());
@@ -33,7 +33,7 @@ test('check 2, check 3: a day scores 10 in 12 taps, and 9 after an edit', async 
 test('check 1: Today starts empty and incomplete', async ({ diary }) => {
   await diary.start();
   await expect(diary.get('hbi-band')).toHaveText('Incomplete');
-  await expect(diary.get('hbi-card')).toContainText('Needs well-being and a check for a lump');
+  await expect(diary.get('hbi-card')).toContainText('Still to answer: well-being, lump');
   await expect(diary.get('hbi-total')).toHaveCount(0);
   await expect(diary.get('entry-row')).toHaveCount(0);
 });
@@ -95,7 +95,8 @@ test('check 7: 20 lb is refused as below 20 kg', async ({ diary }) => {
 test('all seven kinds go to the past day that is shown, and can be edited', async ({ diary }) => {
   await diary.start(undefined, 'unit-st');
   await diary.tap('previous-day', 'quick-bristol-6');
-  await expect(diary.get('subtitle')).toHaveText('Yesterday, 12:00');
+  await expect(diary.get('on-yesterday')).toBeChecked();
+  await expect(diary.get('entry-time')).toHaveValue('12:00');
   await diary.get('entry-time').fill('03:10');
   await diary.tap('save', 'add', 'add-pain', 'pain-3', 'save');
   await diary.tap(
@@ -153,12 +154,23 @@ test('a note that is too long is refused, never cut', async ({ diary }) => {
   await expect(diary.get('note-input')).toHaveValue('🙂'.repeat(2000));
 });
 
+test('the note box grows with its text, and the pin works by keyboard', async ({ diary }) => {
+  await diary.start();
+  await diary.tap('add', 'add-note');
+  const box = diary.get('note-input');
+  await box.fill('A line\n'.repeat(40));
+  expect(await box.evaluate((field) => field.scrollHeight - field.clientHeight)).toBe(0);
+  await diary.get('note-pin').press('Space');
+  await diary.tap('save');
+  await expect(diary.get('entry-row')).toContainText('Pinned note');
+});
+
 test('warning signs are named beside a low score, and lead to help', async ({ diary, page }) => {
   await diary.start();
   await diary.tap('quick-well-being-0', 'quick-neither', 'part-pain', 'pain-10', 'save');
   await diary.tap('quick-choose', 'complication-abscess', 'save');
   await expect(diary.get('hbi-total')).toHaveText('4');
-  await expect(diary.get('hbi-card')).toContainText('No bowel movements recorded');
+  await expect(diary.get('hbi-card')).toContainText('Low so farStools not recorded');
   await expect(diary.get('warning-signs')).toHaveText('Severe pain, abscess.');
   await diary.tap('get-help');
   await expect(page.getByRole('heading', { name: 'Get emergency care now' })).toBeVisible();

@@ -1,9 +1,5 @@
 import { expect, test } from './diary';
 
-const TILES = ['bristol', 'pain', 'well-being']
-  .map((row) => `[data-testid^="quick-${row}"]`)
-  .join();
-
 test.beforeEach(({ diary }) => diary.start());
 
 test('a movement of any type takes one tap', async ({ diary }) => {
@@ -40,7 +36,7 @@ test('a quiet day is wholly answered in three taps, and zero is a score', async 
   await diary.tap('quick-pain-0', 'quick-well-being-0', 'quick-neither');
   await expect(diary.get('hbi-total')).toHaveText('0');
   await expect(diary.get('hbi-card')).toContainText(
-    /0 so farRemission, for nowNo bowel movements recorded/,
+    /Low so farRemission range. Stools not recorded/,
   );
   await expect(diary.get('entry-row')).toHaveText([
     /Pain 0/,
@@ -59,7 +55,9 @@ test('yesterday’s lump and two complications take one tap', async ({ diary }) 
     'save',
     'back-to-today',
   );
-  await expect(diary.get('quick-still')).toHaveText('Still: lump, joint pain, mouth ulcers');
+  await expect(diary.get('quick-still')).toHaveAccessibleName(
+    'Still: lump, joint pain, mouth ulcers',
+  );
   diary.taps = 0;
   await diary.tap('quick-still');
   await expect(diary.get('entry-row')).toHaveText([/Lump: Yes/, /Joint pain, mouth ulcers/]);
@@ -75,46 +73,6 @@ test('nine alike yesterday take four taps, and one undoes them', async ({ diary 
   await diary.tap('undo');
   await expect(diary.get('entry-row')).toHaveCount(0);
 });
-
-// The first is 390×844 less safe areas of 59 and 34.
-for (const [width, height, lastInView] of [
-  [390, 751, 'quick-choose'],
-  [360, 640, 'quick-pain-10'],
-] as const) {
-  test(`at ${width}×${height} the rows are in view, and no save moves them`, async ({
-    diary,
-    page,
-  }) => {
-    await page.setViewportSize({ width, height });
-    await diary.tap('previous-day', 'quick-well-being-1', 'back-to-today');
-    await expect(diary.get('yesterday')).toBeVisible();
-    const [last, dock] = await Promise.all(
-      [lastInView, 'add'].map((id) => diary.get(id).boundingBox()),
-    );
-    expect(last.y + last.height).toBeLessThanOrEqual(dock.y);
-
-    const places = () =>
-      page.locator(TILES).evaluateAll((all) => {
-        const top = document.querySelector('[data-testid="hbi-card"]').getBoundingClientRect().y;
-        return all.map((one) => one.getBoundingClientRect()).map(({ x, y }) => [x, y - top]);
-      });
-    const before = await places();
-    expect(before).toHaveLength(18);
-    for (const id of [
-      'quick-bristol-7',
-      'quick-blood',
-      'quick-pain-8',
-      'quick-well-being-4',
-      'quick-neither',
-    ]) {
-      await diary.tap(id);
-      await expect(diary.get('undo').first()).toBeVisible();
-      expect(await places()).toEqual(before);
-    }
-    await expect(diary.get('warning-signs')).toHaveText('Blood, severe pain.');
-    expect(await places()).toEqual(before);
-  });
-}
 
 test('an earlier day keeps its date and the way back in view', async ({ diary, page }) => {
   await diary.tap('previous-day', 'quick-bristol-7', 'count-12', 'save');
@@ -169,7 +127,7 @@ test('leaving a changed form asks first, by the browser too', async ({ diary, pa
 test('a night is caught up with short cuts and "Save and add another"', async ({ diary }) => {
   await diary.tap('part-bowel', 'save');
   await expect(diary.get('problem')).toHaveText(/Choose the picture/);
-  await diary.tap('bristol-7', 'blood', 'ago-60');
+  await diary.tap('bristol-7', 'blood', 'night');
   await expect(diary.get('hbi-effect')).toHaveText('Adds 1 point to the day’s HBI');
   await diary.tap('save-another');
   await expect(diary.get('day-tally')).toHaveText('This day has 1 bowel movement');
@@ -177,8 +135,52 @@ test('a night is caught up with short cuts and "Save and add another"', async ({
   await expect(diary.get('blood')).not.toBeChecked();
   await diary.tap('bristol-5', 'ago-15', 'save-another');
   await expect(diary.get('day-tally')).toContainText('2');
-  await diary.tap('back');
-  await expect(diary.get('entry-row')).toHaveText([/Type 5.*13:45/, /Type 7.*Blood13:00/]);
+  await diary.tap('save');
+  await expect(diary.get('entry-row')).toHaveText([/Type 5.*13:45/, /Type 7.*Blood03:00/]);
+});
+
+test('in the evening, a mixed day of five takes no typing, and its times stay in view', async ({
+  diary,
+  page,
+}) => {
+  await page.clock.setSystemTime('2026-03-03T21:00:00Z');
+  await diary.tap('part-bowel');
+  for (const [part, type] of [
+    ['night', 7],
+    ['morning', 6],
+    ['morning', 4],
+    ['afternoon', 6],
+    ['evening', 5],
+  ]) {
+    await diary.tap(`bristol-${type}`);
+    await expect(diary.get(`${part}`)).toBeInViewport({ ratio: 1 });
+    await diary.tap(`${part}`, 'save-another');
+  }
+  await diary.tap('save');
+  await expect(diary.get('entry-row')).toHaveText([/20:00/, /15:00/, /08:00/, /08:00/, /03:00/]);
+});
+
+test('every form has its date and Yesterday in view, however far it is scrolled', async ({
+  diary,
+}) => {
+  for (const kind of [
+    'bowel',
+    'pain',
+    'well-being',
+    'complications',
+    'mass',
+    'signs',
+    'weight',
+    'note',
+  ]) {
+    await diary.tap('add', `add-${kind}`);
+    await diary.get('save').waitFor();
+    await diary.page.mouse.move(180, 300);
+    await diary.page.mouse.wheel(0, 2000);
+    await expect(diary.get('entry-date')).toBeInViewport({ ratio: 1 });
+    await expect(diary.get('on-yesterday')).toBeInViewport({ ratio: 1 });
+    await diary.tap('back');
+  }
 });
 
 test('the lower right region is on the viewer’s left, under "Your right"', async ({ diary }) => {

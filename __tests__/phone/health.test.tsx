@@ -65,8 +65,6 @@ test('an import reports what it did, shows on Today and is never written back', 
   expect(screen.getByTestId('import-outcome')).toHaveTextContent(
     Platform.OS === 'ios' ? /or access is off. To allow it/ : /has no weights to import\.$/,
   );
-  await tap('save');
-  expect(screen.getByTestId('problem')).toHaveTextContent(/Enter your weight/);
   healthData.samples = [fromScales(68), fromScales(7)];
   await tap('health-import');
   expect(screen.getByTestId('import-outcome')).toHaveTextContent(
@@ -83,6 +81,16 @@ test('an import reports what it did, shows on Today and is never written back', 
     { kg: 69, externalId: 'scales-68' },
   ]);
   expect(healthData.samples).toHaveLength(2);
+});
+
+test('after an import that found nothing new, the form does not ask for a weight', async () => {
+  await tap('health-connect', 'back', 'add', 'add-weight', 'save');
+  expect(screen.getByTestId('problem')).toHaveTextContent(/Enter your weight/);
+  await tap('health-import');
+  expect(screen.queryByTestId('problem')).toBeNull();
+  expect(screen.getByTestId('save')).toHaveTextContent('Done');
+  await tap('save');
+  expect(screen.queryByTestId('weight-input')).toBeNull();
 });
 
 test('an import speaks the user’s unit, lists the newest, and keeps what was typed', async () => {
@@ -106,7 +114,7 @@ test('an import speaks the user’s unit, lists the newest, and keeps what was t
     expect(rows[n]).toHaveTextContent(text),
   );
   expect(screen.getByText('And 1 earlier')).toBeOnTheScreen();
-  await tap('save');
+  await tap('save', 'confirm');
   expect(await storedKg()).toEqual([60, 63, 62, 61, 150 * 0.45359237]);
 });
 

@@ -17,7 +17,7 @@ test('check 2: a day of entries gives HBI 10, moderate, and survives a restart',
 
   await relaunch();
   expect(screen.getByTestId('hbi-total')).toHaveTextContent('10');
-  expect(screen.getByTestId('hbi-band')).toHaveTextContent('Moderate, for now');
+  expect(screen.getByTestId('hbi-band')).toHaveTextContent('Moderate so far');
   expect(screen.getAllByTestId('entry-row')).toHaveLength(7);
 });
 
@@ -65,7 +65,7 @@ test('the pickers backdate an entry, and a future time is refused', async () => 
   await tap('part-bowel', 'bristol-4');
   await pick('entry-time', new Date(2000, 0, 1, 23, 15));
   await tap('save');
-  expect(screen.getByTestId('problem')).toHaveTextContent(/future.*change the date to yesterday/);
+  expect(screen.getByTestId('problem')).toHaveTextContent(/future.*tap Yesterday/);
   await pick('entry-date', new Date(2026, 1, 27));
   expect(screen.queryByTestId('problem')).toBeNull();
   await tap('save');

@@ -32,6 +32,7 @@ function ScoreWords({ snapshot }: { snapshot: HbiSnapshot }): ReactElement {
   const { t } = useWording();
   const today = useToday();
   const narrow = useIsNarrow();
+  const centred = useLargeText();
   const caveat = explainScore(snapshot, today, t);
   const spoken = speakScore(snapshot, today, t);
   useChangeAnnouncement(spoken);
@@ -46,13 +47,20 @@ function ScoreWords({ snapshot }: { snapshot: HbiSnapshot }): ReactElement {
     >
       <AppText
         testID="hbi-band"
+        centred={centred}
         variant={narrow ? 'subheading' : 'heading'}
         maxScale={WORDS_MAX_SCALE}
       >
         {nameScore(snapshot, today, t)}
       </AppText>
       {caveat !== '' && (
-        <AppText testID="hbi-caveat" variant="small" tone="muted" maxScale={WORDS_MAX_SCALE}>
+        <AppText
+          testID="hbi-caveat"
+          centred={centred}
+          variant="small"
+          tone="muted"
+          maxScale={WORDS_MAX_SCALE}
+        >
           {caveat}
         </AppText>
       )}
@@ -76,7 +84,10 @@ export const HbiCard = memo(function HbiCard({ snapshot, onOpenDay }: HbiCardPro
   const scale = Math.min(useTextScale(), WORDS_MAX_SCALE);
   // The card always keeps room for its longest words, so that no tap moves the rows.
   const lines = Math.ceil(LONGEST_CAVEAT / useLettersPerLine(stacked ? 0 : ring, WORDS_MAX_SCALE));
-  const minHeight = (typeScale.heading.line + lines * typeScale.small.line + TOUCH_TARGET) * scale;
+  const minHeight =
+    (typeScale.heading.line + lines * typeScale.small.line) * scale +
+    TOUCH_TARGET +
+    (stacked ? space.sm : 0);
   return (
     <Card testID="hbi-card" style={styles.card}>
       <View style={[styles.score, stacked && styles.stacked]}>

@@ -3,6 +3,7 @@ import { StyleSheet } from 'react-native';
 import { AppText } from '@/components/ui/AppText';
 import { Icon } from '@/components/ui/Icon';
 import { Tap } from '@/components/ui/Tap';
+import { useLargeText } from '@/components/ui/useLargeText';
 import { useWording } from '@/store/hooks';
 import type { Day } from '@/types/records';
 import { missingParts } from '@/utils/hbi';
@@ -21,6 +22,7 @@ export const YesterdayLink = memo(function YesterdayLink(
 ): ReactElement | null {
   const { today, onOpen } = props;
   const { t } = useWording();
+  const stacked = useLargeText();
   const snapshot = useRecentDays(today)?.dayBefore;
   if (!snapshot) return null;
   const text =
@@ -38,7 +40,7 @@ export const YesterdayLink = memo(function YesterdayLink(
       role="link"
       label={spoken.filter(Boolean).join('. ')}
       onPress={() => onOpen(snapshot.date)}
-      style={styles.link}
+      style={[styles.link, stacked && styles.centred]}
     >
       <AppText variant="small" tone="accent" maxScale={1.5} style={styles.words}>
         {text}
@@ -54,5 +56,6 @@ export const YesterdayLink = memo(function YesterdayLink(
 
 const styles = StyleSheet.create({
   link: { flexDirection: 'row', alignItems: 'center', justifyContent: 'flex-start', gap: 2 },
+  centred: { justifyContent: 'center' },
   words: { flexShrink: 1, letterSpacing: -0.2 },
 });
