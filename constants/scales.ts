@@ -62,10 +62,6 @@ export const HBI_BANDS = [
 export type ScoredBand = (typeof HBI_BANDS)[number]['name'];
 export type HbiBand = ScoredBand | 'incomplete';
 
-/** The ways in which a day's total can be too low because of what the diary lacks. */
-export const HBI_MARKS = ['noPain', 'noMovements', 'pointsMoved'] as const;
-export type HbiMark = (typeof HBI_MARKS)[number];
-
 /** Why a day's score may be too low. */
 export type HbiDoubt =
   | 'dayNotOver'

@@ -33,6 +33,7 @@ const TOURS: [string[], string[]][] = [
   [['tab-calendar'], []],
   [['day-2026-03-02'], ['back']],
   [['tab-insights'], []],
+  [['all-notes'], ['back']],
   [['tab-reports'], []],
   [['new-pdf'], ['back']],
   [['export-csv'], ['back']],

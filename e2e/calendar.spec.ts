@@ -64,6 +64,7 @@ for (const width of [280, 316, 320]) {
     const [monday, tuesday, sunday] = await Promise.all(
       ['09', '10', '15'].map((date) => diary.get(`day-2026-02-${date}`).boundingBox()),
     );
+    if (width >= 320) expect(Math.min(monday.width, monday.height)).toBeGreaterThanOrEqual(44);
     expect(sunday.y).toBe(monday.y);
     expect(tuesday.x).toBeCloseTo(
       (await page.getByText('Tue', { exact: true }).boundingBox()).x,

@@ -4,12 +4,10 @@ export const hbi = area(
   {
     short: 'HBI',
     name: 'Harvey-Bradshaw Index',
-    forNow: '{{band}}, for now',
     bandSoFar: '{{band}} so far',
     low: 'Low score',
     lowSoFar: 'Low so far',
     tooLow: 'may be too low',
-    soFar: 'HBI so far',
     pointCount_one: '{{count}} point',
     pointCount_other: '{{count}} points',
     remissionRange: 'remission range',
@@ -30,16 +28,6 @@ export const hbi = area(
       complicationsCount: 'Complications',
     },
     notRecorded: 'not recorded',
-    needs: {
-      both: 'Needs well-being and a check for a lump',
-      wellBeing: 'Needs well-being',
-      mass: 'Needs a check for a lump',
-    },
-    mark: {
-      noPain: 'pain not recorded',
-      noMovements: 'no bowel movements recorded',
-      pointsMoved: 'entries moved by a time zone change',
-    },
     doubt: {
       dayNotOver: 'day not over',
       noWellBeing: 'well-being not answered',

@@ -24,11 +24,6 @@ const calendarApi = diaryApi.injectEndpoints({
 
 export const { useMonthQuery } = calendarApi;
 
-/** A month that has been read already. Unlike the query, it dispatches nothing. */
-export function useCachedMonth(month: Day): MonthScores | undefined {
-  return calendarApi.endpoints.month.useQueryState(month).currentData;
-}
-
 /** Reads the months on either side, so that a turn is one render with no wait. */
 export function readAroundMonth(month: Day): Thunk<void> {
   return (dispatch) => {

@@ -4,7 +4,6 @@ import {
   PAIN_LEVELS,
   type BristolType,
   type HbiDoubt,
-  type HbiMark,
   type PainLevel,
   type PainScore,
   type ScoredBand,
@@ -93,14 +92,6 @@ export function mayBeTooLow(snapshot: HbiSnapshot, today: Day): boolean {
 export function standingOf(snapshot: HbiSnapshot, today: Day): Standing {
   const reassuring = !mayBeTooLow(snapshot, today) && snapshot.warningSigns.length === 0;
   return snapshot.band === 'remission' && !reassuring ? 'low' : snapshot.band;
-}
-
-export function marksOf(snapshot: HbiSnapshot): HbiMark[] {
-  const marks: HbiMark[] = [];
-  if (snapshot.peakPain === null) marks.push('noPain');
-  if (snapshot.movements === null) marks.push('noMovements');
-  if (snapshot.pointsMoved) marks.push('pointsMoved');
-  return marks;
 }
 
 function partsOf(records: DiaryRecords): Pick<HbiSnapshot, HbiPart | 'peakPain'> {

@@ -1,15 +1,8 @@
 import type { Day, HbiSnapshot } from '@/types/records';
-import { marksOf, mayBeTooLow, pointsSoFar } from '@/utils/hbi';
+import { mayBeTooLow } from '@/utils/hbi';
 import { formatDay } from './dateFormats';
 import { speakScore } from './describeScore';
 import { capitalise, nameSigns, type Wording } from './phrases';
-
-/** A total, with a * if it has a mark, or an incomplete day's points with a +. */
-export function scoreText(snapshot: HbiSnapshot): string {
-  if (snapshot.total !== null) return `${snapshot.total}${marksOf(snapshot).length > 0 ? '*' : ''}`;
-  const points = pointsSoFar(snapshot);
-  return points === null ? '–' : `${points}+`;
-}
 
 /** "3 March, HBI 10, moderate", and then what its * and ! say. */
 export function speakDay(

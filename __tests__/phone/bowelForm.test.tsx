@@ -1,5 +1,5 @@
 import { screen } from 'expo-router/testing-library';
-import { launchAndOnboard, pick, tap, wait } from '../support/app';
+import { launchAndOnboard, setTextScale, pick, tap, wait } from '../support/app';
 import { setClock } from '../support/device';
 import { add, bowel, noMovement } from '../support/entries';
 import { storedRecords } from '../support/stored';
@@ -13,7 +13,10 @@ const times = async () =>
   (await storedRecords()).bowelMovements.map(({ occurredAt }) => occurredAt.slice(0, 16));
 const thrice = (time) => Array(3).fill(time);
 
-beforeEach(() => setClock(`${TODAY}T09:00:00Z`));
+beforeEach(() => {
+  setClock(`${TODAY}T09:00:00Z`);
+  setTextScale(1);
+});
 
 test('three each at Evening, Night and Morning all go to the day shown', async () => {
   await launchAndOnboard();

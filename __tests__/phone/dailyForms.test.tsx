@@ -1,5 +1,5 @@
 import { screen } from 'expo-router/testing-library';
-import { launchAndOnboard, tap, type } from '../support/app';
+import { launchAndOnboard, setTextScale, tap, type } from '../support/app';
 import { setClock } from '../support/device';
 import { add, complications, signs, weight } from '../support/entries';
 import { storedRecords } from '../support/stored';
@@ -10,7 +10,10 @@ const YESTERDAY = '2026-03-02';
 const shown = (id) => screen.getByTestId(id);
 const answers = async () => (await storedRecords()).dailyAssessments;
 
-beforeEach(() => setClock(`${TODAY}T09:00:00Z`));
+beforeEach(() => {
+  setClock(`${TODAY}T09:00:00Z`);
+  setTextScale(1);
+});
 
 test('a change of date with nothing chosen is refused, and stores no "none"', async () => {
   await add(complications(TODAY, ['arthralgia']));

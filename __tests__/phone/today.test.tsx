@@ -1,6 +1,13 @@
 import { fireEvent, screen, within } from 'expo-router/testing-library';
 import { bandColours } from '@/constants/tokens';
-import { comeToForeground, launchAndOnboard, tap, wait } from '../support/app';
+import {
+  comeToForeground,
+  launchAndOnboard,
+  relaunch,
+  setTextScale,
+  tap,
+  wait,
+} from '../support/app';
 import { setClock } from '../support/device';
 import { add, bowel, complications, mass, pain, wellBeing } from '../support/entries';
 import { storedRecords } from '../support/stored';
@@ -15,7 +22,10 @@ const answersToday = async () =>
   (await storedRecords()).dailyAssessments.find(({ date }) => date === TODAY);
 const ring = () => shown('about-scales').findAll(({ props }) => props.svg)[0].props.svg;
 
-beforeEach(() => setClock(`${TODAY}T07:00:00Z`));
+beforeEach(() => {
+  setClock(`${TODAY}T07:00:00Z`);
+  setTextScale(1);
+});
 
 test('what was never answered shows a dash, and "none" is an answer', async () => {
   await launchAndOnboard();
@@ -150,6 +160,11 @@ test.each([
   await launchAndOnboard();
   await tap(tile, `part-${row}`, choice, 'save');
   expect((await storedRecords())[list]).toMatchObject([corrected]);
+
+  setTextScale(2);
+  await relaunch();
+  await tap(tile, `part-${row}`, choice, 'save');
+  expect((await storedRecords())[list]).toMatchObject([corrected, corrected]);
 });
 
 test('an edit in the form ends the follow-ups, so the heading opens a new form', async () => {

@@ -1,11 +1,16 @@
 import { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import { act, fireEvent, renderRouter, screen } from 'expo-router/testing-library';
-import { AppState, Platform } from 'react-native';
+import { AppState, Dimensions, Platform } from 'react-native';
 import { closeDatabase } from '@/storage/database';
 
 /** Lets time pass, and all that it sets off finish. */
 export async function wait(ms = 0) {
   await act(() => jest.advanceTimersByTimeAsync(ms));
+}
+
+/** Sets the phone's text size, before a launch. React Native's own default under Jest is 2. */
+export function setTextScale(fontScale: number) {
+  Dimensions.set({ window: { ...Dimensions.get('window'), fontScale } });
 }
 
 /** Starts the whole app, on whatever the disk holds. */

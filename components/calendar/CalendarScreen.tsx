@@ -1,4 +1,3 @@
-import { useLocalSearchParams } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { AppText } from '@/components/ui/AppText';
@@ -8,11 +7,10 @@ import { TOUCH_TARGET } from '@/constants/tokens';
 import { useAnnouncement } from '@/device/announce';
 import { useToday, useWording } from '@/store/hooks';
 import type { Day } from '@/types/records';
-import { monthOf } from '@/utils/months';
 import { shortDate } from '@/wording/phrases';
 import { BandLegend } from './BandLegend';
 import { MonthCard } from './MonthCard';
-import { isDiaryDay, openComparison, openDay } from './openDay';
+import { openComparison, openDay } from './openDay';
 
 function ComparePrompt({ first }: { first: Day | null }): ReactElement {
   const { t, locale } = useWording();
@@ -30,7 +28,6 @@ function ComparePrompt({ first }: { first: Day | null }): ReactElement {
 
 export function CalendarScreen(): ReactElement {
   const { t } = useWording();
-  const { month, visit } = useLocalSearchParams<{ month?: string; visit?: string }>();
   const [comparing, setComparing] = useState<{ first: Day | null } | null>(null);
 
   const choose = (day: Day): void => {
@@ -56,12 +53,7 @@ export function CalendarScreen(): ReactElement {
       }
     >
       {comparing && <ComparePrompt first={comparing.first} />}
-      <MonthCard
-        key={visit}
-        initial={isDiaryDay(month) ? monthOf(month) : null}
-        chosen={comparing?.first}
-        onChoose={choose}
-      />
+      <MonthCard chosen={comparing?.first} onChoose={choose} />
       <BandLegend />
     </TabScreen>
   );

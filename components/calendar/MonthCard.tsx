@@ -10,37 +10,34 @@ import { useIsNarrow } from '@/components/ui/useIsNarrow';
 import { space } from '@/constants/tokens';
 import { useChangeAnnouncement } from '@/device/announce';
 import { useDaysAheadQuery } from '@/store/api';
-import { readAroundMonth, useCachedMonth, useMonthQuery } from '@/store/calendar';
+import { readAroundMonth, useMonthQuery } from '@/store/calendar';
 import { useStoreDispatch, useToday, useWording } from '@/store/hooks';
 import type { Day } from '@/types/records';
 import { monthOf, rangeOfMonth } from '@/utils/months';
 import { formatDay } from '@/wording/dateFormats';
 import { MonthGrid } from './MonthGrid';
 
+/** Reading the months on either side any sooner holds up the turn's own paint. */
 const AFTER_PAINT_MS = 120;
 
 interface MonthCardProps {
-  /** The month to open at, if not this one. */
-  initial: Day | null;
   chosen?: Day | null;
   onChoose: (day: Day) => void;
 }
 
 /** Holds the month that is shown, so that a turn renders nothing outside this card. */
-export function MonthCard({ initial, chosen, onChoose }: MonthCardProps): ReactElement {
+export function MonthCard({ chosen, onChoose }: MonthCardProps): ReactElement {
   const { t, locale } = useWording();
   const narrow = useIsNarrow();
   const today = useToday();
   const focused = useIsFocused();
   // Null follows the clock into the next month.
-  const [turnedTo, setTurnedTo] = useState(initial);
+  const [turnedTo, setTurnedTo] = useState<Day | null>(null);
   const month = turnedTo ?? monthOf(today);
   const monthName = formatDay(month, 'month', locale);
-  // A turn paints from the cache, and only then moves the subscription.
-  const [settled, setSettled] = useState(month);
-  const cached = useCachedMonth(month);
-  const query = useMonthQuery(cached ? settled : month, { skip: !focused });
-  const scores = cached ?? query.data;
+  const query = useMonthQuery(month, { skip: !focused });
+  // While a month loads, the last one stays, so that the grid does not blink.
+  const scores = query.data;
   const ahead = useDaysAheadQuery(today, { skip: !focused }).data;
   // The next entries that this month does not show, which may be years on.
   const { end } = rangeOfMonth(month);
@@ -55,10 +52,7 @@ export function MonthCard({ initial, chosen, onChoose }: MonthCardProps): ReactE
   const dispatch = useStoreDispatch();
   useEffect(() => {
     if (!focused) return;
-    const timer = setTimeout(() => {
-      setSettled(month);
-      dispatch(readAroundMonth(month));
-    }, AFTER_PAINT_MS);
+    const timer = setTimeout(() => dispatch(readAroundMonth(month)), AFTER_PAINT_MS);
     return () => clearTimeout(timer);
   }, [dispatch, focused, month]);
 

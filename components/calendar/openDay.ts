@@ -6,11 +6,6 @@ export function openDay(date: Day): void {
   router.push(dayPath(date));
 }
 
-/** Turns the calendar to a day's month. `visit` differs each time, so that it turns again. */
-export function openMonth(day: Day): void {
-  router.navigate({ pathname: '/calendar', params: { month: day, visit: Date.now() } });
-}
-
 /** The earlier day goes on the left. */
 export function openComparison(one: Day, other: Day): void {
   const [first, second] = [one, other].sort();

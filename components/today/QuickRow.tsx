@@ -65,14 +65,13 @@ interface QuickRowProps {
 
 /** One row of a day: a heading that opens a form, its follow-ups, and its tiles. */
 export function QuickRow(props: QuickRowProps): ReactElement {
-  const { row, day, status, points, logged } = props;
+  const { row, day, status, points, logged, named } = props;
   const styles = useStyles();
   const wording = useWording();
   const { t } = wording;
   const dispatch = useStoreDispatch();
-  // With large text the follow-ups go under the tiles, and the heading stays as it was.
+  // With large text the follow-ups go under the tiles.
   const stacked = useLargeText();
-  const named = stacked ? undefined : props.named;
   const title = t(`today.row.${row}`);
   const loggedAt = useStoreSelector(({ followUps }) => followUps[row]?.loggedAt);
   useAnnouncement(logged ? `${title}: ${logged}` : '', `${row}-${loggedAt}`);
@@ -82,7 +81,7 @@ export function QuickRow(props: QuickRowProps): ReactElement {
   const arrow = <Icon name="chevron-forward" size={16} tone="muted" />;
   const followUps = logged !== undefined && (
     <View style={styles.followUps}>
-      {props.named?.chips}
+      {named?.chips}
       <Chip
         plain
         testID="undo"
@@ -104,7 +103,7 @@ export function QuickRow(props: QuickRowProps): ReactElement {
           style={[styles.heading, !inHeading && styles.toArrow]}
         >
           <RowWords
-            layout={stacked ? 'stacked' : named ? 'entry' : inHeading ? 'besideUndo' : 'plain'}
+            layout={named ? 'entry' : followUps ? 'besideUndo' : 'plain'}
             title={named?.title ?? title}
             status={named?.status ?? status}
             points={points}

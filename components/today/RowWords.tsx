@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/ui/AppText';
 import { useIsNarrow } from '@/components/ui/useIsNarrow';
+import { useLargeText } from '@/components/ui/useLargeText';
 import { space, typeScale } from '@/constants/tokens';
 import { useTextScale } from '@/device/textSize';
 import { useWording } from '@/store/hooks';
@@ -9,8 +10,8 @@ import { useWording } from '@/store/hooks';
 const STACKED_MAX_SCALE = 1.7;
 
 interface RowWordsProps {
-  /** `entry` names an entry in the little room beside its follow-ups. `stacked` is for large text. */
-  layout: 'plain' | 'besideUndo' | 'entry' | 'stacked';
+  /** `entry` names an entry in the little room beside its follow-ups. */
+  layout: 'plain' | 'besideUndo' | 'entry';
   title: string;
   status: string | undefined;
   points: number | null;
@@ -20,11 +21,12 @@ interface RowWordsProps {
 export function RowWords({ layout, title, status, points }: RowWordsProps): ReactElement {
   const { t } = useWording();
   const narrow = useIsNarrow();
+  const stacked = useLargeText();
   const scale = Math.min(useTextScale(), STACKED_MAX_SCALE);
   const score = points === null ? '–' : t('today.points', { count: points });
   const withScore = status ? `${score} · ${status}` : score;
 
-  if (layout === 'stacked') {
+  if (stacked) {
     return (
       <View aria-live="polite" style={styles.stacked}>
         <AppText strong maxScale={STACKED_MAX_SCALE}>
@@ -37,7 +39,7 @@ export function RowWords({ layout, title, status, points }: RowWordsProps): Reac
           maxScale={STACKED_MAX_SCALE}
           style={{ minHeight: 2 * typeScale.small.line * scale }}
         >
-          {withScore}
+          {layout === 'entry' ? status : withScore}
         </AppText>
       </View>
     );

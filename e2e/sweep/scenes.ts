@@ -79,6 +79,7 @@ export const SCENES: Scene[] = [
   scene('choosing days to compare', '/calendar', 'tab-calendar', 'compare'),
   scene('Compare', '/compare', 'tab-calendar', 'compare', 'day-date', 'day-date (2)'),
   scene('Insights', '/insights', 'tab-insights'),
+  scene('All notes', '/notes', 'tab-insights', 'all-notes'),
   scene('History', '/reports', ...CSV, 'back', 'back', 'new-pdf', 'generate', 'back', 'back'),
   scene('the PDF form', '/report/new-pdf', 'tab-reports', 'new-pdf'),
   scene('the CSV form', '/report/export-csv', 'tab-reports', 'export-csv'),
