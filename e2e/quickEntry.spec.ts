@@ -139,6 +139,14 @@ test('a night is caught up with short cuts and "Save and add another"', async ({
   await expect(diary.get('entry-row')).toHaveText([/Type 5.*13:45/, /Type 7.*Blood03:00/]);
 });
 
+test('the Undo for nine does not lie over Same places in the next form', async ({ diary }) => {
+  await diary.tap('previous-day', 'quick-pain-4', 'region-RLQ', 'save');
+  await diary.tap('quick-bristol-7', 'count-9', 'save', 'quick-pain-6');
+  const same = await diary.get('same-regions').boundingBox();
+  const toast = await diary.get('toast').boundingBox();
+  expect(toast.y + toast.height).toBeLessThan(same.y);
+});
+
 test('in the evening, a mixed day of five takes no typing, and its times stay in view', async ({
   diary,
   page,

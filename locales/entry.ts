@@ -34,7 +34,7 @@ export const entry = area(
       shortCuts: 'Time short cuts',
       shortCut: {
         'ago-0': 'Now',
-        'ago-15': '15 min\nago',
+        'ago-15': '15 min ago',
         night: 'Night',
         morning: 'Morning',
         afternoon: 'Afternoon',

@@ -1,4 +1,4 @@
-import type { Change, Entry } from '@/types/entry';
+import type { Change, Entry, EntryKind } from '@/types/entry';
 import type { Day } from '@/types/records';
 import { dayPath } from '@/utils/days';
 import { dayOfEntry, isDaily } from '@/utils/entries';
@@ -12,12 +12,15 @@ export interface ChangeWords {
   elsewhere?: { path: string; message: string };
 }
 
-/** "Pain", "9 bowel movements" or "Abdominal mass, complications". */
+/** "Pain", "9 bowel movements" or "Lump, complications". */
 function nameKinds(entries: Entry[], { t }: Wording): string {
   const count = entries.length;
   if (count > 1 && entries[0].kind === 'bowel') return t('today.movementCount', { count });
   const kinds = [...new Set(entries.map(({ kind }) => kind))];
-  return listOf(kinds.map((kind) => t(`entry.kind.${kind}`).toLowerCase()));
+  if (kinds.length === 1) return t(`entry.kind.${kinds[0]}`);
+  const nameOf = (kind: EntryKind): string =>
+    kind === 'mass' ? t('hbi.question.mass') : t(`entry.kind.${kind}`).toLowerCase();
+  return listOf(kinds.map(nameOf));
 }
 
 /** As `nameKinds`, but tells one record from the others of its day. */

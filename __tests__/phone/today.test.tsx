@@ -193,7 +193,7 @@ test.each([
 
 test.each([
   [['quick-bristol-6', 'quick-blood'], 'Type 6 · Mushy at 07:00 removed'],
-  [['quick-neither'], 'Abdominal mass, complications removed'],
+  [['quick-neither'], 'Lump, complications removed'],
   [['quick-well-being-4', 'confirm'], 'Well-being put back to “Poor”'],
   [['entry-row', 'delete'], 'Well-being put back'],
   [['entry-row', 'on-yesterday', 'save'], 'Well-being put back'],

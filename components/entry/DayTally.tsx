@@ -43,7 +43,7 @@ const styles = StyleSheet.create({
     minHeight: TOUCH_TARGET,
     flexDirection: 'row',
     alignItems: 'center',
-    marginVertical: -space.xs,
+    marginTop: -space.sm,
   },
   words: { flex: 1 },
   undo: { minHeight: TOUCH_TARGET, paddingVertical: 0 },

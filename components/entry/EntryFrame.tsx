@@ -17,6 +17,9 @@ import { EffectLine } from './EffectLine';
 import type { EntryForm } from './useEntryForm';
 import { WhenBar } from './WhenBar';
 
+/** An Undo from the last save lies over the question, and not over the answers. */
+const QUESTION_HEIGHT = 24;
+
 interface EntryFrameProps {
   form: EntryForm;
   /** For a form that counts toward the HBI: what it would write as it stands. */
@@ -77,6 +80,7 @@ export function EntryFrame(props: EntryFrameProps): ReactElement {
       shownPath={dayPath(when.day)}
       subtitle={roomy ? undefined : nameDay(when.day, today, wording)}
       toolbar={roomy && whenBar}
+      toastsOnTopUntil={QUESTION_HEIGHT}
       scrollRef={scroll}
       action={
         original && (

@@ -11,6 +11,7 @@ import { dayOf, shiftDay, startOf } from '@/utils/days';
 import { formatTime } from '@/wording/dateFormats';
 import { shortDate } from '@/wording/phrases';
 import type { EntryForm } from './useEntryForm';
+import type { ShortCut } from './useWhen';
 
 /** A form's day and time, with today, yesterday and the parts of the day one tap away. */
 export function WhenBar({ form }: { form: EntryForm }): ReactElement {
@@ -25,6 +26,12 @@ export function WhenBar({ form }: { form: EntryForm }): ReactElement {
       set(value);
       form.clearProblem();
     };
+  // All six fit on one line only if "15 min ago" takes two.
+  const nameShortCut = (shortCut: ShortCut): string =>
+    t(`entry.when.shortCut.${shortCut}`).replace(
+      / (?=\S+$)/,
+      timed?.shortCuts.length === 6 ? '\n' : ' ',
+    );
   // The time keeps its room while it does not apply, so that nothing moves.
   const timeView = { ...outOfReach(wholeDay), style: [styles.grow, wholeDay && styles.unused] };
   return (
@@ -72,7 +79,7 @@ export function WhenBar({ form }: { form: EntryForm }): ReactElement {
             label={t('entry.when.shortCuts')}
             options={timed.shortCuts.map((value) => ({
               value,
-              label: t(`entry.when.shortCut.${value}`),
+              label: nameShortCut(value),
               testID: value,
             }))}
             value={timed.shortCut}

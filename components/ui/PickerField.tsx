@@ -90,6 +90,13 @@ const useStyles = themedStyles((palette) => ({
     borderColor: palette.outline,
     backgroundColor: palette.surface,
   },
-  compact: { minHeight: TOUCH_TARGET, justifyContent: 'center', paddingHorizontal: space.xs },
+  // Its edge is a shadow, because a border would take from the 44 points that can be tapped.
+  compact: {
+    minHeight: TOUCH_TARGET,
+    justifyContent: 'center',
+    paddingHorizontal: 5,
+    borderWidth: 0,
+    boxShadow: `inset 0 0 0 1px ${palette.outline}`,
+  },
   value: { flexShrink: 1 },
 }));
