@@ -3,7 +3,7 @@ import { expect, test, type Diary } from './diary';
 const TILES = ['bristol', 'pain', 'well-being']
   .map((row) => `[data-testid^="quick-${row}"]`)
   .join();
-const FINDINGS = ['arthralgia', 'erythema_nodosum', 'aphthous_ulcers', 'abscess'];
+const FINDINGS = ['arthralgia', 'erythema_nodosum', 'aphthous_ulcers', 'abscess', 'uveitis'];
 
 /** Each tile's place, from the top of the score card. */
 const places = ({ page }: Diary) =>

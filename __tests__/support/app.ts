@@ -8,9 +8,9 @@ export async function wait(ms = 0) {
   await act(() => jest.advanceTimersByTimeAsync(ms));
 }
 
-/** Sets the phone's text size, before a launch. React Native's own default under Jest is 2. */
+/** Sets the phone's text size. React Native's own default under Jest is 2. */
 export function setTextScale(fontScale: number) {
-  Dimensions.set({ window: { ...Dimensions.get('window'), fontScale } });
+  act(() => Dimensions.set({ window: { ...Dimensions.get('window'), fontScale } }));
 }
 
 /** Starts the whole app, on whatever the disk holds. */
