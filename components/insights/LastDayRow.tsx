@@ -45,7 +45,11 @@ export function LastDayRow({ row, wording, isTable }: LastDayRowProps): ReactEle
       style={[styles.row, row.afterJump && styles.afterJump]}
     >
       <View style={styles.line}>
-        <AppText variant={narrow || !isTable ? 'small' : 'body'} style={styles.date}>
+        <AppText
+          variant={narrow || !isTable ? 'small' : 'body'}
+          strong={!isTable}
+          style={styles.date}
+        >
           {date}
         </AppText>
         {!isTable && (

@@ -46,7 +46,6 @@ const NoteList = memo(function NoteList({ search }: { search: string }): ReactEl
         data={notes}
         renderItem={renderNote}
         keyboardShouldPersistTaps="handled"
-        keyboardDismissMode="on-drag"
         onEndReached={() => hasNextPage && !isFetching && !isError && query.fetchNextPage()}
         contentContainerStyle={[styles.column, { paddingBottom: bottom + TOAST_SPACE }]}
         ListFooterComponent={
