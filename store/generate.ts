@@ -8,7 +8,7 @@ import { CSV_HEADER, csvKey, csvRows } from '@/reports/csv/file';
 import { freshStem } from '@/reports/fileNames';
 import { reportHtml } from '@/reports/pdf/report';
 import { checkRequest, type ReportRequest } from '@/reports/pdf/request';
-import { read, write } from '@/storage/database';
+import { checkIntegrity, read, write } from '@/storage/database';
 import { putDraft } from '@/storage/drafts';
 import { addFiles, readFiles } from '@/storage/generatedFiles';
 import { readDays } from '@/storage/records';
@@ -70,6 +70,7 @@ export function generateReport(
     const today = dayOf(new Date());
     checkRange(range, today);
     checkRequest(request);
+    await read(checkIntegrity);
     const days = await read((db) => readDays(db, range));
     if (daysShown(days, sections).length === 0) throw new Refusal('reports.noEntries');
     onProgress(0.5);
@@ -95,6 +96,7 @@ export function generateCsv(range: DayRange, { t }: Wording, onProgress: OnProgr
   checkRange(range);
   const saveData = (name: string): Promise<number> =>
     streamHistoryFile(name, async (append) => {
+      await read(checkIntegrity);
       let header = CSV_HEADER;
       await readInSlices(range, CSV_SLICE_DAYS, async (days, done) => {
         if (days.length === 0) return;

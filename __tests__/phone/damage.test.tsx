@@ -65,6 +65,27 @@ test.each([
   expect(JSON.parse(files.shared[0].text).settings).toEqual(settings);
 });
 
+test.each(['new-pdf', 'export-csv'])(
+  'a damaged index is found before %s makes a file',
+  async (form) => {
+    const bytes = await storeYear();
+    // In the index a time stands alone. In the table it follows the id.
+    const { id, occurredAt } = YEAR.bowelMovements.at(-1);
+    const text = Buffer.from(bytes).toString('latin1');
+    const pageOf = (offset) => Math.floor(offset / 4096);
+    const { index } = [...text.matchAll(new RegExp(occurredAt, 'g'))].findLast(
+      (match) => pageOf(match.index) !== pageOf(text.lastIndexOf(id + occurredAt)),
+    );
+    bytes.fill(0, index, index + occurredAt.length);
+    await launch();
+    await tap('tab-reports', form, 'generate');
+    shown('failure').toHaveTextContent(/Your diary is damaged/);
+    await tap('retry', 'generate');
+    shown('problem').toHaveTextContent(/file is damaged/);
+    expect(files.uris().filter((uri) => uri.includes('history'))).toEqual([]);
+  },
+);
+
 test('damage that a save meets is shown once, and the form keeps its text', async () => {
   await launchAndOnboard();
   await tap('add', 'add-note');
