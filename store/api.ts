@@ -35,6 +35,13 @@ export async function fromStorage<Data>(
   }
 }
 
+/** Options for a query hook whose component needs no render as a read starts. */
+export function dataAlone<Data>(): {
+  selectFromResult: (result: { currentData?: Data }) => { currentData?: Data };
+} {
+  return { selectFromResult: ({ currentData }) => ({ currentData }) };
+}
+
 /** Cached reads. Each feature injects its own endpoints, so that it loads with its screen. */
 export const diaryApi = createApi({
   baseQuery: fakeBaseQuery<string>(),
@@ -60,7 +67,9 @@ export const diaryApi = createApi({
     }),
     lastWeight: build.query<WeightEntry | null, WeightsUpTo>({
       queryFn: (upTo) => fromStorage((db) => readLastWeight(db, upTo)),
-      providesTags: ['Derived'],
+      // Read afresh for each form, which spares its Save a read as it closes.
+      keepUnusedDataFor: 0,
+      providesTags: ['Day'],
     }),
   }),
 });

@@ -95,11 +95,13 @@ describe('a weight', () => {
     expect(await storedKg()).toEqual([50, 72.3, 27.3]);
   });
 
-  test('that is within a tenth is saved at once', async () => {
+  test('that is within a tenth is saved at once, and is then the last', async () => {
     await tap('add', 'add-weight');
     await type('weight-input', '65.1');
     await tap('save');
     expect(await storedKg()).toEqual([50, 72.3, 65.1]);
+    await tap('add', 'add-weight');
+    expect(shown('last-weight')).toHaveTextContent(/65.1 kg, today/);
   });
 
   test('that is edited is compared with the one before it, not with itself', async () => {

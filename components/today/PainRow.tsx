@@ -3,8 +3,8 @@ import { painFace } from '@/art/faces';
 import { openNewEntry, openStoredEntry } from '@/components/entry/openEntry';
 import { useScheme } from '@/components/ui/theme';
 import { useIsNarrow } from '@/components/ui/useIsNarrow';
-import { PAIN_SCORES, type PainScore } from '@/constants/scales';
-import { useLastRegionsQuery } from '@/store/api';
+import { PAIN_SCORES, type PainRegion, type PainScore } from '@/constants/scales';
+import { dataAlone, useLastRegionsQuery } from '@/store/api';
 import { useStoreDispatch, useToday, useWording } from '@/store/hooks';
 import { logPainNow, togglePlacesOnLogged } from '@/store/quickLog';
 import type { EntryOf } from '@/types/entry';
@@ -16,6 +16,8 @@ import { Tile, Tiles } from './Tiles';
 
 /** The odd scores are in the form. */
 const QUICK_SCORES = PAIN_SCORES.filter((score) => score % 2 === 0);
+
+const DATA_ALONE = dataAlone<PainRegion[]>();
 
 interface PainTileProps {
   score: PainScore;
@@ -43,7 +45,7 @@ function PlaceChips({ pain }: { pain: EntryOf<'pain'> }): ReactElement {
   const { t } = useWording();
   const dispatch = useStoreDispatch();
   const narrow = useIsNarrow();
-  const regions = useLastRegionsQuery().data ?? [];
+  const regions = useLastRegionsQuery(undefined, DATA_ALONE).currentData ?? [];
   return (
     <>
       {regions.length > 0 && (

@@ -1,10 +1,7 @@
-import { useRecentDaysQuery, type RecentDays } from '@/store/api';
+import { dataAlone, useRecentDaysQuery, type RecentDays } from '@/store/api';
 import type { Day } from '@/types/records';
 
-// The data alone, so that the start of a read renders nothing.
-const DATA_ALONE = {
-  selectFromResult: ({ currentData }: { currentData?: RecentDays }) => ({ currentData }),
-};
+const DATA_ALONE = dataAlone<RecentDays>();
 
 /** What the week before a day held, once it has been read. */
 export function useRecentDays(day: Day): RecentDays | undefined {
