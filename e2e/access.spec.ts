@@ -73,19 +73,13 @@ for (const [colorScheme, locale] of [
   });
 }
 
-test.describe('280 points wide', () => {
-  test.use({ viewport: { width: 280, height: 653 } });
-  test('nothing is clipped or out of reach', ({ diary, page }) =>
-    onEveryScreen(diary, async () => expect.soft(await page.evaluate(layoutFaults)).toEqual([])));
-});
-
-test.describe('320 points wide', () => {
-  test.use({ viewport: { width: 320, height: 568 } });
+for (const width of [280, 320]) {
   for (const percent of [100, 200]) {
-    test(`nothing is small, clipped or out of reach at ${percent}% text`, async ({
+    test(`nothing is small, clipped or out of reach at ${width} points and ${percent}% text`, async ({
       diary,
       page,
     }) => {
+      await page.setViewportSize({ width, height: 568 });
       const devtools = await page.context().newCDPSession(page);
       await devtools.send('Page.setFontSizes', { fontSizes: { standard: 0.16 * percent } });
       await onEveryScreen(diary, async () => {
@@ -96,6 +90,10 @@ test.describe('320 points wide', () => {
       });
     });
   }
+}
+
+test.describe('320 points wide', () => {
+  test.use({ viewport: { width: 320, height: 568 } });
 
   test('at 200% text the arrows stay put as the day changes', async ({ diary, page }) => {
     const devtools = await page.context().newCDPSession(page);

@@ -39,6 +39,7 @@ async function main(): Promise<void> {
   await tap('save');
   await at('03T08:20');
   await tap('part-pain', 'pain-5', 'region-RLQ', 'region-umbilical');
+  await page.mouse.wheel(0, 20);
   await shoot('pain');
   await tap('save', 'part-well-being', 'well-being-2');
   await page.emulateMedia({ colorScheme: 'dark' });

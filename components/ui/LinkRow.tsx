@@ -19,7 +19,10 @@ export function LinkRow({ title, detail, leading, ...tap }: LinkRowProps): React
     <Tap label={detail ? `${title}. ${detail}` : title} style={styles.row} {...tap}>
       {leading}
       <View style={styles.words}>
-        <AppText strong>{title}</AppText>
+        {/* Any larger, "Complications" would not fit beside its picture on a narrow screen. */}
+        <AppText strong maxScale={leading ? 1.7 : undefined}>
+          {title}
+        </AppText>
         {detail !== undefined && (
           <AppText variant="small" tone="muted">
             {detail}
