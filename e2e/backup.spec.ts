@@ -98,6 +98,25 @@ test('back up, delete everything, and restore', async ({ diary, page }) => {
   await expect(diary.get('toast')).toContainText('already here');
 });
 
+test('the cause of a refusal is in view, at first launch and in Settings', async ({
+  diary,
+  page,
+}) => {
+  const cutOff = '{"format":"crohns-diary-backup","version":3,"bowelMo';
+  await diary.open();
+  await diary.chooseBackup(cutOff);
+  await expect(diary.get('problem')).toContainText('cut off');
+  await expect(diary.get('problem')).toBeInViewport({ ratio: 1 });
+
+  await page.setViewportSize({ width: 390, height: 844 });
+  await diary.tap('start', 'tab-settings');
+  await diary.chooseBackup(cutOff);
+  await expect(async () => {
+    const { y, height } = await diary.get('problem').boundingBox();
+    expect(y + height).toBeLessThan((await diary.get('tab-today').boundingBox()).y);
+  }).toPass({ timeout: 5000 });
+});
+
 test('a file over 64 MB is refused', async ({ diary, page }, testInfo) => {
   const path = testInfo.outputPath('large.json');
   await writeFile(path, Buffer.alloc(64 * 1024 * 1024 + 1, ' '));

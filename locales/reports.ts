@@ -143,6 +143,7 @@ export const reports = area(
         dash: 'A dash is not recorded.',
       },
       day: 'Day',
+      massNotAnswered: 'mass not answered',
       noMass: 'no mass',
       noComplications: 'no complications',
       emptyDays_one: '{{start}}: nothing recorded for these columns',

@@ -28,7 +28,7 @@ import {
 } from '@/utils/reminders';
 import type { Thunk } from '.';
 import { diaryApi, fromStorage } from './api';
-import { dismissToast, offerUndo, orToast, showToast } from './toasts';
+import { dismissToastsOn, offerUndo, orToast, showToast } from './toasts';
 
 interface ReminderList {
   reminders: Reminder[];
@@ -109,15 +109,15 @@ export function rescheduleReminders(): Thunk {
     );
 }
 
+/** The subject of a toast about a failure to schedule. */
+export const SCHEDULING = 'scheduling';
+
 /** Reschedules, and shows a failure as a toast until it is no longer true. */
 export function syncReminders(): Thunk {
-  return orToast(async (dispatch, getState) => {
+  return orToast(async (dispatch) => {
     await dispatch(rescheduleReminders());
-    const failures: string[] = [i18n.t('reminders.notScheduled'), i18n.t('reminders.notCancelled')];
-    for (const { id, message } of getState().toasts) {
-      if (failures.includes(message)) dispatch(dismissToast(id));
-    }
-  });
+    dispatch(dismissToastsOn(SCHEDULING));
+  }, SCHEDULING);
 }
 
 /** Asks for permission if any reminder is on. Returns the ids of those that will not arrive. */

@@ -10,7 +10,7 @@ import { describeRestore } from '@/wording/describeRestore';
 import type { Thunk } from '.';
 import { diaryApi } from './api';
 import { diaryReplaced } from './diaryStatus';
-import { scheduleRestoredReminders } from './reminders';
+import { scheduleRestoredReminders, SCHEDULING } from './reminders';
 import { applySettings } from './settings';
 import { orToast, showToast } from './toasts';
 
@@ -49,7 +49,7 @@ export function restore(
     const message = describeRestore(told, 'did', dayOf(new Date()), words).join(' ');
     dispatch(showToast(message));
     // Its prompt waits for the user, which Today must not.
-    void dispatch(orToast(setUpReminders(effects, message)));
+    void dispatch(orToast(setUpReminders(effects, message), SCHEDULING));
     return null;
   };
 }

@@ -8,6 +8,8 @@ import { formOpened } from './session';
 export interface ToastContent {
   message: string;
   kind?: 'notice' | 'failure';
+  /** What it is about, so that it can be taken down once it is no longer true. */
+  subject?: string;
   undo?: Thunk<Promise<unknown>>;
   /** Where the toast's subject is, and what to say on any screen that does not show it. */
   elsewhere?: { path: string; message: string };
@@ -68,6 +70,14 @@ export function dismissToast(id: string): Thunk<void> {
   };
 }
 
+export function dismissToastsOn(subject: string): Thunk<void> {
+  return (dispatch, getState) => {
+    for (const toast of getState().toasts) {
+      if (toast.subject === subject) dispatch(dismissToast(toast.id));
+    }
+  };
+}
+
 export function addToast(content: ToastContent): Thunk<void> {
   return (dispatch) => {
     const id = nanoid();
@@ -85,12 +95,12 @@ export function offerUndo(message: string, undo: Thunk<Promise<unknown>>): Thunk
 }
 
 /** Runs an action that has no form to show its failure in, and shows it as a toast. */
-export function orToast(action: Thunk<Promise<unknown>>): Thunk {
+export function orToast(action: Thunk<Promise<unknown>>, subject?: string): Thunk {
   return async (dispatch) => {
     try {
       await dispatch(action);
     } catch (error) {
-      dispatch(showToast(explainFailure(error, i18n.t), 'failure'));
+      dispatch(addToast({ message: explainFailure(error, i18n.t), kind: 'failure', subject }));
     }
   };
 }

@@ -1,7 +1,7 @@
 import type { TFunction } from 'i18next';
 import type { Day, HbiSnapshot } from '@/types/records';
 import { doubtsOf, mayBeTooLow, missingParts, pointsSoFar, standingOf } from '@/utils/hbi';
-import { capitalise, listOf } from './phrases';
+import { capitalise } from './phrases';
 
 /** A day's points, with a * if they may be too low, or a dash if no part was recorded. */
 export function markedScore(snapshot: HbiSnapshot, today: Day): string {
@@ -18,9 +18,9 @@ export function nameScore(snapshot: HbiSnapshot, today: Day, t: TFunction): stri
   return unfinished && standing !== 'incomplete' ? t('hbi.bandSoFar', { band }) : band;
 }
 
-/** Why a day's score may be too low. Empty if it is not in doubt. */
-export function describeDoubts(snapshot: HbiSnapshot, today: Day, t: TFunction): string {
-  return listOf(doubtsOf(snapshot, today).map((doubt) => t(`hbi.doubt.${doubt}`)));
+/** A low score with no warning sign is said, in small type, to be in the remission range. */
+export function isInRemissionRange(snapshot: HbiSnapshot, today: Day): boolean {
+  return standingOf(snapshot, today) === 'low' && snapshot.warningSigns.length === 0;
 }
 
 /** The small type under `nameScore`: what the day still needs, or how far to trust its total. */
@@ -28,7 +28,7 @@ export function explainScore(snapshot: HbiSnapshot, today: Day, t: TFunction): s
   const missing = missingParts(snapshot).map((part) => t(`hbi.question.${part}`));
   if (missing.length > 0) return t('hbi.stillToAnswer', { parts: missing.join(', ') });
 
-  const inRange = standingOf(snapshot, today) === 'low' && snapshot.warningSigns.length === 0;
+  const inRange = isInRemissionRange(snapshot, today);
   // While the day lasts, "so far" has already said that the score may be too low.
   const reasons = doubtsOf(snapshot, today)
     .flatMap((doubt) => (doubt === 'dayNotOver' ? [] : t(`hbi.doubt.${doubt}`)))

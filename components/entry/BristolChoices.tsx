@@ -34,7 +34,11 @@ export const BristolChoices = memo(function BristolChoices(
             {group === 'loose' && `  ${t('entry.bowel.looseCounts')}`}
           </AppText>
           {BRISTOL_GROUPS[group].map((type) => (
-            <Revealed key={type} on={type === props.value} always={props.showWhatFollows}>
+            <Revealed
+              key={type}
+              on={type === props.value}
+              extent={props.showWhatFollows ? 'always' : 'top'}
+            >
               <ChoiceRow
                 testID={`bristol-${type}`}
                 role="radio"

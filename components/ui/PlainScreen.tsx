@@ -1,7 +1,8 @@
 import type { ReactElement, ReactNode } from 'react';
-import { ScrollView, View } from 'react-native';
+import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { COLUMN_WIDTH, space } from '@/constants/tokens';
+import { RevealingScroll } from './RevealingScroll';
 import { SheetHost } from './SheetHost';
 import { themedStyles } from './theme';
 
@@ -12,7 +13,7 @@ export function PlainScreen({ children }: { children: ReactNode }): ReactElement
   return (
     <SheetHost>
       <View role="main" style={[styles.page, { paddingTop: top, paddingBottom: bottom }]}>
-        <ScrollView contentContainerStyle={styles.content}>{children}</ScrollView>
+        <RevealingScroll contentContainerStyle={styles.content}>{children}</RevealingScroll>
       </View>
     </SheetHost>
   );

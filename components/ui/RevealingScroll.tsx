@@ -21,35 +21,44 @@ import {
 import { space } from '@/constants/tokens';
 import { isStrayTouch } from './doubleTap';
 
-/** `always` scrolls to the view even if it can be seen, to show what follows it. */
-type Reveal = (view: HostInstance | null, always?: boolean) => void;
+/**
+ * How a view is brought into view. `top` puts it at the top if it is hidden, and `always` even if it
+ * is not, to show what follows it. `just` scrolls no further than it must.
+ */
+type Extent = 'top' | 'always' | 'just';
+type Reveal = (view: HostInstance | null, extent?: Extent) => void;
 
 const RevealContext = createContext<Reveal>(() => {});
 
 interface RevealingScrollProps extends Pick<ScrollViewProps, 'contentContainerStyle' | 'children'> {
+  /** How much of its foot lies under something else. */
+  covered?: number;
   onOffset?: (y: number) => void;
   scrollRef?: RefObject<ScrollView | null>;
 }
 
 /** A scroll view that brings a `Revealed` child, or the field being typed in, into view. */
 export function RevealingScroll(props: RevealingScrollProps): ReactElement {
-  const { scrollRef, onOffset, contentContainerStyle, children } = props;
+  const { scrollRef, covered = 0, onOffset, contentContainerStyle, children } = props;
   const ownRef = useRef<ScrollView>(null);
   const scroll = scrollRef ?? ownRef;
   const frame = useRef<View>(null);
   const offset = useRef(0);
 
   const reveal = useCallback<Reveal>(
-    (view, always) =>
+    (view, extent = 'top') =>
       frame.current?.measureInWindow((_x, frameTop, _width, frameHeight) =>
         view?.measureInWindow((_left, top, _viewWidth, height) => {
+          const hiddenBy = top + height - (frameTop + frameHeight - covered);
           // A long note starts above the frame, and going to its top would lose the cursor.
-          if (!always && (top < frameTop || top + height <= frameTop + frameHeight)) return;
-          const y = offset.current + top - frameTop - space.xl;
+          if (extent !== 'always' && (top < frameTop || hiddenBy <= 0)) return;
+          const toTop = top - frameTop - space.xl;
+          const y =
+            offset.current + (extent === 'just' ? Math.min(toTop, hiddenBy + space.sm) : toTop);
           scroll.current?.scrollTo({ y: Math.max(0, y), animated: false });
         }),
       ),
-    [scroll],
+    [scroll, covered],
   );
 
   // iOS leaves a multiline field under the keyboard.
@@ -66,6 +75,7 @@ export function RevealingScroll(props: RevealingScrollProps): ReactElement {
         <ScrollView
           ref={scroll}
           tabIndex={process.env.EXPO_OS === 'web' ? 0 : undefined}
+          contentContainerStyle={styles.fill}
           keyboardShouldPersistTaps="handled"
           scrollEventThrottle={16}
           onScroll={({ nativeEvent }) => {
@@ -84,21 +94,21 @@ export function RevealingScroll(props: RevealingScrollProps): ReactElement {
 }
 
 interface RevealedProps extends ViewProps {
-  /** Read once, as the screen opens. */
+  /** Read once, as it first appears. */
   on: boolean;
-  always?: boolean;
+  extent?: Extent;
 }
 
-/** Is scrolled into view as its screen opens. */
-export function Revealed({ on, always, ...view }: RevealedProps): ReactElement {
+/** Is scrolled into view as it first appears. */
+export function Revealed({ on, extent, ...view }: RevealedProps): ReactElement {
   const reveal = use(RevealContext);
   const self = useRef<View>(null);
   const [pending, setPending] = useState(on);
   const onLayout = (): void => {
-    reveal(self.current, always);
+    reveal(self.current, extent);
     setPending(false);
   };
   return <View ref={self} onLayout={pending ? onLayout : undefined} {...view} />;
 }
 
-const styles = StyleSheet.create({ frame: { flex: 1 } });
+const styles = StyleSheet.create({ frame: { flex: 1 }, fill: { flexGrow: 1 } });

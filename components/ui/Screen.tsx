@@ -1,6 +1,6 @@
 import { router, useIsFocused } from 'expo-router';
 import { useState, type ReactElement, type ReactNode, type RefObject } from 'react';
-import { KeyboardAvoidingView, ScrollView, View, type ViewProps } from 'react-native';
+import { KeyboardAvoidingView, View, type ScrollView, type ViewProps } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { COLUMN_WIDTH, DOCK_HEIGHT, space } from '@/constants/tokens';
 import { useTextScale } from '@/device/textSize';
@@ -86,12 +86,12 @@ export function TabScreen(props: TabScreenProps): ReactElement {
         <View style={[styles.column, styles.pinned, narrow && styles.narrow]}>{titleRow}</View>
       )}
       <View style={styles.page}>
-        <ScrollView
-          onScroll={({ nativeEvent }) => {
+        <RevealingScroll
+          covered={dock}
+          onOffset={(offset) => {
             onUse?.();
-            onOffset(nativeEvent.contentOffset.y);
+            onOffset(offset);
           }}
-          scrollEventThrottle={100}
           contentContainerStyle={[
             styles.column,
             styles.tab,
@@ -102,7 +102,7 @@ export function TabScreen(props: TabScreenProps): ReactElement {
           {!pinned && titleRow}
           {children}
           <ToastClearance />
-        </ScrollView>
+        </RevealingScroll>
         <Toasts bottom={dock} onTop={toastsOnTop} shownPath={props.shownPath} />
       </View>
     </TabPage>

@@ -3,11 +3,11 @@ import type { WarningSign } from '@/constants/scales';
 import type { Day, DayRange, DiaryDay } from '@/types/records';
 import { DAY_FIGURES, lastDaysRecorded, type DayFigure } from '@/utils/dayFigures';
 import { countDays, shiftDay } from '@/utils/days';
-import { pointsSoFar, standingOf } from '@/utils/hbi';
+import { doubtsOf, pointsSoFar, standingOf } from '@/utils/hbi';
 import { formatDay } from '@/wording/dateFormats';
 import { describeSilence, nameSign, otherFindings } from '@/wording/describeFindings';
-import { describeDoubts, markedScore, nameScore } from '@/wording/describeScore';
-import { firstFew, shortDate } from '@/wording/phrases';
+import { isInRemissionRange, markedScore, nameScore } from '@/wording/describeScore';
+import { firstFew, listOf, shortDate } from '@/wording/phrases';
 import { cellHeight, rowOf, smallPrint, tableOf, type Block, type Table } from './blocks';
 import { isSignShown, type Report } from './context';
 import { tag, tagWith, type Content } from './html';
@@ -96,6 +96,16 @@ function findingsOf(
   return [text, tag(signs.length > 0 ? 'span.warning' : 'b', text)];
 }
 
+/** What a score's * stands for. Empty if it has none. */
+function doubtsAbout({ snapshot }: DiaryDay, { t, summary: { today } }: Report): string {
+  const reasons = doubtsOf(snapshot, today).map((doubt) =>
+    t(doubt === 'noMass' ? 'reports.page.massNotAnswered' : `hbi.doubt.${doubt}`),
+  );
+  if (reasons.length === 0) return '';
+  const range = isInRemissionRange(snapshot, today) ? ` (${t('hbi.remissionRange')})` : '';
+  return `* ${listOf(reasons)}${range}`;
+}
+
 const wideRow = (text: Content, { table, span }: Layout): Block =>
   rowOf(table, tagWith(span, 'td', text), TEXT.small.line);
 
@@ -135,13 +145,13 @@ export function dayTable(report: Report): Block[] {
   const dayRow = (day: DiaryDay): Block => {
     const [findings, html] = findingsOf(day, report);
     const isScored = sections.includes('hbi') && pointsSoFar(day.snapshot) !== null;
-    const doubts = isScored ? describeDoubts(day.snapshot, summary.today, t) : '';
+    const doubts = isScored ? doubtsAbout(day, report) : '';
     const cells = [
       tag('td', dateOf(day.day)),
       numberCells(day, layout, report),
-      tag('td', html, doubts && tag('div.muted', `* ${doubts}`)),
+      tag('td', html, doubts && tag('div.muted', doubts)),
     ];
-    const text = [findings, doubts && `* ${doubts}`].filter(Boolean).join('\n');
+    const text = [findings, doubts].filter(Boolean).join('\n');
     return rowOf(layout.table, cells, cellHeight(text, layout.lastWidth, TEXT.small));
   };
   const emptyRow = ({ start, end }: DayRange): Block => {
