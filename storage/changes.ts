@@ -7,12 +7,11 @@ import { noRecords } from '@/utils/records';
 import { Refusal } from '@/utils/refusal';
 import { stampAfter } from '@/utils/stamps';
 import { checkEntry } from '@/utils/validation';
-import { read, write, type Db } from './database';
+import { write, type Db } from './database';
 import { clearDeletion, recordDeletion } from './deletions';
 import { putDraft } from './drafts';
 import { putRecords } from './records';
-import { putStatement } from './rows';
-import { dailyAssessments, hbiSnapshots, RECORD_TABLES } from './schema';
+import { dailyAssessments, RECORD_TABLES } from './schema';
 import { rescoreDay } from './snapshots';
 import { validItem } from './validation';
 
@@ -138,12 +137,7 @@ export function revertChanges(changes: Change[]): Promise<Committed> {
   });
 }
 
-/** Readies what a one-tap log writes, so that the first after a start is as quick as the rest. */
-export function prepareForTaps(): Promise<void> {
-  const { bowelMovements, painReadings } = RECORD_TABLES;
-  return read(async ({ connection }) => {
-    for (const table of [bowelMovements, painReadings, dailyAssessments, hbiSnapshots]) {
-      await connection.prepare(putStatement(table, 1));
-    }
-  });
+/** Loads the validation, which Metro would otherwise do during the first save. */
+export function loadValidation(): unknown {
+  return validItem;
 }

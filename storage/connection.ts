@@ -26,8 +26,6 @@ const SALVAGE_PRAGMAS = `
 export interface Connection {
   /** Runs one statement and returns its rows as lists of values. */
   query(sql: string, params?: SQLiteBindValue[]): Promise<unknown[][]>;
-  /** Compiles a statement ahead of its first use. */
-  prepare(sql: string): Promise<void>;
   exec(sql: string): Promise<void>;
   transaction<Result>(job: () => Promise<Result>): Promise<Result>;
   close(): Promise<void>;
@@ -52,9 +50,6 @@ async function open(prepare: (connection: Connection) => Promise<void>): Promise
       } finally {
         if (!statements.has(sql)) await statement.finalizeAsync().catch(ignore);
       }
-    },
-    async prepare(sql) {
-      if (!statements.has(sql)) statements.set(sql, await database.prepareAsync(sql));
     },
     exec: (sql) => database.execAsync(sql),
     async transaction(job) {

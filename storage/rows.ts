@@ -6,7 +6,7 @@ import type { Db } from './database';
 const ROWS_PER_STATEMENT = 500;
 
 /** Drizzle's builder takes seconds over a whole diary, so this is written from its columns. */
-export function putStatement(table: SQLiteTable, rowCount: number): string {
+function putStatement(table: SQLiteTable, rowCount: number): string {
   const names = Object.values(getTableColumns(table)).map(({ name }) => name);
   const slots = Array(rowCount).fill(`(${names.map(() => '?').join()})`);
   return `INSERT OR REPLACE INTO ${getTableName(table)} (${names.join()}) VALUES ${slots.join()}`;

@@ -1,5 +1,5 @@
 import type { BristolType, PainRegion, PainScore } from '@/constants/scales';
-import { commitChanges, prepareForTaps } from '@/storage/changes';
+import { commitChanges } from '@/storage/changes';
 import type { Entry, EntryOf } from '@/types/entry';
 import type { DayRow } from '@/utils/dayRows';
 import { createJobQueue } from '@/utils/jobQueue';
@@ -10,16 +10,13 @@ import { showCommitted, undoChanges } from './entries';
 import { followUpOffered } from './followUps';
 import { orToast } from './toasts';
 
+export { loadValidation } from '@/storage/changes';
+
 const queue = createJobQueue();
 
 /** Taps take turns, so that Urgent builds on a Blood that is still being written. */
 function inTurn(action: Thunk): Thunk {
   return (dispatch) => queue(() => dispatch(orToast(action)));
-}
-
-/** A failure here is met again by the tap itself, which reports it. */
-export function warmUpLogging(): void {
-  prepareForTaps().catch(() => {});
 }
 
 /** Logs a row's entries in one change, and has the row offer its follow-ups. */

@@ -6,7 +6,7 @@ import { LoadingOrRetry } from '@/components/ui/LoadingOrRetry';
 import { space } from '@/constants/tokens';
 import { useDayQuery } from '@/store/api';
 import { useToday, useWording } from '@/store/hooks';
-import { warmUpLogging } from '@/store/quickLog';
+import { loadValidation } from '@/store/quickLog';
 import type { Day } from '@/types/records';
 import { checksOf, pointsOfRow } from '@/utils/dayRows';
 import { entriesShown } from '@/utils/entries';
@@ -37,7 +37,7 @@ export function DayView({ day: wanted, onOpenDay, note, children }: DayViewProps
   const query = useDayQuery(wanted);
   // The entries lie under the fold, so the rows are painted first.
   const painted = useDeferredValue(true, false);
-  useEffect(() => void (painted && warmUpLogging()), [painted]);
+  useEffect(() => void (painted && loadValidation()), [painted]);
   if (!query.data || query.isError) return <LoadingOrRetry query={query} />;
 
   const { day, records, snapshot } = query.data;

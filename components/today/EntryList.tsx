@@ -3,6 +3,7 @@ import { View } from 'react-native';
 import { EntryPicture } from '@/components/entry/EntryPicture';
 import { openStoredEntry } from '@/components/entry/openEntry';
 import { AppText, Eyebrow } from '@/components/ui/AppText';
+import { FixedRow } from '@/components/ui/SwipeLeft';
 import { SwipeToDelete } from '@/components/ui/SwipeToDelete';
 import { themedStyles } from '@/components/ui/theme';
 import { useLargeText } from '@/components/ui/useLargeText';
@@ -71,9 +72,11 @@ export function EntryList({ entries }: { entries: Entry[] }): ReactElement {
         <Eyebrow>{t('today.entries')}</Eyebrow>
       </View>
       {entries.length === 0 ? (
-        <AppText tone="muted" style={styles.empty}>
-          {t('today.empty')}
-        </AppText>
+        <FixedRow>
+          <AppText tone="muted" style={styles.empty}>
+            {t('today.empty')}
+          </AppText>
+        </FixedRow>
       ) : (
         <View style={styles.list}>
           {[...timed, ...dated].map((entry) => (

@@ -31,3 +31,8 @@ export function SwipeLeft(props: SwipeLeftProps): ReactElement {
     </ReanimatedSwipeable>
   );
 }
+
+/** Does not move. The first row to be drawn sets up swiping, and this spares a later one the wait. */
+export function FixedRow({ children }: { children: ReactNode }): ReactElement {
+  return <ReanimatedSwipeable enabled={false}>{children}</ReanimatedSwipeable>;
+}

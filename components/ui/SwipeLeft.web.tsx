@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { MOTION_MS } from '@/constants/tokens';
 import type { SwipeLeftProps } from './SwipeLeft';
 
-export { Fragment as GestureRoot } from 'react';
+export { Fragment as FixedRow, Fragment as GestureRoot } from 'react';
 
 /** A pointer that has moved less than this is still a tap. */
 const TAP_SLOP = 10;
