@@ -1,5 +1,4 @@
-import { and, desc, getTableColumns, getTableName, lte, ne } from 'drizzle-orm';
-import type { SQLiteColumn } from 'drizzle-orm/sqlite-core';
+import { and, desc, lte, ne } from 'drizzle-orm';
 import { RECORD_LISTS } from '@/constants/kinds';
 import type { PainRegion } from '@/constants/scales';
 import type { Day, DayRange, DiaryDay, DiaryRecords, Instant } from '@/types/records';
@@ -7,41 +6,21 @@ import { instantsOf, shiftDay } from '@/utils/days';
 import { blankDay, scoreDays } from '@/utils/hbi';
 import { noRecords } from '@/utils/records';
 import type { Db } from './database';
-import { putRows } from './rows';
+import { putRows, rowsAsJson } from './rows';
 import { painReadings, RECORD_TABLES } from './schema';
 
 /** No two time zones are further apart than this. */
 const ZONE_SPAN_DAYS = 2;
 
-/** The fields that put a list in time order, whichever of them it has. */
-const ORDER = ['occurredAt', 'date', 'recordedAt', 'id'];
+/** A timed record is also read for the day that it was logged on, in case travel took it from there. */
+const TIME_IN_RANGE = `occurred_at BETWEEN ?5 AND ?6
+  AND (occurred_at >= ?3 AND occurred_at < ?4 OR logged_on BETWEEN ?1 AND ?2)`;
 
-const LISTS = RECORD_LISTS.map((name) => {
-  const rank = (field: string): number => [...ORDER, field].indexOf(field);
-  const columns = Object.entries<SQLiteColumn>(getTableColumns(RECORD_TABLES[name]));
-  return { name, columns: columns.sort(([a], [b]) => rank(a) - rank(b)) };
-});
-
-/**
- * One statement reads all five tables, since each statement is three round trips to SQLite's
- * thread. A row starts with the number of its list. A timed record is also read for the day that
- * it was logged on, which is how a day knows what a change of time zone took from it.
- */
-function selectAll(): string {
-  const width = Math.max(...LISTS.map(({ columns }) => columns.length));
-  const selects = LISTS.map(({ name, columns }, list) => {
-    const table = RECORD_TABLES[name];
-    const names = Array.from({ length: width }, (_, index) => columns[index]?.[1].name ?? 'NULL');
-    const inRange =
-      'date' in table
-        ? 'date BETWEEN ?1 AND ?2'
-        : `occurred_at BETWEEN ?5 AND ?6
-           AND (occurred_at >= ?3 AND occurred_at < ?4 OR logged_on BETWEEN ?1 AND ?2)`;
-    return `SELECT ${list}, ${names.join()} FROM ${getTableName(table)} WHERE ${inRange}`;
-  });
-  return `${selects.join(' UNION ALL ')} ORDER BY 1, 2, 3, 4`;
-}
-const SELECT_ALL = selectAll();
+/** One statement reads every list, since each statement is up to three round trips to SQLite. */
+const SELECT_ALL = `SELECT ${RECORD_LISTS.map((list) => {
+  const table = RECORD_TABLES[list];
+  return `(${rowsAsJson(table, 'date' in table ? 'date BETWEEN ?1 AND ?2' : TIME_IN_RANGE)})`;
+}).join()}`;
 
 function boundsOf(range: DayRange | undefined): string[] {
   // Text that sorts before and after every date and instant.
@@ -56,17 +35,10 @@ function boundsOf(range: DayRange | undefined): string[] {
 }
 
 async function selectRecords(db: Db, range?: DayRange): Promise<DiaryRecords> {
+  const [lists] = await db.connection.query(SELECT_ALL, boundsOf(range));
   const records = noRecords();
-  for (const row of await db.connection.query(SELECT_ALL, boundsOf(range))) {
-    const { name, columns } = LISTS[row[0] as number];
-    const record: Record<string, unknown> = {};
-    columns.forEach(([field, column], index) => {
-      const value = row[index + 1];
-      record[field] = value === null ? null : column.mapFromDriverValue(value);
-    });
-    // RECORD_TABLES is checked against the records' types.
-    (records[name] as object[]).push(record);
-  }
+  // RECORD_TABLES is checked against the records' types.
+  RECORD_LISTS.forEach((list, index) => (records[list] = JSON.parse(lists[index] as string)));
   return records;
 }
 

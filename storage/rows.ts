@@ -5,6 +5,27 @@ import type { Db } from './database';
 
 const ROWS_PER_STATEMENT = 500;
 
+/** The fields that put a table in time order, whichever of them it has. */
+const ORDER = ['occurredAt', 'date', 'recordedAt', 'id', 'key'];
+
+function asJson(column: SQLiteColumn): string {
+  const { name, dataType } = column;
+  if (dataType === 'boolean')
+    return `json(CASE ${name} WHEN 1 THEN 'true' WHEN 0 THEN 'false' END)`;
+  // JSON alone would round it to 15 digits.
+  if (column.getSQLType() === 'real') return `json(quote(${name}))`;
+  return dataType === 'json' ? `json(${name})` : name;
+}
+
+/** SQL for a table's rows as one JSON list, which leaves SQLite several times faster than rows do. */
+export function rowsAsJson(table: SQLiteTable, where = 'true'): string {
+  const columns: Record<string, SQLiteColumn> = getTableColumns(table);
+  const fields = Object.entries(columns).map(([field, column]) => `'${field}', ${asJson(column)}`);
+  const order = ORDER.filter((field) => field in columns).map((field) => columns[field].name);
+  return `SELECT json_group_array(json_object(${fields.join()}))
+    FROM (SELECT * FROM ${getTableName(table)} WHERE ${where} ORDER BY ${order.join() || 1})`;
+}
+
 /** Drizzle's builder takes seconds over a whole diary, so this is written from its columns. */
 function putStatement(table: SQLiteTable, rowCount: number): string {
   const names = Object.values(getTableColumns(table)).map(({ name }) => name);

@@ -48,16 +48,14 @@ function answersOf(assessment: DailyAssessment): DailyEntry[] {
 
 /** A day's assessment that holds these answers, and no others. */
 export function assessmentOf(date: Day, answers: DailyEntry[]): DailyAssessment {
-  const assessment = { date } as DailyAssessment;
+  const assessment: Record<string, unknown> = { date };
   for (const kind of DAILY_KINDS) {
     const { answer } = KINDS[kind];
     const given = findEntry(answers, kind);
-    Object.assign(assessment, {
-      [answer]: given?.value ?? null,
-      [`${answer}At`]: given?.updatedAt ?? null,
-    });
+    assessment[answer] = given?.value ?? null;
+    assessment[`${answer}At`] = given?.updatedAt ?? null;
   }
-  return assessment;
+  return assessment as unknown as DailyAssessment;
 }
 
 /** Records as rows: first those that belong to a whole day, then the timed ones in order. */

@@ -29,7 +29,7 @@ test('each day has a row that names its complications, and a run of empty days i
       'Wed 25 Feb 2026: nothing recorded for these columns',
       'Thu 26 Feb 2026 9 Moderate 1 1 1 0 1 8 2 ! abscess, dubious mass, arthralgia',
       'Fri 27 Feb 2026 to Sun 1 Mar 2026: nothing recorded for these columns (3 days)',
-      'Mon 2 Mar 2026 0* Low score – – – – – – 0 no mass * Pain not recorded, stools not recorded, complications not answered',
+      'Mon 2 Mar 2026 0* Low score – – – – – – 0 no mass * Pain not recorded, stools not recorded, complications not answered (remission range)',
       'Tue 3 Mar 2026 2* Incomplete 2 2 0 0 0 – – – * Day not over, well-being not answered',
     ].join(' '),
   );

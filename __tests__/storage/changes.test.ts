@@ -1,3 +1,5 @@
+import * as fc from 'fast-check';
+import { KG_PER_LB } from '@/utils/weight';
 import { commitChange, revertChange } from '../support/changes';
 import { commitChanges, revertChanges } from '@/storage/changes';
 import { closeDatabase, read, write } from '@/storage/database';
@@ -180,6 +182,15 @@ test('every field of every kind comes back as it was saved', async () => {
       updatedAt: `${DAY}T14:00:00.000Z`,
     });
   }
+});
+
+test('a weight comes back to its last digit', async () => {
+  const kgs = fc.sample(fc.double({ min: 20, max: 300, noNaN: true }), { seed: 7, numRuns: 300 });
+  const pounds = Array.from({ length: 600 }, (_, at) => (45 + at + (at % 10) / 10) * KG_PER_LB);
+  const entries = [...kgs, ...pounds].map((kg) => weight(DAY, kg));
+  await write((db) => putRecords(db, recordsOf(entries)));
+  const stored = (await storedRecords()).weightEntries.map(({ kg }) => kg);
+  expect(stored.sort()).toEqual([...kgs, ...pounds].sort());
 });
 
 test('several entries are one change: all or none, with one undo', async () => {

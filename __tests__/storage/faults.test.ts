@@ -87,7 +87,7 @@ test('a failure at any step of a migration leaves the old database', async () =>
     let seen = 0;
     // From this step on, as on a disk that stays full.
     disk.onStatement = (sql) => {
-      if (sql !== 'ROLLBACK' && !sql.includes('UNION ALL') && ++seen >= step) {
+      if (sql !== 'ROLLBACK' && !sql.includes('json_group_array') && ++seen >= step) {
         throw new Error('database or disk is full');
       }
     };

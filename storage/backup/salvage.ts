@@ -7,7 +7,7 @@ import { Refusal } from '@/utils/refusal';
 import type { Connection } from '../connection';
 import { readDamaged } from '../database';
 import { ITEM_SCHEMAS, preferencesSchema } from '../validation';
-import { BACKUP_LISTS, BACKUP_TABLES, itemOfRow, keyColumnOf, timeColumnOf } from './tables';
+import { BACKUP_LISTS, BACKUP_TABLES, itemsOfRows, keyColumnOf, timeColumnOf } from './tables';
 import { upgradeBackup } from './upgrade';
 
 type Key = string | number;
@@ -76,7 +76,7 @@ function itemOf(list: BackupList, names: string[], row: Row, version: number): u
   } catch {
     return undefined;
   }
-  const file = { [list]: [itemOfRow(list, fields)] };
+  const file = { [list]: itemsOfRows(list, [fields]) };
   const [item] = upgradeBackup(file, version)[list] as unknown[];
   return ITEM_SCHEMAS[list].safeParse(item).data;
 }

@@ -22,8 +22,8 @@ export function timeColumnOf(table: SQLiteTable): SQLiteColumn | undefined {
   return columns.occurredAt ?? columns.date;
 }
 
-/** A row as a backup holds it. Notification ids belong to one phone, and a sample is only its id. */
-export function itemOfRow(list: BackupList, row: Record<string, unknown>): unknown {
-  const { notificationIds, ...fields } = row;
-  return list === 'importedSampleIds' ? row.externalId : fields;
+/** Rows as a backup holds them. Notification ids belong to one phone, and a sample is only its id. */
+export function itemsOfRows(list: BackupList, rows: Record<string, unknown>[]): unknown[] {
+  if (list === 'reminders') return rows.map(({ notificationIds, ...reminder }) => reminder);
+  return list === 'importedSampleIds' ? rows.map(({ externalId }) => externalId) : rows;
 }
