@@ -1,4 +1,5 @@
 import { fireEvent, screen } from 'expo-router/testing-library';
+import { ScrollView } from 'react-native';
 import {
   comeToForeground,
   launchAndOnboard,
@@ -37,7 +38,9 @@ describe('an earlier day left on Today', () => {
 
   test('stays while it is used, or under a form, and goes after ten idle minutes', async () => {
     await wait(9 * MINUTE);
-    fireEvent.scroll(shown('hbi-card'), { nativeEvent: { contentOffset: { y: 40 } } });
+    fireEvent.scroll(screen.UNSAFE_getByType(ScrollView), {
+      nativeEvent: { contentOffset: { y: 40 } },
+    });
     await wait(9 * MINUTE);
     await tap('part-pain');
     await wait(30 * MINUTE);

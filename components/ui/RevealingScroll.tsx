@@ -1,3 +1,4 @@
+import { useNavigation } from 'expo-router';
 import {
   createContext,
   use,
@@ -37,7 +38,7 @@ interface RevealingScrollProps extends Pick<ScrollViewProps, 'contentContainerSt
   scrollRef?: RefObject<ScrollView | null>;
 }
 
-/** A scroll view that brings a `Revealed` child, or the field being typed in, into view. */
+/** A scroll view that can bring a child into view. */
 export function RevealingScroll(props: RevealingScrollProps): ReactElement {
   const { scrollRef, covered = 0, onOffset, contentContainerStyle, children } = props;
   const ownRef = useRef<ScrollView>(null);
@@ -61,14 +62,6 @@ export function RevealingScroll(props: RevealingScrollProps): ReactElement {
     [scroll, covered],
   );
 
-  // iOS leaves a multiline field under the keyboard.
-  useEffect(() => {
-    const shown = Keyboard.addListener('keyboardDidShow', () =>
-      reveal(TextInput.State.currentlyFocusedInput()),
-    );
-    return () => shown.remove();
-  }, [reveal]);
-
   return (
     <RevealContext value={reveal}>
       <View ref={frame} collapsable={false} style={styles.frame}>
@@ -91,6 +84,20 @@ export function RevealingScroll(props: RevealingScrollProps): ReactElement {
       </View>
     </RevealContext>
   );
+}
+
+/** Brings the field being typed in into view, since iOS leaves a multiline one under the keyboard. */
+export function RevealedField(): null {
+  const reveal = use(RevealContext);
+  const navigation = useNavigation();
+  useEffect(() => {
+    const shown = Keyboard.addListener('keyboardDidShow', () => {
+      // A screen that lies behind the form must stay where it is.
+      if (navigation.isFocused()) reveal(TextInput.State.currentlyFocusedInput());
+    });
+    return () => shown.remove();
+  }, [navigation, reveal]);
+  return null;
 }
 
 interface RevealedProps extends ViewProps {

@@ -7,7 +7,7 @@ import { useTextScale } from '@/device/textSize';
 import { useWording } from '@/store/hooks';
 import { IconButton } from './Button';
 import { AppText } from './AppText';
-import { RevealingScroll } from './RevealingScroll';
+import { RevealedField, RevealingScroll } from './RevealingScroll';
 import { Row } from './Row';
 import { themedStyles } from './theme';
 import { TOAST_SPACE, Toasts, useToasts } from './Toasts';
@@ -180,6 +180,7 @@ export function SubScreen(props: SubScreenProps): ReactElement {
             ]}
           >
             {props.children}
+            <RevealedField />
             <ToastClearance />
           </RevealingScroll>
         )}
