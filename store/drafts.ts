@@ -1,6 +1,5 @@
 import { read, write } from '@/storage/database';
-import { readDraftKeys } from '@/storage/draftList';
-import { putDraft, readDraft } from '@/storage/drafts';
+import { putDraft, readDraft, readDraftKeys } from '@/storage/drafts';
 import type { Thunk } from '.';
 import { diaryApi, fromStorage } from './api';
 

@@ -94,3 +94,12 @@ test.each([
   setZone('Pacific/Auckland');
   expect(await nights()).toEqual([true, false, false, false]);
 });
+
+test('the upgrade from format 2 drops the draft of a deleted note, and keeps the others', async () => {
+  const old = new globalThis.SQL.Database(new Uint8Array(fixture('diary-v2.db')));
+  old.exec(`INSERT INTO deletions VALUES ('note-gone', '2026-03-03T15:00:00.000Z');
+    DELETE FROM drafts; INSERT INTO drafts VALUES ('note-gone', '{}'), ('new-note', '{}')`);
+  disk.bytes = old.export();
+  await storedTotals();
+  expect(disk.rows('SELECT key FROM drafts')).toEqual([['new-note']]);
+});

@@ -9,6 +9,8 @@ const TABLES = `
     CHECK ((no_movement_at IS NULL) = (no_movement IS NULL));
 
   ALTER TABLE notes ADD pinned INTEGER NOT NULL DEFAULT 0 CHECK (pinned IN (0, 1));
+  -- Format 2 kept what was half typed over a note after the note was deleted.
+  DELETE FROM drafts WHERE key IN (SELECT key FROM deletions);
 
   -- Without a zone, the snapshots are built afresh as the diary opens.
   DELETE FROM snapshot_zone;
