@@ -73,8 +73,8 @@ const READS: Record<keyof typeof EXAMPLES, { cover: string[]; screen: string[]; 
     },
     twoFlares: {
       cover: [
-        '1 13 Oct 2025 Calprotectin 840',
-        '4 6 Jan Adalimumab started',
+        '1. 13 Oct 2025 Calprotectin 840',
+        '4. 6 Jan Adalimumab started',
         'Arthralgia: 19 days (last 5 Jan)',
       ],
       screen: [
@@ -127,7 +127,7 @@ test('a full cover gives up its comment and then its pins, but never its chart',
   const html = reportOf(diary, 366, { label: 'W'.repeat(60), comment: 'Ask' }, wordingOf('en-US'));
   const [cover, next] = pagesOf(html);
   expect(cover).toMatch(/Harvey-Bradshaw Index Whole range.*continues on the next page/);
-  expect(next).toMatch(/Pinned notes 1 Feb 27 Scan.*Patient’s comment Ask/);
+  expect(next).toMatch(/Pinned notes 1\. Feb 27 Scan.*Patient’s comment Ask/);
 });
 
 test('an unanswered question is a dash, and is never called none', () => {

@@ -101,14 +101,16 @@ test('with Weight not ticked, no heading names it', () => {
 test('the cover lists the newest five pins, and each pin and note is inside once, in full', () => {
   const pins = Array.from({ length: 30 }, (_, at) => `pin${at}`);
   const [cover, ...inside] = pagesOf(html(diary({ pins })));
-  expect(cover).toMatch(/1 26 Feb pin25 2 26 Feb pin26 .* 5 26 Feb pin29 25 earlier pinned notes/);
+  expect(cover).toMatch(
+    /1\. 26 Feb pin25 2\. 26 Feb pin26 .* 5\. 26 Feb pin29 25 earlier pinned notes/,
+  );
   expect(cover).not.toContain('Bad night');
   expect(inside.join().match(/pin\d+|Bad night/g)).toEqual([...pins, 'Bad night']);
 });
 
 test('pins are listed on the cover even when there is no chart', () => {
   const [cover] = pagesOf(html(diary(), { sections: ['pinnedNotes'] }));
-  expect(cover).toContain('Entries on 1 of 7 days. Pinned notes 1 26 Feb Started budesonide');
+  expect(cover).toContain('Entries on 1 of 7 days. Pinned notes 1. 26 Feb Started budesonide');
 });
 
 test.each([

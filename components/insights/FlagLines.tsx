@@ -5,7 +5,7 @@ import { AppText } from '@/components/ui/AppText';
 import { Tap } from '@/components/ui/Tap';
 import { themedStyles } from '@/components/ui/theme';
 import { useLargeText } from '@/components/ui/useLargeText';
-import { space } from '@/constants/tokens';
+import { corner, space } from '@/constants/tokens';
 import { dayOf } from '@/utils/days';
 import { dateIn, describeEarlierPins, type SummaryWording } from '@/wording/describeSummary';
 
@@ -29,10 +29,14 @@ export function FlagLines({ wording }: { wording: SummaryWording }): ReactElemen
             onPress={() => openStoredEntry({ kind: 'note', ...note })}
             style={[styles.line, stacked ? styles.stacked : styles.beside]}
           >
-            <AppText variant="small" tone="muted">
-              <AppText variant="small" strong>{`${number}  `}</AppText>
-              {day}
-            </AppText>
+            <View style={styles.beside}>
+              <AppText variant="caption" strong centred style={styles.flag}>
+                {number}
+              </AppText>
+              <AppText variant="small" tone="muted">
+                {day}
+              </AppText>
+            </View>
             <AppText
               variant="small"
               numberOfLines={stacked ? 2 : 1}
@@ -57,5 +61,14 @@ const useStyles = themedStyles((palette) => ({
   line: { borderBottomWidth: 1, borderColor: palette.line },
   beside: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
   stacked: { paddingVertical: space.sm },
+  // Drawn as on the chart, so that "1" and "7 Feb" are not read as "17 Feb".
+  flag: {
+    minWidth: 19,
+    padding: 3,
+    overflow: 'hidden',
+    borderRadius: corner.pill,
+    color: palette.surface,
+    backgroundColor: palette.text,
+  },
   text: { flex: 1 },
 }));

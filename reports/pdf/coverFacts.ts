@@ -46,7 +46,7 @@ export function flagLines(report: Report): Block[] {
   const lines = report.summary.flags.map(({ occurredAt, text }, at) => ({
     html: tag(
       'div.flag',
-      tag('b', at + 1),
+      tag('b', `${at + 1}.`),
       tag('span.muted', dateIn(report, dayOf(occurredAt))),
       typed('div', text.replace(/\s+/g, ' ')),
     ),
