@@ -1,21 +1,19 @@
-import { sql } from 'drizzle-orm';
+import { getTableName } from 'drizzle-orm';
 import type { Settings } from '@/types/settings';
 import type { Db } from './database';
-import { putRows } from './rows';
+import { putRows, rowsAsJson } from './rows';
 import { ONLY_ROW, settings, snapshotZone } from './schema';
 
 /** The settings and the zone that days are grouped in, with one statement since start-up waits. */
 export async function readSettingsAndZone(
   db: Db,
 ): Promise<{ stored: Settings | null; zone: string | null }> {
-  const [row] = await db
-    .select({ settings, zone: snapshotZone.zone })
-    .from(sql`(SELECT 1)`)
-    .leftJoin(settings, sql`1`)
-    .leftJoin(snapshotZone, sql`1`);
-  if (!row.settings) return { stored: null, zone: row.zone };
-  const { id, ...stored } = row.settings;
-  return { stored, zone: row.zone };
+  const [[rows, zone]] = await db.connection.query(
+    `SELECT (${rowsAsJson(settings)}), (SELECT zone FROM ${getTableName(snapshotZone)})`,
+  );
+  const found: (typeof settings.$inferSelect)[] = JSON.parse(rows as string);
+  const [stored = null] = found.map(({ id, ...rest }) => rest);
+  return { stored, zone: zone as string | null };
 }
 
 /** Applies `patch` over what is stored, or over `defaults`, and returns the result. */
