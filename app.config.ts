@@ -1,6 +1,8 @@
 import type { ExpoConfig } from 'expo/config';
 
 const APP_ID = 'org.crohnsdiary.app';
+/** The stores refuse a number that they have seen, so raise it for each upload. */
+const BUILD_NUMBER = 1;
 
 const NETWORK = ['android.permission.INTERNET', 'android.permission.ACCESS_NETWORK_STATE'];
 /** Added by Expo's template or by libraries, for things that the diary never does. */
@@ -23,9 +25,15 @@ const config: ExpoConfig = {
   orientation: 'portrait',
   userInterfaceStyle: 'automatic',
   icon: './assets/icon.png',
-  ios: { bundleIdentifier: APP_ID, supportsTablet: false },
+  ios: {
+    bundleIdentifier: APP_ID,
+    buildNumber: String(BUILD_NUMBER),
+    supportsTablet: false,
+    config: { usesNonExemptEncryption: false },
+  },
   android: {
     package: APP_ID,
+    versionCode: BUILD_NUMBER,
     allowBackup: false,
     permissions: [
       'android.permission.SCHEDULE_EXACT_ALARM',

@@ -99,6 +99,12 @@ describe.each(['release', 'development'])('a %s build', (variant) => {
     expect(appDelegate).not.toContain('startReactNative');
   });
 
+  test('has one build number for both stores, and declares no encryption of its own', () => {
+    const [ios] = captures(infoPlist(), /CFBundleVersion<\/key>\s*<string>(\d+)/g);
+    expect(captures(file('android/app/build.gradle'), /versionCode (\d+)/g)).toEqual([ios]);
+    expect(infoPlist()).toMatch(/ITSAppUsesNonExemptEncryption<\/key>\s*<false\/>/);
+  });
+
   test('never mirrors its layout', () => {
     expect(manifest()).toContain('android:supportsRtl="false"');
     expect(infoPlist()).toMatch(/ExpoLocalization_supportsRTL<\/key>\s*<false\/>/);
