@@ -14,9 +14,9 @@ export function setTextScale(fontScale: number) {
 }
 
 /** Starts the whole app, on whatever the disk holds. */
-export async function launch() {
+export async function launch(initialUrl = '/') {
   jest.mocked(AppState.addEventListener).mockClear();
-  renderRouter('./app');
+  renderRouter('./app', { initialUrl });
   await wait(50);
 }
 
@@ -26,10 +26,10 @@ export async function launchAndOnboard() {
 }
 
 /** Kills the app and starts it again. */
-export async function relaunch() {
+export async function relaunch(link?: string) {
   screen.unmount();
   await closeDatabase();
-  await launch();
+  await launch(link);
 }
 
 /** Taps each control in turn, far enough apart not to be double taps. */

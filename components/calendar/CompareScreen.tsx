@@ -1,6 +1,7 @@
-import { Redirect, useLocalSearchParams } from 'expo-router';
+import { useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { UnknownLink } from '@/components/navigation/UnknownLink';
 import { HelpLink } from '@/components/today/HelpLink';
 import { Card } from '@/components/ui/Card';
 import { Eyebrow } from '@/components/ui/AppText';
@@ -49,7 +50,7 @@ export function CompareScreen(): ReactElement {
   const { first, second } = useLocalSearchParams();
   const { t } = useWording();
   if (!isDiaryDay(first) || !isDiaryDay(second) || first === second) {
-    return <Redirect href="/calendar" />;
+    return <UnknownLink />;
   }
   return (
     <SubScreen title={t('calendar.compare')}>

@@ -1,12 +1,14 @@
-import { Redirect, useIsFocused, useLocalSearchParams } from 'expo-router';
+import { useIsFocused, useLocalSearchParams } from 'expo-router';
 import { useEffect, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { AddMenu } from '@/components/entry/AddMenu';
+import { UnknownLink } from '@/components/navigation/UnknownLink';
 import { ABOVE_TILES, DayView } from '@/components/today/DayView';
 import { LaterEntries } from '@/components/today/LooseEnds';
 import { Button } from '@/components/ui/Button';
-import { leaveScreen, SubScreen } from '@/components/ui/Screen';
+import { SubScreen } from '@/components/ui/Screen';
 import { useIsNarrow } from '@/components/ui/useIsNarrow';
+import { useLeaveScreen } from '@/components/ui/useLeaveScreen';
 import { space } from '@/constants/tokens';
 import { useToday, useWording } from '@/store/hooks';
 import { dayPath, shiftDay } from '@/utils/days';
@@ -21,14 +23,15 @@ export function DayScreen(): ReactElement {
   const { t, locale } = wording;
   const today = useToday();
   const narrow = useIsNarrow();
+  const leaveScreen = useLeaveScreen();
   const [adding, setAdding] = useState(false);
   // Left open overnight, it would take the morning's answers.
   const [openedOn] = useState(today);
   const outdated = useIsFocused() && openedOn !== today;
   useEffect(() => {
     if (outdated) leaveScreen();
-  }, [outdated]);
-  if (!isDiaryDay(date)) return <Redirect href="/calendar" />;
+  }, [outdated, leaveScreen]);
+  if (!isDiaryDay(date)) return <UnknownLink />;
   return (
     <SubScreen
       title={formatDay(date, 'weekdayMedium', locale)}

@@ -1,5 +1,6 @@
-import { Redirect, useLocalSearchParams } from 'expo-router';
+import { useLocalSearchParams } from 'expo-router';
 import { useState, type ComponentType, type ReactElement } from 'react';
+import { UnknownLink } from '@/components/navigation/UnknownLink';
 import { AppText } from '@/components/ui/AppText';
 import { SubScreen } from '@/components/ui/Screen';
 import { LoadingOrRetry } from '@/components/ui/LoadingOrRetry';
@@ -47,7 +48,7 @@ export function EntryScreen(): ReactElement {
   if (found && !original) setOriginal(found);
 
   if (kind === 'checks') return <DailyForm kind={kind} day={day} original={null} />;
-  if (!ENTRY_KINDS.includes(kind)) return <Redirect href="/" />;
+  if (!ENTRY_KINDS.includes(kind)) return <UnknownLink />;
   if (edit && !original) {
     return (
       <SubScreen title={t(`entry.kind.${kind}`)}>

@@ -1,4 +1,4 @@
-import { router, useIsFocused } from 'expo-router';
+import { useIsFocused } from 'expo-router';
 import { useState, type ReactElement, type ReactNode, type RefObject } from 'react';
 import { KeyboardAvoidingView, View, type ScrollView, type ViewProps } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -12,6 +12,7 @@ import { Row } from './Row';
 import { themedStyles } from './theme';
 import { TOAST_SPACE, Toasts, useToasts } from './Toasts';
 import { useIsNarrow } from './useIsNarrow';
+import { useLeaveScreen } from './useLeaveScreen';
 
 interface ScreenProps {
   /** What the screen shows, so that no toast links to it. */
@@ -109,12 +110,6 @@ export function TabScreen(props: TabScreenProps): ReactElement {
   );
 }
 
-/** Leaves a sub-screen, also one that was opened by a link and has nothing behind it. */
-export function leaveScreen(): void {
-  if (router.canGoBack()) router.back();
-  else router.replace('/');
-}
-
 interface SubScreenProps extends ScreenProps {
   title: string;
   subtitle?: string;
@@ -134,6 +129,7 @@ export function SubScreen(props: SubScreenProps): ReactElement {
   const insets = useSafeAreaInsets();
   const narrow = useIsNarrow();
   const [toastsOnTop, onOffset] = useToastsOnTop(props.toastsOnTopUntil);
+  const leaveScreen = useLeaveScreen();
   const { toolbar, footer } = props;
   return (
     <KeyboardAvoidingView

@@ -6,7 +6,7 @@ import { useStoreDispatch, useWording } from '@/store/hooks';
 import { formClosed, formOpened } from '@/store/session';
 import { ConfirmSheet } from './ConfirmSheet';
 import { AppText } from './AppText';
-import { leaveScreen } from './Screen';
+import { useLeaveScreen } from './useLeaveScreen';
 
 interface LeaveGuard {
   /** Render this: it is the question, while one is being asked. */
@@ -19,6 +19,7 @@ interface LeaveGuard {
 export function useLeaveGuard(changed: boolean): LeaveGuard {
   const { t } = useWording();
   const navigation = useNavigation();
+  const leaveScreen = useLeaveScreen();
   const dispatch = useStoreDispatch();
   const [held, setHeld] = useState<NavigationAction | null>(null);
   const saved = useRef(false);
@@ -32,7 +33,7 @@ export function useLeaveGuard(changed: boolean): LeaveGuard {
     if (saved.current) navigation.dispatch(data.action);
     else setHeld(data.action);
   });
-  useEffect(() => (changed ? guardBrowserExit(leaveScreen) : undefined), [changed]);
+  useEffect(() => (changed ? guardBrowserExit(leaveScreen) : undefined), [changed, leaveScreen]);
 
   return {
     leave() {
