@@ -24,15 +24,20 @@ async function readRecentDays(db: Db, day: Day): Promise<RecentDays> {
   return { dayBefore, lastChecks: lastChecks(days) };
 }
 
-/** Wraps a storage read as an endpoint's result. */
-export async function fromStorage<Data>(
-  job: (db: Db) => Promise<Data>,
-): Promise<{ data: Data } | { error: string }> {
+type Result<Data> = Promise<{ data: Data } | { error: string }>;
+
+/** An endpoint returns its failure, and never throws it. */
+export async function asResult<Data>(pending: Promise<Data>): Result<Data> {
   try {
-    return { data: await read(job) };
+    return { data: await pending };
   } catch (error) {
     return { error: String(error) };
   }
+}
+
+/** Wraps a storage read as an endpoint's result. */
+export function fromStorage<Data>(job: (db: Db) => Promise<Data>): Result<Data> {
+  return asResult(read(job));
 }
 
 /** Options for a query hook whose component needs no render as a read starts. */

@@ -1,5 +1,5 @@
 import { readNotePage, type NotePage, type NotePlace } from '@/storage/notes';
-import { diaryApi } from './api';
+import { asResult, diaryApi } from './api';
 
 export const { useNotesInfiniteQuery } = diaryApi.injectEndpoints({
   endpoints: (build) => ({
@@ -9,10 +9,7 @@ export const { useNotesInfiniteQuery } = diaryApi.injectEndpoints({
         getNextPageParam: ({ notes, hasMore }) => (hasMore ? notes.at(-1) : undefined),
       },
       queryFn: ({ queryArg, pageParam }, { signal }) =>
-        readNotePage(queryArg, pageParam, signal).then(
-          (page) => ({ data: page }),
-          (error) => ({ error: String(error) }),
-        ),
+        asResult(readNotePage(queryArg, pageParam, signal)),
       // The next letter drops a search, which also stops its read.
       keepUnusedDataFor: 0,
       providesTags: ['Derived'],
