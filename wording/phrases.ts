@@ -28,11 +28,19 @@ export function firstFew(phrases: string[], most: number, t: TFunction): string 
   return more > 0 ? t('common.andMore', { shown, more }) : shown;
 }
 
-/** As `firstFew`, with as many as fit in a number of letters, and at least one. */
-export function namesWithin(phrases: string[], letters: number, t: TFunction): string {
+/** As `firstFew`, with as many as fit, and at least one. */
+export function namesThatFit(
+  phrases: string[],
+  fits: (text: string) => boolean,
+  t: TFunction,
+): string {
   let most = phrases.length;
-  while (most > 1 && firstFew(phrases, most, t).length > letters) most -= 1;
+  while (most > 1 && !fits(firstFew(phrases, most, t))) most -= 1;
   return firstFew(phrases, most, t);
+}
+
+export function namesWithin(phrases: string[], letters: number, t: TFunction): string {
+  return namesThatFit(phrases, (text) => text.length <= letters, t);
 }
 
 /** A weekday and date, with the year only when it is not this one. */

@@ -7,7 +7,7 @@ import { doubtsOf, pointsSoFar, standingOf } from '@/utils/hbi';
 import { formatDay } from '@/wording/dateFormats';
 import { describeSilence, nameSign, otherFindings } from '@/wording/describeFindings';
 import { isInRemissionRange, markedScore, nameScore } from '@/wording/describeScore';
-import { firstFew, listOf, shortDate } from '@/wording/phrases';
+import { listOf, namesThatFit, shortDate } from '@/wording/phrases';
 import { cellHeight, rowOf, smallPrint, tableOf, type Block, type Table } from './blocks';
 import { isSignShown, type Report } from './context';
 import { tag, tagWith, type Content } from './html';
@@ -87,12 +87,10 @@ function findingsOf(
     return [text, tag('span.muted', text)];
   }
   // The mark still stands out in grey.
-  const line = (most: number): string => (signs.length > 0 ? '! ' : '') + firstFew(names, most, t);
-  const overflows = (text: string): boolean =>
-    !!oneLine && cellHeight(text, oneLine.lastWidth, TEXT.small) > TEXT.small.line;
-  let most = names.length;
-  while (most > 1 && overflows(line(most))) most -= 1;
-  const text = line(most);
+  const mark = signs.length > 0 ? '! ' : '';
+  const fits = (shown: string): boolean =>
+    !oneLine || cellHeight(mark + shown, oneLine.lastWidth, TEXT.small) <= TEXT.small.line;
+  const text = mark + namesThatFit(names, fits, t);
   return [text, tag(signs.length > 0 ? 'span.warning' : 'b', text)];
 }
 
